@@ -1,0 +1,38 @@
+// Calendar dates (YYYY-MM-DD strings) and instants (epoch milliseconds), in the local time zone.
+
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+export function toCalendarDate(instant) {
+  return format(instant, 'yyyy-MM-dd');
+}
+
+export function getToday() {
+  return toCalendarDate(Date.now());
+}
+
+export function addCalendarDays(calendarDate, dayCount) {
+  return toCalendarDate(addDays(parseISO(calendarDate), dayCount));
+}
+
+/** Returns the number of days from `startDate` to `endDate`; negative if `endDate` is earlier. */
+export function countDaysBetween(startDate, endDate) {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+/** Formats '2027-03-14' as "March 14, 2027". */
+export function formatLongDate(calendarDate) {
+  return format(parseISO(calendarDate), 'MMMM d, yyyy');
+}
+
+/** Formats '2027-03-14' as "Mar 14, 2027". */
+export function formatShortDate(calendarDate) {
+  return format(parseISO(calendarDate), 'MMM d, yyyy');
+}
+
+/** Formats an instant as "Mar 14, 2027, 3:05 PM". */
+export function formatInstant(instant) {
+  return format(instant, 'MMM d, yyyy, h:mm a');
+}

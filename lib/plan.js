@@ -1,0 +1,14 @@
+// Which plan a company is on, and the month in which a send is counted.
+
+/** Returns 'pro' or 'free'. A pro plan whose `planExpiresAt` is not after `now` is free. */
+export function getEffectivePlan({ plan, planExpiresAt }, now) {
+  const isExpired = Boolean(planExpiresAt) && planExpiresAt <= now;
+  return plan === 'pro' && !isExpired ? 'pro' : 'free';
+}
+
+/** Returns the calendar month of `instant` in the IANA `timeZone`, as YYYY-MM. */
+export function getUsageMonth(instant, timeZone) {
+  const formatPart = (options) =>
+    new Intl.DateTimeFormat('en-US', { ...options, timeZone }).format(instant);
+  return `${formatPart({ year: 'numeric' })}-${formatPart({ month: '2-digit' })}`;
+}

@@ -1,0 +1,32 @@
+// The stages of an opportunity and its dated stage history.
+
+export const STAGE_LABELS = {
+  offered: 'Offered',
+  declined: 'Declined',
+  new: 'New',
+  in_progress: 'In progress',
+  sent: 'Sent',
+  won: 'Won',
+  lost: 'Lost',
+};
+
+/** Returns the fields that move `opportunity` to `stage` at the instant `now`. */
+export function buildStageChange(opportunity, stage, now) {
+  const history = opportunity.stageHistory ?? [];
+  // A clock that is behind must not sort this entry before the ones it follows.
+  const changedAt = Math.max(now, (history.at(-1)?.changedAt ?? 0) + 1);
+  return { stage, stageHistory: [...history, { stage, changedAt }], updatedAt: now };
+}
+
+/** Returns the union of two stage histories, oldest entry first. */
+export function mergeStageHistories(firstHistory, secondHistory) {
+  const entriesByKey = new Map(
+    [...firstHistory, ...secondHistory].map((entry) => [
+      `${entry.changedAt} ${entry.stage}`,
+      entry,
+    ]),
+  );
+  return [...entriesByKey.values()].sort(
+    (left, right) => left.changedAt - right.changedAt || left.stage.localeCompare(right.stage),
+  );
+}
