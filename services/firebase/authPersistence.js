@@ -1,0 +1,8 @@
+// Keeps the signed-in user in AsyncStorage on phones.
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getReactNativePersistence } from 'firebase/auth';
+
+export function createAuthPersistence() {
+  return getReactNativePersistence(AsyncStorage);
+}

@@ -1,0 +1,35 @@
+// The app's one write path and its offline-capable read path.
+
+export { RefusalError } from '../firebase/errors';
+export { buildFirestoreQuery } from './firestoreRemote';
+export { mergeStatuses } from './queries';
+export {
+  useCollection,
+  useDocument,
+  useEditGroups,
+  useIsOnline,
+  useIsPending,
+  useJobs,
+  useSyncSummary,
+} from './syncHooks';
+export {
+  createDocument,
+  createId,
+  defineJob,
+  deleteDocument,
+  discardEdits,
+  discardJob,
+  loadCollection,
+  loadDocument,
+  purgeDocuments,
+  readCollection,
+  readDocument,
+  restoreDocument,
+  retryEdits,
+  retryJob,
+  saveDocuments,
+  startSync,
+  stopSync,
+  updateDocument,
+  waitForJob,
+} from './syncService';

@@ -1,0 +1,64 @@
+// React hooks over the sync store. A null path or query reads nothing and has the status "ready".
+
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { createDocumentQuery, serializeQuery } from './queries';
+import { hasUnsyncedEdits, subscribeToQuery, syncStore } from './syncService';
+import { selectDocument, selectDocuments } from './syncStore';
+
+const NO_DOCUMENTS = [];
+
+function useQueryStatus(query) {
+  const queryKey = query ? serializeQuery(query) : null;
+  useEffect(() => (queryKey ? subscribeToQuery(JSON.parse(queryKey)) : undefined), [queryKey]);
+  return useStore(syncStore, ({ statuses }) =>
+    queryKey ? (statuses[queryKey] ?? 'loading') : 'ready',
+  );
+}
+
+export function useDocument(path) {
+  const status = useQueryStatus(path ? createDocumentQuery(path) : null);
+  // Before the document has loaded, the store holds only the fields of its unsynced edits.
+  const isReadable = Boolean(path) && status === 'ready';
+  const document = useStore(syncStore, (state) =>
+    isReadable ? selectDocument(state, path) : null,
+  );
+  return useMemo(() => ({ document, status }), [document, status]);
+}
+
+/** While the status is "loading" or "unavailable", `documents` has the matches on the device. */
+export function useCollection(query) {
+  const status = useQueryStatus(query);
+  const isReadable = Boolean(query) && status !== 'denied';
+  const documents = useStore(
+    syncStore,
+    useShallow((state) => (isReadable ? selectDocuments(state, query) : NO_DOCUMENTS)),
+  );
+  return useMemo(() => ({ documents, status }), [documents, status]);
+}
+
+/** Returns true while the document at `path`, or one under it, has unsynced edits. */
+export function useIsPending(path) {
+  return useStore(syncStore, () => hasUnsyncedEdits(path));
+}
+
+/** Returns the queued jobs of `type`, or all of them, oldest first. */
+export function useJobs(type) {
+  const jobs = useStore(syncStore, (state) => state.jobs);
+  return useMemo(() => (type ? jobs.filter((job) => job.type === type) : jobs), [jobs, type]);
+}
+
+/** Returns [{ rootPath, documentCount, failure }] for the top-level documents with edits queued. */
+export function useEditGroups() {
+  return useStore(syncStore, (state) => state.editGroups);
+}
+
+export function useSyncSummary() {
+  return useStore(syncStore, (state) => state.summary);
+}
+
+export function useIsOnline() {
+  return useStore(syncStore, (state) => state.isOnline);
+}

@@ -1,0 +1,130 @@
+// Runs the sync engine for the signed-in user, and gives modules its write, read and job calls.
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { doc, getDocFromServer } from 'firebase/firestore';
+
+import { getDatabase } from '../firebase';
+import { createFirestoreRemote } from './firestoreRemote';
+import { subscribeToNetworkStatus } from './networkStatus';
+import { createDocumentQuery } from './queries';
+import { createSerialQueue } from './serialQueue';
+import { createSyncEngine } from './syncEngine';
+import { createSyncStore, selectDocument, selectDocuments, selectStatus } from './syncStore';
+
+const WRITER_ID_LENGTH = 8;
+
+export const syncStore = createSyncStore();
+
+const jobHandlers = new Map();
+const runInOrder = createSerialQueue();
+let engine = null;
+let unsubscribeFromNetwork = null;
+
+export function createId() {
+  return randomUUID();
+}
+
+async function fetchCompanyId(userId) {
+  const user = readDocument(`users/${userId}`);
+  if (user?.companyId) return user.companyId;
+  return (await getDocFromServer(doc(getDatabase(), 'users', userId))).get('companyId');
+}
+
+export function startSync({ userId, services }) {
+  return runInOrder(async () => {
+    await stopEngine();
+    engine = createSyncEngine({
+      userId,
+      writerId: createId().slice(0, WRITER_ID_LENGTH),
+      store: syncStore,
+      storage: AsyncStorage,
+      remote: createFirestoreRemote({
+        database: getDatabase(),
+        getCompanyId: () => fetchCompanyId(userId),
+      }),
+      jobHandlers,
+      services,
+    });
+    await engine.start();
+    unsubscribeFromNetwork = subscribeToNetworkStatus(engine.setOnline);
+  });
+}
+
+async function stopEngine(options) {
+  unsubscribeFromNetwork?.();
+  await engine?.stop(options);
+  engine = null;
+  syncStore.setState(syncStore.getInitialState());
+}
+
+/** `options` is { purgeCache, purgeOutbox }. By default both stay on the device. */
+export function stopSync(options) {
+  return runInOrder(() => stopEngine(options));
+}
+
+/**
+ * Applies `writes` on the device at once and atomically, and queues them for the server.
+ * A write is { path, fields, isNew?, dependsOn? }. `dependsOn` is the path of a document that must
+ * be created first; a parent in `path` is implied.
+ */
+export function saveDocuments(writes) {
+  engine.saveDocuments(writes);
+}
+
+export const createDocument = (path, fields) => saveDocuments([{ path, fields, isNew: true }]);
+export const updateDocument = (path, fields) => saveDocuments([{ path, fields }]);
+export const deleteDocument = (path) => updateDocument(path, { deleted: true });
+export const restoreDocument = (path) => updateDocument(path, { deleted: false });
+
+export const retryEdits = (rootPath) => engine.retryEdits(rootPath);
+export const discardEdits = (rootPath) => engine.discardEdits(rootPath);
+export const hasUnsyncedEdits = (path) => engine?.hasUnsyncedEdits(path) ?? false;
+
+/** Removes the document or collection at `path`, and all under it, from the screen and cache. */
+export const purgeDocuments = (path) => engine.purgeDocuments(path);
+
+export const subscribeToQuery = (query) => engine?.subscribeToQuery(query);
+export const readDocument = (path) => selectDocument(syncStore.getState(), path);
+export const readCollection = (query) => selectDocuments(syncStore.getState(), query);
+
+function waitForQuery(query) {
+  const unsubscribeFromQuery = engine.subscribeToQuery(query);
+  return new Promise((resolve) => {
+    const unsubscribeFromStore = syncStore.subscribe(resolveIfSettled);
+    resolveIfSettled(syncStore.getState());
+
+    function resolveIfSettled(state) {
+      const status = selectStatus(state, query);
+      if (status === 'loading') return;
+      unsubscribeFromStore();
+      unsubscribeFromQuery();
+      resolve(status);
+    }
+  });
+}
+
+export async function loadDocument(path) {
+  const status = await waitForQuery(createDocumentQuery(path));
+  return { document: status === 'ready' ? readDocument(path) : null, status };
+}
+
+export async function loadCollection(query) {
+  const status = await waitForQuery(query);
+  return { documents: readCollection(query), status };
+}
+
+/**
+ * Registers a job type and returns the function that enqueues it. `run` may be called more than
+ * once for a job, so it must be idempotent on `jobId`. A refusal fails the job; any other error
+ * retries it. A job waits for the edits under its `dependsOn` paths and for earlier jobs on them.
+ */
+export function defineJob({ type, run, onDiscard, timeoutMs }) {
+  jobHandlers.set(type, { run, onDiscard, timeoutMs });
+  return ({ payload, label, dependsOn = [] }) =>
+    engine.enqueueJob({ type, payload, label, dependsOn });
+}
+
+export const retryJob = (jobId) => engine.retryJob(jobId);
+export const discardJob = (jobId) => engine.discardJob(jobId);
+export const waitForJob = (jobId) => engine.waitForJob(jobId);
