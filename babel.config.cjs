@@ -1,0 +1,18 @@
+// Babel for Metro and Jest: Expo's preset, and the import aliases that jsconfig.json declares.
+
+const path = require('node:path');
+
+const { compilerOptions } = require('./jsconfig.json');
+
+// The targets are absolute so that they also resolve when dev/ is the project root.
+const alias = Object.fromEntries(
+  Object.entries(compilerOptions.paths).map(([pattern, [target]]) => [
+    path.posix.dirname(pattern),
+    path.resolve(__dirname, path.dirname(target)),
+  ]),
+);
+
+module.exports = {
+  presets: ['babel-preset-expo'],
+  plugins: [['module-resolver', { alias }]],
+};

@@ -1,0 +1,10 @@
+// Gives components the services that the entry point handed to the app.
+
+import { createContext, useContext } from 'react';
+
+export const ServicesContext = createContext(null);
+
+/** Returns { firebase, appUrl, billing, push, media }. */
+export function useServices() {
+  return useContext(ServicesContext);
+}
