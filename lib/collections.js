@@ -1,0 +1,15 @@
+// Lookup tables over arrays of documents.
+
+export function indexById(documents) {
+  return new Map(documents.map((document) => [document.id, document]));
+}
+
+/** Returns a Map from each value of `field` to the documents that have it, in their order. */
+export function groupByField(documents, field) {
+  const groups = new Map();
+  for (const document of documents) {
+    if (!groups.has(document[field])) groups.set(document[field], []);
+    groups.get(document[field]).push(document);
+  }
+  return groups;
+}

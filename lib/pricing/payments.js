@@ -1,0 +1,74 @@
+// Payment schedules: built-in templates, and dollar amounts that always sum to the grand total.
+
+import { calculatePercentage, compareAmounts, subtractAmounts, sumAmounts } from '../money.js';
+
+export const MAX_PAYMENT_COUNT = 50;
+
+function createPercentTemplate(id, name, percentsByLabel) {
+  const payments = Object.entries(percentsByLabel).map(([label, value]) => ({
+    label,
+    basis: 'percent',
+    value,
+  }));
+  return { id, name, payments };
+}
+
+export const BUILT_IN_PAYMENT_TEMPLATES = [
+  createPercentTemplate('two-payments', '50 / 50', {
+    'At start of work': '50',
+    'On completion': '50',
+  }),
+  createPercentTemplate('three-payments', '10 / 45 / 45', {
+    'Deposit at signing': '10',
+    'At start of work': '45',
+    'On completion': '45',
+  }),
+  createPercentTemplate('milestones', 'Five milestones', {
+    'Deposit at signing': '10',
+    'At start of work': '25',
+    'Rough-in complete': '30',
+    'Finishes installed': '25',
+    'Final walkthrough': '10',
+  }),
+];
+
+function calculateScheduledAmount({ basis, value }, total) {
+  return basis === 'percent' ? calculatePercentage(total, value ?? 0) : sumAmounts([value]);
+}
+
+// Rounding moves each payment by at most half a cent, and the last payment absorbs all of it.
+function isWithinRoundingError(amount, scheduledAmount, paymentCount) {
+  const difference = subtractAmounts(amount, scheduledAmount).replace('-', '');
+  return compareAmounts(difference, paymentCount / 100) <= 0;
+}
+
+/**
+ * Returns [{ label, percent, amount }] whose amounts sum to `total`: no payment exceeds the unpaid
+ * balance, and the last one is that balance. `percent` is null unless it describes the amount.
+ */
+export function calculatePayments(payments, total) {
+  let balance = sumAmounts([total]);
+
+  return payments.map((payment, index) => {
+    const scheduledAmount = calculateScheduledAmount(payment, total);
+    const isLast = index === payments.length - 1;
+    const amount =
+      isLast || compareAmounts(scheduledAmount, balance) > 0 ? balance : scheduledAmount;
+    balance = subtractAmounts(balance, amount);
+
+    const hasPercent =
+      payment.basis === 'percent' &&
+      isWithinRoundingError(amount, scheduledAmount, payments.length);
+    return {
+      label: payment.label.trim() || `Payment ${index + 1}`,
+      percent: hasPercent ? payment.value : null,
+      amount,
+    };
+  });
+}
+
+/** Returns whether the payments before the last one already sum to more than `total`. */
+export function exceedsTotal(payments, total) {
+  const amounts = payments.slice(0, -1).map((payment) => calculateScheduledAmount(payment, total));
+  return compareAmounts(sumAmounts(amounts), total) > 0;
+}

@@ -1,0 +1,60 @@
+// The totals of a proposal document, calculated identically on the device and on the server.
+
+import { formatMoney, grandTotal, subtractAmounts, sumAmounts } from '../money.js';
+import { hasFixedPrice } from './methods.js';
+import { calculatePayments } from './payments.js';
+
+/** Returns [{ field, name, amount }] for each price that the document's method requires. */
+export function listRequiredPrices({ pricing, groups }) {
+  const describePrice = ({ id, name, price }) => ({ field: `price:${id}`, name, amount: price });
+
+  switch (pricing.method) {
+    case 'lump_sum':
+      return [{ field: 'lumpSum', name: 'the job', amount: pricing.lumpSum }];
+    case 'per_product':
+      return groups.map(describePrice);
+    case 'per_section':
+      return groups.flatMap((group) => group.sections).map(describePrice);
+    case 'ballpark':
+      return [
+        { field: 'ballparkLow', name: 'the low end', amount: pricing.ballparkLow },
+        { field: 'ballparkHigh', name: 'the high end', amount: pricing.ballparkHigh },
+      ];
+    default:
+      return [];
+  }
+}
+
+/**
+ * Returns { subtotal, upgrades, taxRatePct, tax, grandTotal, payments }, or null for the ballpark
+ * and none methods. Blank prices count as zero. `upgrades` are those in `upgradeIds`: they are
+ * outside `subtotal`, and inside the tax, the grand total and the payments.
+ */
+export function calculateTotals(document, upgradeIds = []) {
+  const { method, taxRatePct, payments } = document.pricing;
+  if (!hasFixedPrice(method)) return null;
+
+  const subtotal = sumAmounts(listRequiredPrices(document).map((price) => price.amount));
+  const upgrades = document.pricing.upgrades.filter(({ id }) => upgradeIds.includes(id));
+  const totalBeforeTax = sumAmounts([subtotal, ...upgrades.map((upgrade) => upgrade.amount)]);
+  const total = grandTotal(totalBeforeTax, taxRatePct);
+
+  return {
+    subtotal,
+    upgrades,
+    taxRatePct,
+    tax: subtractAmounts(total, totalBeforeTax),
+    grandTotal: total,
+    payments: calculatePayments(payments, total),
+  };
+}
+
+/** Formats a price that may be null in a draft. */
+export function formatPrice(amount) {
+  return amount === null ? 'Not priced' : formatMoney(amount);
+}
+
+export function formatBallpark({ ballparkLow, ballparkHigh }) {
+  if (ballparkLow === null && ballparkHigh === null) return formatPrice(null);
+  return `${formatPrice(ballparkLow)} – ${formatPrice(ballparkHigh)}`;
+}
