@@ -8,6 +8,8 @@ import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/
 import { createAuthPersistence } from './authPersistence';
 
 const DEFAULT_CALL_TIMEOUT_MS = 30_000;
+// The name under which functions/index.js exports the functions.
+const FUNCTION_GROUP = 'api';
 
 export function initializeFirebase({ config, emulators }) {
   // Fast Refresh runs the caller again, and Auth can be initialized only once.
@@ -31,6 +33,9 @@ export function getDatabase() {
 }
 
 export async function callFunction(name, data, { timeoutMs = DEFAULT_CALL_TIMEOUT_MS } = {}) {
-  const response = await httpsCallable(getFunctions(), name, { timeout: timeoutMs })(data);
+  const callable = httpsCallable(getFunctions(), `${FUNCTION_GROUP}-${name}`, {
+    timeout: timeoutMs,
+  });
+  const response = await callable(data);
   return response.data;
 }
