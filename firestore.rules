@@ -71,6 +71,10 @@ service cloud.firestore {
         && request.resource.data[companyField] == getCompanyId(request.auth.uid);
     }
 
+    function isPresent(field) {
+      return request.resource.data[field] != null;
+    }
+
     // Values. Each function takes a field name, and passes when that field is absent.
 
     function getField(field, fallback) {
@@ -133,6 +137,7 @@ service cloud.firestore {
       return file == null || (file is map
         && file.keys().hasOnly(['id', 'storageKey', 'name', 'mimeType', 'sizeBytes'])
         && file.id is string
+        && (file.storageKey == null || file.storageKey is string)
         && file.name is string && file.name.size() <= 200
         && file.sizeBytes is int
         && file.sizeBytes <= (file.mimeType.matches('video/.*') ? 100 : 25) * 1024 * 1024);
@@ -259,7 +264,7 @@ service cloud.firestore {
         return writesOnly(['ownerId', 'ownerCompanyId', 'createdBy', 'createdAt'],
             ['clientName', 'address', 'projectTypes', 'searchTokens', 'stage', 'stageHistory',
               'updatedAt'])
-          && request.resource.data.clientName is string && isName('clientName')
+          && isPresent('clientName') && isName('clientName')
           && isName('address') && isList('projectTypes', 20) && isList('searchTokens', 500)
           && isList('stageHistory', 1000) && isInstant('createdAt') && isInstant('updatedAt');
       }
@@ -439,6 +444,7 @@ service cloud.firestore {
           && (isProposalOwner() || isInThread(request.resource.data.thread))
           && isPro(getCompanyId(getProposal().ownerId))
           && writesOnly(['authorId', 'authorName', 'thread', 'body', 'attachment', 'createdAt'], [])
+          && isPresent('authorName') && isPresent('thread') && isPresent('body')
           && isName('authorName') && isName('thread') && isText('body', 5000)
           && isFile('attachment') && request.resource.data.createdAt == request.time;
       }

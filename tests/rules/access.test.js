@@ -1,0 +1,192 @@
+// Who may get, list, create, update and delete at each path. Every role tries every request.
+
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { CLIENT_FIELDS, LIVE_ASSIGNEES, MEMBERS, ROLES } from './support/fixtures.js';
+import {
+  deleteAs,
+  deleteAsServer,
+  filterAllowed,
+  getAs,
+  listAs,
+  listGroupAs,
+  postMessageAs,
+  setAs,
+  updateAs,
+} from './support/rulesHarness.js';
+
+const NOBODY = [];
+const OWNER = ['owner'];
+const CARD_READERS = ['owner', 'admin', 'referrer', 'offeredTo', ...LIVE_ASSIGNEES];
+// The rival bidder holds every permission.
+const PHOTO_READERS = ['owner', 'offeredTo', 'photosAssignee', 'rival'];
+const FILE_READERS = ['owner', 'offeredTo', 'filesAssignee', 'rival'];
+const SCOPE_READERS = ['owner', 'scopeAssignee', 'rival'];
+const PRICE_READERS = ['owner', 'pricingAssignee', 'rival'];
+const TEAM_THREAD = [
+  'owner',
+  'scopeAssignee',
+  'photosAssignee',
+  'filesAssignee',
+  'pricingAssignee',
+];
+const BIDDER_THREAD = ['owner', 'bidder'];
+const LIBRARIES = ['tradeModules', 'presets', 'keywordRules', 'standardInfo', 'customPages'];
+
+// [path, roles that may get it, roles that may update it, roles that may create it]
+const DOCUMENT_ACCESS = [
+  ['users/owner', OWNER, OWNER, NOBODY],
+  ['users/owner/state/recentLines', OWNER, OWNER, OWNER],
+  ['users/owner/invitations/other', OWNER, NOBODY, NOBODY],
+  ['companies/acme', MEMBERS, OWNER, NOBODY],
+  ['companies/acme/members/teammate', MEMBERS, NOBODY, NOBODY],
+  ['companies/acme/usage/2027-01', MEMBERS, NOBODY, NOBODY],
+  ['products/private', OWNER, OWNER, OWNER],
+  ['products/shared', MEMBERS, OWNER, OWNER],
+  ...LIBRARIES.map((library) => [`${library}/item`, MEMBERS, OWNER, OWNER]),
+  ['opportunities/job', CARD_READERS, OWNER, OWNER],
+  ['opportunities/job/private/details', OWNER, OWNER, OWNER],
+  ['opportunities/job/private/offer', ['referrer', 'offeredTo'], NOBODY, NOBODY],
+  ['opportunities/job/grants/photosAssignee', ['photosAssignee'], NOBODY, NOBODY],
+  ['opportunities/job/attachments/photo', PHOTO_READERS, OWNER, OWNER],
+  ['opportunities/job/attachments/video', PHOTO_READERS, OWNER, OWNER],
+  ['opportunities/job/attachments/plan', FILE_READERS, OWNER, OWNER],
+  ['opportunities/job/attachments/design', FILE_READERS, OWNER, OWNER],
+  ['opportunities/job/attachments/other', FILE_READERS, OWNER, OWNER],
+  ['proposals/draft', ['owner', ...LIVE_ASSIGNEES], OWNER, OWNER],
+  ['proposals/draft/groups/group', SCOPE_READERS, OWNER, OWNER],
+  ['proposals/draft/sections/section', SCOPE_READERS, OWNER, OWNER],
+  ['proposals/draft/lines/line', SCOPE_READERS, OWNER, OWNER],
+  ['proposals/draft/clauses/rule', SCOPE_READERS, OWNER, OWNER],
+  ['proposals/draft/prices/proposal', PRICE_READERS, OWNER, OWNER],
+  ['proposals/draft/prices/section', PRICE_READERS, OWNER, OWNER],
+  ['proposals/draft/costs/line', OWNER, OWNER, OWNER],
+  ['proposals/draft/versions/1', OWNER, NOBODY, NOBODY],
+  ['proposals/draft/assignments/bidder', ['owner', 'bidder'], NOBODY, NOBODY],
+  ['proposals/draft/assignments/revoked', ['owner', 'revoked'], NOBODY, NOBODY],
+  ['invites/invite', NOBODY, NOBODY, NOBODY],
+  ['sends/send', NOBODY, NOBODY, NOBODY],
+  ['links/link', NOBODY, NOBODY, NOBODY],
+  ['unlisted/document', NOBODY, NOBODY, NOBODY],
+];
+
+// [path, thread, roles that may read and post in it]
+const MESSAGE_ACCESS = [
+  ['proposals/draft/messages/team', 'team', TEAM_THREAD],
+  ['proposals/draft/messages/private', 'bidder', BIDDER_THREAD],
+];
+
+const BY_OWNER = ['ownerId', '==', 'owner'];
+const BY_COMPANY = ['companyId', '==', 'acme'];
+const BY_ASSIGNEE = ['assigneeIds', 'array-contains', 'bidder'];
+
+// [collection path, roles that may run the query, ...filters]
+const QUERY_ACCESS = [
+  ['users', NOBODY],
+  ['users', NOBODY, BY_COMPANY],
+  ['users/owner/state', OWNER],
+  ['users/owner/invitations', OWNER],
+  ['companies', NOBODY],
+  ['companies/acme/members', MEMBERS],
+  ['companies/acme/usage', MEMBERS],
+  ['products', NOBODY],
+  ['products', OWNER, BY_OWNER],
+  ['products', NOBODY, BY_COMPANY],
+  ['products', NOBODY, ['shared', '==', true]],
+  ['products', MEMBERS, BY_COMPANY, ['shared', '==', true]],
+  ...LIBRARIES.flatMap((library) => [
+    [library, NOBODY],
+    [library, OWNER, BY_OWNER],
+    [library, MEMBERS, BY_COMPANY],
+  ]),
+  ['opportunities', NOBODY],
+  ['opportunities', OWNER, BY_OWNER],
+  ['opportunities', ['owner', 'admin'], ['ownerCompanyId', '==', 'acme']],
+  ['opportunities', ['referrer'], ['referrerId', '==', 'referrer']],
+  ['opportunities', ['offeredTo'], ['offeredTo', '==', 'offeredTo']],
+  ['opportunities', ['bidder'], BY_ASSIGNEE],
+  ['opportunities/job/private', NOBODY],
+  ['opportunities/job/grants', NOBODY],
+  ['opportunities/job/attachments', ['owner', 'offeredTo']],
+  ['opportunities/job/attachments', PHOTO_READERS, ['kind', 'in', ['photo', 'video']]],
+  ['opportunities/job/attachments', FILE_READERS, ['kind', 'in', ['plan', 'design', 'other']]],
+  ['proposals', NOBODY],
+  ['proposals', OWNER, BY_OWNER],
+  ['proposals', NOBODY, BY_COMPANY],
+  ['proposals', NOBODY, ['opportunityId', '==', 'job']],
+  ['proposals', ['bidder'], BY_ASSIGNEE],
+  ['proposals/draft/groups', SCOPE_READERS],
+  ['proposals/draft/sections', SCOPE_READERS],
+  ['proposals/draft/lines', SCOPE_READERS],
+  ['proposals/draft/clauses', SCOPE_READERS],
+  ['proposals/draft/prices', PRICE_READERS],
+  ['proposals/draft/costs', OWNER],
+  ['proposals/draft/versions', OWNER],
+  ['proposals/draft/assignments', OWNER],
+  ['proposals/draft/messages', OWNER],
+  ['proposals/draft/messages', TEAM_THREAD, ['thread', '==', 'team']],
+  ['proposals/draft/messages', BIDDER_THREAD, ['thread', '==', 'bidder']],
+  ['invites', NOBODY, ['email', '==', 'unverified@example.com']],
+  ['sends', NOBODY, BY_OWNER],
+  ['links', NOBODY, BY_OWNER],
+  ['unlisted', NOBODY, BY_OWNER],
+];
+
+const SENSITIVE_COLLECTION_IDS = ['assignments', 'costs', 'messages', 'prices', 'versions'];
+const STAMP_UPDATE = { stamps: { deleted: '0m5000000-device' } };
+
+const formatRoles = (roles) => roles.join(', ') || 'nobody';
+
+function assertSameRoles(actualRoles, expectedRoles) {
+  assert.deepEqual(actualRoles.toSorted(), expectedRoles.toSorted());
+}
+
+function testAccess(title, expectedRoles, sendRequest) {
+  test(`${title}: ${formatRoles(expectedRoles)}`, async () => {
+    assertSameRoles(await filterAllowed(ROLES, sendRequest), expectedRoles);
+  });
+}
+
+function testCreateAccess(path, expectedRoles) {
+  test(`create ${path}: ${formatRoles(expectedRoles)}`, async () => {
+    await deleteAsServer(path);
+    const createDocument = (role) => setAs(role, path, CLIENT_FIELDS[path]);
+    const otherRoles = ROLES.filter((role) => role !== 'owner');
+
+    // The owner goes last: once the document exists, the rules judge a set as an update.
+    const allowedOthers = await filterAllowed(otherRoles, createDocument);
+    const allowedOwner = await filterAllowed(OWNER, createDocument);
+
+    assertSameRoles([...allowedOthers, ...allowedOwner], expectedRoles);
+  });
+}
+
+test('the tables cover every fixture path', () => {
+  const coveredPaths = [...DOCUMENT_ACCESS, ...MESSAGE_ACCESS].map(([path]) => path);
+  assert.deepEqual(coveredPaths.toSorted(), Object.keys(CLIENT_FIELDS).toSorted());
+});
+
+for (const [path, readers, updaters, creators] of DOCUMENT_ACCESS) {
+  testAccess(`get ${path}`, readers, (role) => getAs(role, path));
+  testCreateAccess(path, creators);
+  testAccess(`update ${path}`, updaters, (role) => updateAs(role, path, STAMP_UPDATE));
+  testAccess(`delete ${path}`, NOBODY, (role) => deleteAs(role, path));
+}
+
+for (const [path, thread, participants] of MESSAGE_ACCESS) {
+  testAccess(`get ${path}`, participants, (role) => getAs(role, path));
+  testAccess(`create ${path}`, participants, (role) => postMessageAs(role, { thread }));
+  testAccess(`update ${path}`, NOBODY, (role) => updateAs(role, path, STAMP_UPDATE));
+  testAccess(`delete ${path}`, NOBODY, (role) => deleteAs(role, path));
+}
+
+for (const [path, readers, ...filters] of QUERY_ACCESS) {
+  const conditions = filters.map((filter) => `where ${filter.join(' ')}`);
+  const title = ['list', path, ...conditions].join(' ');
+  testAccess(title, readers, (role) => listAs(role, path, filters));
+}
+
+for (const collectionId of SENSITIVE_COLLECTION_IDS) {
+  testAccess(`list the group ${collectionId}`, NOBODY, (role) => listGroupAs(role, collectionId));
+}
