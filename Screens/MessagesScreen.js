@@ -1,0 +1,7 @@
+// The Messages route.
+
+import { Screen } from '@components/common';
+
+export default function MessagesScreen() {
+  return <Screen title="Messages" />;
+}

@@ -1,0 +1,7 @@
+// The New opportunity route.
+
+import { Screen } from '@components/common';
+
+export default function NewOpportunityScreen() {
+  return <Screen title="New opportunity" />;
+}

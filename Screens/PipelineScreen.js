@@ -1,0 +1,7 @@
+// The Pipeline route.
+
+import { Screen } from '@components/common';
+
+export default function PipelineScreen() {
+  return <Screen title="Pipeline" />;
+}

@@ -1,0 +1,7 @@
+// The Plan route.
+
+import { Screen } from '@components/common';
+
+export default function PlanScreen() {
+  return <Screen title="Plan" />;
+}

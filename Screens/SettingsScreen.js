@@ -1,0 +1,7 @@
+// The Settings route.
+
+import { Screen } from '@components/common';
+
+export default function SettingsScreen() {
+  return <Screen title="Settings" />;
+}

@@ -1,0 +1,7 @@
+// The Sync route.
+
+import { Screen } from '@components/common';
+
+export default function SyncQueueScreen() {
+  return <Screen title="Sync" />;
+}

@@ -1,0 +1,106 @@
+// The app's one dialog anatomy: header, body and buttons. It is open while it is rendered.
+
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { COLORS, SIZES, SPACING } from '@constants/theme';
+
+import Banner from './Banner';
+import { SubmitContext } from './contexts';
+import DialogFooter from './DialogFooter';
+import DialogFrame from './DialogFrame';
+import Icon from './Icon';
+import IconButton from './IconButton';
+import Text from './Text';
+
+/**
+ * Actions are Button props, and Enter in a field presses `primaryAction`. With `scroll={false}`
+ * the body is a full-height box for a virtualized list. With `isDirty`, closing asks first.
+ */
+export default function Dialog({
+  title,
+  subtitle,
+  icon,
+  onClose,
+  onBack,
+  primaryAction,
+  secondaryAction,
+  footer,
+  errorMessage,
+  scroll = true,
+  isDirty,
+  children,
+}) {
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const requestClose = () => (isDirty ? setIsConfirmingClose(true) : onClose());
+  const canSubmit = primaryAction && !primaryAction.disabled && !primaryAction.isBusy;
+
+  return (
+    <DialogFrame label={title} isTall={!scroll} onRequestClose={requestClose}>
+      <View style={[styles.header, onBack && styles.headerWithBack]}>
+        {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
+        {!onBack && icon && <Icon name={icon} color="heading" />}
+        <View style={styles.titles}>
+          <Text role="heading" aria-level={2} variant="header" numberOfLines={2}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="caption" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <IconButton icon="close" label="Close" onPress={requestClose} />
+      </View>
+
+      <SubmitContext value={canSubmit ? primaryAction.onPress : null}>
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fixedBody}>{children}</View>
+        )}
+      </SubmitContext>
+
+      <Banner tone="danger" message={errorMessage} style={styles.error} />
+      {isConfirmingClose ? (
+        <DialogFooter
+          secondaryAction={{ label: 'Discard', variant: 'danger', onPress: onClose }}
+          primaryAction={{ label: 'Keep editing', onPress: () => setIsConfirmingClose(false) }}
+        >
+          <Text role="alert" variant="strong">
+            Discard your changes?
+          </Text>
+        </DialogFooter>
+      ) : (
+        <DialogFooter primaryAction={primaryAction} secondaryAction={secondaryAction}>
+          {footer}
+        </DialogFooter>
+      )}
+    </DialogFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: SIZES.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: COLORS.border,
+    backgroundColor: COLORS.background,
+  },
+  headerWithBack: { gap: 0, paddingLeft: SPACING.xs },
+  titles: { flex: 1, paddingVertical: SPACING.sm },
+  content: { gap: SPACING.lg, padding: SPACING.lg },
+  fixedBody: { flex: 1 },
+  error: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+});

@@ -1,0 +1,86 @@
+// The modal around a dialog: centred when wide, a sheet on a phone, and clear of the keyboard.
+
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '@constants/theme';
+import { useIsWide } from '@hooks/useIsWide';
+
+import ToastHost from './ToastHost';
+
+// The Modal itself is not animated: iOS cannot present anything while one is being dismissed.
+const ENTER_ANIMATION = {
+  animationName: {
+    from: { transform: [{ translateY: 24 }] },
+    to: { transform: [{ translateY: 0 }] },
+  },
+  animationDuration: '140ms',
+  animationTimingFunction: 'ease-out',
+};
+
+export default function DialogFrame({ label, isTall, onRequestClose, children }) {
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onRequestClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.overlay}
+      >
+        <View
+          style={[styles.area, isWide && styles.wideArea, { paddingTop: insets.top + SPACING.xl }]}
+        >
+          <Animated.View
+            onAccessibilityEscape={onRequestClose}
+            style={[
+              styles.panel,
+              isWide ? styles.widePanel : { paddingBottom: insets.bottom },
+              isTall && styles.tallPanel,
+              !isMotionReduced && ENTER_ANIMATION,
+            ]}
+          >
+            {children}
+          </Animated.View>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onRequestClose}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, backgroundColor: COLORS.overlay },
+  area: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  wideArea: { justifyContent: 'center', paddingBottom: SPACING.xl },
+  panel: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: SIZES.content,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADII.dialog,
+    borderTopRightRadius: RADII.dialog,
+    backgroundColor: COLORS.surface,
+    boxShadow: SHADOWS.dialog,
+  },
+  widePanel: { maxWidth: SIZES.dialog, maxHeight: 760, borderRadius: RADII.dialog },
+  tallPanel: { flexGrow: 1, flexBasis: 0 },
+});

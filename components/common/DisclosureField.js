@@ -1,0 +1,69 @@
+// A field that shows its value and expands a picker in place, so that it works inside a dialog.
+
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { COLORS, RADII, SHADOWS } from '@constants/theme';
+
+import FieldFrame from './FieldFrame';
+import { fieldStyles } from './fieldStyles';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+export default function DisclosureField({
+  valueText,
+  placeholder,
+  icon,
+  isOpen,
+  onOpenChange,
+  disabled,
+  children,
+  ...frameProps
+}) {
+  const shownText = valueText || placeholder;
+
+  function togglePicker() {
+    Keyboard.dismiss();
+    onOpenChange(!isOpen);
+  }
+
+  return (
+    <FieldFrame {...frameProps}>
+      <Touchable
+        aria-label={`${frameProps.label}: ${shownText}`}
+        aria-expanded={isOpen}
+        disabled={disabled}
+        onPress={togglePicker}
+        style={[
+          fieldStyles.box,
+          Boolean(frameProps.error) && fieldStyles.invalid,
+          isOpen && fieldStyles.focused,
+        ]}
+      >
+        {icon && <Icon name={icon} size={18} />}
+        <Text
+          variant="input"
+          color={valueText ? 'heading' : 'secondary'}
+          numberOfLines={2}
+          style={styles.value}
+        >
+          {shownText}
+        </Text>
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} />
+      </Touchable>
+      {isOpen && <View style={styles.picker}>{children}</View>}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flex: 1 },
+  picker: {
+    overflow: 'hidden',
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: COLORS.borderStrong,
+    backgroundColor: COLORS.surface,
+    boxShadow: SHADOWS.card,
+  },
+});

@@ -1,0 +1,20 @@
+// A ScrollView that keeps the focused field clear of the keyboard and the Screen's footer.
+
+import { use } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { SIZES } from '@constants/theme';
+
+import { FooterHeightContext } from './contexts';
+
+export default function KeyboardScrollView(scrollViewProps) {
+  const footerHeight = use(FooterHeightContext);
+  return (
+    <KeyboardAwareScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      bottomOffset={footerHeight + SIZES.control}
+      {...scrollViewProps}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+// A row with a title and subtitle. `trailing` is inside its pressable area, `actions` beside it.
+
+import { StyleSheet, View } from 'react-native';
+
+import { COLORS, SIZES, SPACING } from '@constants/theme';
+
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+export default function ListRow({
+  title,
+  subtitle,
+  icon,
+  color,
+  leading,
+  trailing,
+  actions,
+  onPress,
+  hasChevron = Boolean(onPress) && !actions,
+  isSelected,
+  numberOfLines = 2,
+  style,
+  children,
+  ...contentProps
+}) {
+  const Content = onPress ? Touchable : View;
+  return (
+    <View style={[styles.row, isSelected && styles.selected, style]}>
+      <Content onPress={onPress && (() => onPress())} style={styles.content} {...contentProps}>
+        {leading}
+        {icon && <Icon name={icon} color={color} />}
+        <View style={styles.texts}>
+          <Text variant="strong" color={color} numberOfLines={numberOfLines}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="caption" numberOfLines={numberOfLines}>
+              {subtitle}
+            </Text>
+          )}
+          {children}
+        </View>
+        {trailing}
+        {hasChevron && <Icon name="chevron-forward" size={16} color="muted" />}
+      </Content>
+      {actions && <View style={styles.actions}>{actions}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', backgroundColor: COLORS.surface },
+  selected: { backgroundColor: COLORS.selected },
+  content: {
+    flex: 1,
+    minHeight: SIZES.control + SPACING.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  texts: { flex: 1, gap: 2 },
+  actions: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
+});

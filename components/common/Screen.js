@@ -1,0 +1,83 @@
+// The frame of a screen: header, body, and a footer that stays under the thumb and above the keyboard.
+
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLORS, SPACING } from '@constants/theme';
+
+import BlueprintBackdrop from './BlueprintBackdrop';
+import { FooterHeightContext, ScreenSlotsContext, SubmitContext } from './contexts';
+import { layoutStyles } from './layoutStyles';
+import LeaveGuardDialog from './LeaveGuardDialog';
+import ScreenHeader from './ScreenHeader';
+import ScrollPane from './ScrollPane';
+
+/**
+ * With `scroll`, the children are laid out in a ScrollPane; otherwise they fill the body.
+ * `backTo` is the { name, params } to which Back leads when the screen was opened by a link.
+ */
+export default function Screen({
+  title,
+  subtitle,
+  backTo,
+  actions,
+  scroll,
+  hasBackdrop,
+  footer,
+  onSubmit = null,
+  leaveGuard,
+  children,
+}) {
+  const { banner } = use(ScreenSlotsContext);
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isTab = tabBarHeight !== undefined;
+  // A visible tab bar already includes the bottom inset.
+  const bottomInset = { paddingBottom: tabBarHeight ? 0 : insets.bottom };
+
+  return (
+    <View role="main" style={styles.screen}>
+      {hasBackdrop && <BlueprintBackdrop />}
+      <ScreenHeader
+        title={title}
+        subtitle={subtitle}
+        hasBack={!isTab}
+        backTo={backTo}
+        actions={actions}
+      />
+      {banner}
+      <SubmitContext value={onSubmit}>
+        <FooterHeightContext value={footer ? footerHeight : 0}>
+          <View style={[styles.body, !footer && bottomInset]}>
+            {scroll ? <ScrollPane>{children}</ScrollPane> : children}
+          </View>
+        </FooterHeightContext>
+      </SubmitContext>
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: tabBarHeight || insets.bottom }}
+          style={[styles.footer, bottomInset]}
+        >
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[layoutStyles.column, styles.footerContent]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+      {leaveGuard?.isBlocking && <LeaveGuardDialog guard={leaveGuard} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: COLORS.background },
+  body: { flex: 1 },
+  footer: { borderTopWidth: 1, borderTopColor: COLORS.border, backgroundColor: COLORS.surface },
+  footerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

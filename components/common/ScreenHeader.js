@@ -1,0 +1,68 @@
+// A screen's top bar: Back, title, the sync indicator and actions.
+
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { use } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLORS, SIZES, SPACING } from '@constants/theme';
+
+import { ScreenSlotsContext } from './contexts';
+import IconButton from './IconButton';
+import Text from './Text';
+
+function BackButton({ backTo }) {
+  const navigation = useNavigation();
+  const route = useRoute();
+
+  function goBack() {
+    // Only a route opened by a link or a reload has a `path`. Below it are just the tabs.
+    const isParentMissing = route.path && navigation.getState().index <= 1;
+    if (backTo && isParentMissing) navigation.replace(backTo.name, backTo.params);
+    else navigation.goBack();
+  }
+
+  return <IconButton icon="chevron-back" label="Back" color="heading" onPress={goBack} />;
+}
+
+export default function ScreenHeader({ title, subtitle, hasBack, backTo, actions }) {
+  const { indicator } = use(ScreenSlotsContext);
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.header, { paddingTop: insets.top }]}>
+      {hasBack && <BackButton backTo={backTo} />}
+      <View style={[styles.titles, !hasBack && styles.leadingTitles]}>
+        <Text
+          role="heading"
+          aria-level={1}
+          variant={hasBack ? 'header' : 'title'}
+          numberOfLines={1}
+        >
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {indicator}
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: COLORS.border,
+    backgroundColor: COLORS.surface,
+  },
+  titles: { flex: 1, minHeight: SIZES.header, justifyContent: 'center', paddingRight: SPACING.sm },
+  leadingTitles: { paddingLeft: SPACING.md },
+});

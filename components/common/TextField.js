@@ -1,0 +1,100 @@
+// A labelled text input. Props that it does not name go to TextInput.
+
+import { use, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { COLORS, SPACING, TYPOGRAPHY } from '@constants/theme';
+
+import { SubmitContext } from './contexts';
+import FieldFrame from './FieldFrame';
+import { fieldStyles } from './fieldStyles';
+import Icon from './Icon';
+import Text from './Text';
+
+const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false };
+const INPUT_PROPS_BY_KIND = {
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  email: { ...VERBATIM_INPUT, inputMode: 'email' },
+  url: { ...VERBATIM_INPUT, inputMode: 'url' },
+  phone: { inputMode: 'tel' },
+  decimal: { inputMode: 'decimal' },
+  verbatim: VERBATIM_INPUT,
+};
+
+export default function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  kind,
+  icon,
+  prefix,
+  suffix,
+  trailing,
+  onChange,
+  onFocus,
+  onBlur,
+  style,
+  inputStyle,
+  ...inputProps
+}) {
+  const submitForm = use(SubmitContext);
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocus(event) {
+    setIsFocused(true);
+    onFocus?.(event);
+  }
+
+  function handleBlur(event) {
+    setIsFocused(false);
+    onBlur?.(event);
+  }
+
+  return (
+    <FieldFrame label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
+      <View
+        style={[
+          fieldStyles.box,
+          trailing && styles.boxWithTrailing,
+          Boolean(error) && fieldStyles.invalid,
+          isFocused && fieldStyles.focused,
+          inputProps.readOnly && fieldStyles.readOnly,
+        ]}
+      >
+        {icon && <Icon name={icon} size={18} color="muted" />}
+        {Boolean(prefix) && <Text color="secondary">{prefix}</Text>}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={COLORS.muted}
+          onChangeText={onChange}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          onSubmitEditing={inputProps.multiline ? undefined : () => submitForm?.()}
+          style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
+          {...INPUT_PROPS_BY_KIND[kind]}
+          {...inputProps}
+        />
+        {Boolean(suffix) && <Text color="secondary">{suffix}</Text>}
+        {trailing}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  boxWithTrailing: { paddingRight: 0 },
+  input: {
+    ...TYPOGRAPHY.input,
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.sm,
+    // The surrounding box draws the focus ring.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 104, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+});

@@ -1,0 +1,79 @@
+// Draws toasts above the footer and tab bar. The app has one host, and each open modal its own.
+
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '@constants/theme';
+
+import Text from './Text';
+import { hideToast, presentActiveToast } from './toasts';
+import Touchable from './Touchable';
+
+const FOOTER_CLEARANCE = 84;
+const FOOTER_AND_TABS_CLEARANCE = 140;
+
+function ToastCard({ message, action, isError }) {
+  function runAction() {
+    hideToast();
+    action.onPress();
+  }
+
+  return (
+    <View role={isError ? 'alert' : 'status'} style={[styles.card, isError && styles.error]}>
+      <View style={styles.message}>
+        <Text color="onDark" numberOfLines={4}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Touchable onPress={runAction} style={styles.action}>
+          <Text variant="strong" color="onDarkAccent">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+// The library keeps a hidden toast mounted, where screen readers would still reach it.
+const TOAST_CONFIG = { card: ({ isVisible, props }) => isVisible && <ToastCard {...props} /> };
+
+export default function ToastHost() {
+  const insets = useSafeAreaInsets();
+  // A toast shown in a dialog moves to the host below when that dialog closes.
+  useEffect(() => presentActiveToast, []);
+
+  return (
+    <Toast
+      type="card"
+      config={TOAST_CONFIG}
+      position="bottom"
+      swipeable={false}
+      bottomOffset={insets.bottom + FOOTER_AND_TABS_CLEARANCE}
+      keyboardOffset={FOOTER_CLEARANCE}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    width: '92%',
+    maxWidth: 440,
+    flexDirection: 'row',
+    borderRadius: RADII.dialog,
+    backgroundColor: COLORS.rail,
+    boxShadow: SHADOWS.floating,
+    pointerEvents: 'box-none',
+  },
+  error: { backgroundColor: COLORS.danger },
+  message: {
+    flex: 1,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    pointerEvents: 'none',
+  },
+  action: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingHorizontal: SPACING.lg },
+});

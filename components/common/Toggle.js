@@ -1,0 +1,21 @@
+// The platform's switch in the app's colours. `label` is its accessible name.
+
+import { Switch } from 'react-native';
+
+import { COLORS } from '@constants/theme';
+
+const TRACK_COLORS = { false: COLORS.borderStrong, true: COLORS.accent };
+
+export default function Toggle({ label, value, onChange, disabled }) {
+  return (
+    <Switch
+      aria-label={label}
+      value={value}
+      onValueChange={onChange}
+      disabled={disabled}
+      trackColor={TRACK_COLORS}
+      thumbColor={COLORS.surface}
+      activeThumbColor={COLORS.surface}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+// Shows short notices, errors and Undo offers.
+
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 8000;
+
+let activeToast = null;
+
+/** Shows the active toast in the topmost ToastHost for the rest of its duration. */
+export function presentActiveToast() {
+  const remainingMs = activeToast ? activeToast.expiresAt - Date.now() : 0;
+  if (remainingMs <= 0) return;
+  Toast.show({ type: 'card', props: activeToast.props, visibilityTime: remainingMs });
+}
+
+function showToast(props, durationMs) {
+  activeToast = { props, expiresAt: Date.now() + durationMs };
+  presentActiveToast();
+  AccessibilityInfo.announceForAccessibility(props.message);
+}
+
+export function hideToast() {
+  activeToast = null;
+  Toast.hide();
+}
+
+/** `action` is an optional { label, onPress }. */
+export function showNotice(message, action) {
+  showToast({ message, action }, action ? LONG_DURATION_MS : SHORT_DURATION_MS);
+}
+
+export function showError(message) {
+  showToast({ message, isError: true }, LONG_DURATION_MS);
+}
+
+export function showUndo(message, onUndo) {
+  showNotice(message, { label: 'Undo', onPress: onUndo });
+}

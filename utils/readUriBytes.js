@@ -1,0 +1,9 @@
+// Reads the bytes at a local URI or an HTTP URL on phones.
+
+import { File } from 'expo-file-system';
+
+import { fetchFileBytes } from './fetchFile';
+
+export function readUriBytes(uri) {
+  return /^https?:/.test(uri) ? fetchFileBytes(uri) : new File(uri).bytes();
+}
