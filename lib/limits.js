@@ -12,11 +12,13 @@ export const MAX_FROZEN_DOCUMENT_BYTES = 800 * 1024;
 export const MAX_NAME_LENGTH = 200;
 export const MAX_TEXT_LENGTH = 5000;
 export const MAX_BODY_LENGTH = 50000;
+export const MAX_STORAGE_KEY_LENGTH = 1024;
 
 export const MAX_AMOUNT = '99999999.99';
 export const MAX_TAX_RATE_PCT = 30;
 
 export const MAX_PRICE_LIST_ROW_COUNT = 20000;
+export const MAX_INVITEE_COUNT = 10;
 
 export const FREE_SENDS_PER_MONTH = 3;
 export const MAX_MAILS_PER_DAY = { free: 30, pro: 500 };

@@ -1,0 +1,61 @@
+// Changes to the members of a company: making an admin, removing a member, and leaving.
+
+import { loadAccount } from '../shared/access.js';
+import {
+  deleteDocument,
+  readCollection,
+  readDocument,
+  runTransaction,
+  writeDocument,
+  writeStampedDocument,
+} from '../shared/documents.js';
+import { createRefusal } from '../shared/refusals.js';
+import { getMemberPath, loadAdminAccount } from './memberStore.js';
+import { refreshOwnerFields } from './ownerFields.js';
+import { transferTeamWork } from './workTransfer.js';
+
+function requireNonOwner(company, userId) {
+  if (company.ownerId !== userId) return;
+  const message = 'The company’s owner always stays on the team as an admin.';
+  throw createRefusal('failed-precondition', message, 'company-owner');
+}
+
+export function setAdmin({ userId, admin }, { caller }) {
+  return runTransaction(async (transaction) => {
+    const { company } = await loadAdminAccount(caller.userId, transaction);
+    requireNonOwner(company, userId);
+    const path = getMemberPath(company.id, userId);
+    if (!(await readDocument(path, transaction))) {
+      throw createRefusal('not-found', 'This person is no longer on the team.', 'not-member');
+    }
+    writeDocument(transaction, path, { admin });
+  });
+}
+
+/** Passes the team's work to the owner of `company`, and returns `userId` to their own company. */
+export async function endMembership(company, userId) {
+  requireNonOwner(company, userId);
+  const memberPath = getMemberPath(company.id, userId);
+  if (!(await readDocument(memberPath))) return;
+  const where = [['ownerId', '==', userId]];
+  const [ownCompany] = await readCollection({ path: 'companies', where });
+
+  // The membership ends last, so that a repeat completes an interrupted transfer.
+  await transferTeamWork({ userId, company, ownCompanyId: ownCompany.id });
+  await runTransaction(async (transaction) => {
+    const user = await readDocument(`users/${userId}`, transaction);
+    writeStampedDocument(transaction, `users/${userId}`, user, { companyId: ownCompany.id });
+    deleteDocument(transaction, memberPath);
+  });
+  await refreshOwnerFields(userId);
+}
+
+export async function removeMember({ userId }, { caller }) {
+  const { company } = await loadAdminAccount(caller.userId);
+  await endMembership(company, userId);
+}
+
+export async function leaveTeam({ companyId }, { caller }) {
+  const { company } = await loadAccount(caller.userId);
+  if (company.id === companyId) await endMembership(company, caller.userId);
+}

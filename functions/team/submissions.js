@@ -1,0 +1,58 @@
+// What an assignee does with an assignment: accept it, and submit a bid, estimate or take-off.
+
+import { expectsSubmission, getLiveStatus, isLive } from '../../lib/team/assignments.js';
+import { readDocument, runTransaction } from '../shared/documents.js';
+import { sendPush } from '../shared/push.js';
+import { createRefusal } from '../shared/refusals.js';
+import { getAssignmentPath, saveAssignment } from './assignmentStore.js';
+import { buildSubmissionNotice } from './notices.js';
+
+async function loadOwnAssignment(proposalId, userId, transaction) {
+  const proposal = await readDocument(`proposals/${proposalId}`, transaction);
+  const assignment = await readDocument(getAssignmentPath(proposalId, userId), transaction);
+  if (!assignment || !isLive(assignment) || proposal.deleted) {
+    const message = 'You are no longer assigned to this proposal.';
+    throw createRefusal('permission-denied', message, 'not-assigned');
+  }
+  return { proposal, assignment };
+}
+
+/** Marks the assignment as accepted, with `bid` if there is one. Resolves to the result. */
+async function saveAnswer(transaction, { proposal, assignment }, bid) {
+  const user = await readDocument(`users/${assignment.assigneeId}`, transaction);
+  const acceptedAt = assignment.acceptedAt ?? Date.now();
+  const status = getLiveStatus({ acceptedAt, bid });
+  const answered = { ...assignment, assigneeName: user.name, acceptedAt, bid, status };
+  await saveAssignment(transaction, proposal, answered);
+  return answered;
+}
+
+export function acceptAssignment({ proposalId }, { caller }) {
+  return runTransaction(async (transaction) => {
+    const own = await loadOwnAssignment(proposalId, caller.userId, transaction);
+    if (own.assignment.status === 'invited') await saveAnswer(transaction, own, null);
+  });
+}
+
+function requireMatchingPurpose(assignment, { amount, quantities }) {
+  const isTakeoff = assignment.purpose === 'takeoff';
+  const isComplete = isTakeoff ? quantities.length > 0 : amount !== null;
+  if (expectsSubmission(assignment) && isComplete) return;
+  const message = 'This is not what the assignment asks for now. Open it and check.';
+  throw createRefusal('failed-precondition', message, 'wrong-purpose');
+}
+
+/** A later submission replaces the earlier one. */
+export async function submitBid({ proposalId, bid, requestId }, { caller, services }) {
+  const submission = await runTransaction(async (transaction) => {
+    const own = await loadOwnAssignment(proposalId, caller.userId, transaction);
+    if (own.assignment.bid?.requestId === requestId) return null;
+    requireMatchingPurpose(own.assignment, bid);
+    const storedBid = { ...bid, requestId, submittedAt: Date.now() };
+    return { proposal: own.proposal, assignment: await saveAnswer(transaction, own, storedBid) };
+  });
+  if (!submission) return;
+
+  const { proposal, assignment } = submission;
+  await sendPush(services, proposal.ownerId, buildSubmissionNotice(proposal, assignment));
+}

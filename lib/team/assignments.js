@@ -1,0 +1,64 @@
+// Purposes, permissions and statuses of assignments, and the access that follows from them.
+
+import { groupByField } from '../collections.js';
+
+export const PURPOSE_LABELS = {
+  bid: 'Bid',
+  estimate: 'Estimate',
+  takeoff: 'Take-off',
+  sales: 'Sales',
+  consult: 'Consult',
+};
+
+export const PERM_LABELS = { scope: 'Scope', photos: 'Photos', files: 'Files', pricing: 'Pricing' };
+
+export const PURPOSES = Object.keys(PURPOSE_LABELS);
+export const PERMS = Object.keys(PERM_LABELS);
+export const TEAM_THREAD = 'team';
+
+const SUBMISSION_PURPOSES = ['bid', 'estimate', 'takeoff'];
+
+export function isLive(assignment) {
+  return assignment.status !== 'revoked';
+}
+
+export function expectsSubmission({ purpose }) {
+  return SUBMISSION_PURPOSES.includes(purpose);
+}
+
+export function isAwaitingSubmission(assignment) {
+  return isLive(assignment) && expectsSubmission(assignment) && !assignment.bid;
+}
+
+/** Returns the status that an assignment has unless it is revoked. */
+export function getLiveStatus({ bid, acceptedAt }) {
+  if (bid) return 'submitted';
+  return acceptedAt ? 'accepted' : 'invited';
+}
+
+/** A bidder's thread is private, and is named by the assignment's id, which is their user id. */
+export function getThread({ id, purpose }) {
+  return purpose === 'bid' ? id : TEAM_THREAD;
+}
+
+/** No write marks the expiry of the owner's plan, so the assignment also carries its instant. */
+export function canPostMessages({ messagesEnabled, messagesExpireAt }, now) {
+  return messagesEnabled && !(messagesExpireAt && messagesExpireAt <= now);
+}
+
+/** Returns a Map from each user id with a live assignment to the union of their permissions. */
+export function collectGrants(assignments) {
+  const activeAssignments = assignments.filter((entry) => isLive(entry) && entry.assigneeId);
+  return new Map(
+    [...groupByField(activeAssignments, 'assigneeId')].map(([userId, ownAssignments]) => [
+      userId,
+      PERMS.filter((perm) => ownAssignments.some(({ perms }) => perms.includes(perm))),
+    ]),
+  );
+}
+
+/** Returns the earliest calendar date on which an outstanding submission is due, or null. */
+export function findNextDueDate(assignments) {
+  const dueDates = assignments.filter(isAwaitingSubmission).map(({ dueAt }) => dueAt);
+  return dueDates.filter(Boolean).sort()[0] ?? null;
+}
