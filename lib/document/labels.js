@@ -1,0 +1,58 @@
+// Wording shared by the PDF, the homeowner's page and the live layout.
+
+import { formatLongDate } from '../dates.js';
+import { compareAmounts, formatMoney, formatPercent } from '../money.js';
+import { calculateTotals, formatBallpark, formatPrice } from '../pricing/totals.js';
+
+export const SUPPLY_LABELS = { owner: 'Owner supplies', others: 'By others' };
+
+/** Returns "270108-K7Q", followed by the version from version 2 on. */
+export function formatProposalNumber({ number, version }) {
+  return version > 1 ? `${number}, version ${version}` : number;
+}
+
+export function getChangesTitle({ isChangeOrder }) {
+  return isChangeOrder ? 'Change order' : 'What changed';
+}
+
+/** Returns the kind of document, which is printed above its title. */
+export function getDocumentKind({ pricing, pages }) {
+  if (pricing.method === 'none') return 'Scope review';
+  if (pricing.method === 'ballpark') return 'Ballpark estimate';
+  return pages.some((page) => page.isChangeOrder) ? 'Change order' : 'Proposal';
+}
+
+/** Returns [{ label, value }] for the dates and the duration that are set. */
+export function listScheduleFacts({ validUntil, startDate, duration }) {
+  return [
+    { label: 'Valid until', value: validUntil && formatLongDate(validUntil) },
+    { label: 'Expected start', value: startDate && formatLongDate(startDate) },
+    { label: 'Duration', value: duration },
+  ].filter((fact) => fact.value);
+}
+
+/**
+ * Returns { rows, total }, each { label, value }, or null under the none method. `rows` lead up to
+ * the total, and are empty when the subtotal alone would repeat it.
+ */
+export function summarizePrice(document, upgradeIds) {
+  const { pricing } = document;
+  if (pricing.method === 'none') return null;
+
+  const hasTax = compareAmounts(pricing.taxRatePct, 0) > 0;
+  if (pricing.method === 'ballpark') {
+    const label = hasTax ? 'Ballpark, before tax' : 'Ballpark';
+    return { rows: [], total: { label, value: formatBallpark(pricing) } };
+  }
+
+  const { subtotal, upgrades, taxRatePct, tax, grandTotal } = calculateTotals(document, upgradeIds);
+  const rows = [
+    { label: 'Subtotal', value: formatMoney(subtotal) },
+    ...upgrades.map(({ title, amount }) => ({ label: title, value: formatPrice(amount) })),
+    ...(hasTax ? [{ label: `Tax (${formatPercent(taxRatePct)})`, value: formatMoney(tax) }] : []),
+  ];
+  return {
+    rows: rows.length > 1 ? rows : [],
+    total: { label: 'Total', value: formatMoney(grandTotal) },
+  };
+}
