@@ -16,6 +16,8 @@ export const MAX_STORAGE_KEY_LENGTH = 1024;
 
 export const MAX_AMOUNT = '99999999.99';
 export const MAX_TAX_RATE_PCT = 30;
+export const MAX_QUANTITY = 9999999;
+export const MAX_ROOM_LENGTH_FT = 1000;
 
 export const MAX_PRICE_LIST_ROW_COUNT = 20000;
 export const MAX_INVITEE_COUNT = 10;

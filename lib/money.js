@@ -2,6 +2,7 @@
 
 import Big from 'big.js';
 
+import { parseDecimal } from './decimal.js';
 import { MAX_AMOUNT, MAX_TAX_RATE_PCT } from './limits.js';
 
 const MAX_INPUT_LENGTH = 40;
@@ -10,15 +11,6 @@ const INVISIBLE_CHARACTER_PATTERN = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uF
 
 // "1.250" is 1250 with a European group separator, or 1.25 with a third decimal.
 const AMBIGUOUS_AMOUNT_PATTERN = /^[1-9]\d{0,2}\.\d{3}$/;
-
-// Each pattern captures the integer digits, with their group separators, and the fraction digits.
-const AMOUNT_PATTERNS = [
-  /^(\d*)(?:\.(\d*))?$/,
-  /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/,
-  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
-  /^([1-9]\d{0,2}(?:[ '’]\d{3})+)(?:[.,](\d*))?$/,
-  /^(\d*),(\d{0,2})$/,
-];
 
 function normalizeInput(text) {
   return String(text ?? '')
@@ -38,13 +30,8 @@ function roundToCents(value) {
 
 function parseUnboundedAmount(text) {
   const input = stripCurrency(text);
-  if (!/\d/.test(input) || AMBIGUOUS_AMOUNT_PATTERN.test(input)) return null;
-
-  const match = AMOUNT_PATTERNS.map((pattern) => pattern.exec(input)).find(Boolean);
-  if (!match) return null;
-
-  const [, integerDigits, fractionDigits] = match;
-  return roundToCents(`0${integerDigits.replace(/\D/g, '')}.${fractionDigits || '0'}`);
+  const decimal = AMBIGUOUS_AMOUNT_PATTERN.test(input) ? null : parseDecimal(input);
+  return decimal === null ? null : roundToCents(decimal);
 }
 
 /** Parses "$2,500.5" as '2500.50'. Returns null if `text` is blank, invalid or over the limit. */
