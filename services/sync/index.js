@@ -2,6 +2,7 @@
 
 export { RefusalError } from '../firebase/errors';
 export { buildFirestoreQuery } from './firestoreRemote';
+export { getRootPath } from './paths';
 export { mergeStatuses } from './queries';
 export {
   useCollection,
@@ -24,6 +25,7 @@ export {
   purgeDocuments,
   readCollection,
   readDocument,
+  readJobs,
   restoreDocument,
   retryEdits,
   retryJob,

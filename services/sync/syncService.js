@@ -125,6 +125,7 @@ export function defineJob({ type, run, onDiscard, timeoutMs }) {
     engine.enqueueJob({ type, payload, label, dependsOn });
 }
 
+export const readJobs = () => syncStore.getState().jobs;
 export const retryJob = (jobId) => engine.retryJob(jobId);
 export const discardJob = (jobId) => engine.discardJob(jobId);
 export const waitForJob = (jobId) => engine.waitForJob(jobId);
