@@ -2,8 +2,8 @@
 
 import { File } from 'expo-file-system';
 
-import { fetchFileBytes } from './fetchFile';
+import { fetchFileBytes, isHttpUrl } from './fetchFile';
 
 export function readUriBytes(uri) {
-  return /^https?:/.test(uri) ? fetchFileBytes(uri) : new File(uri).bytes();
+  return isHttpUrl(uri) ? fetchFileBytes(uri) : new File(uri).bytes();
 }

@@ -24,6 +24,7 @@ export { default as ListRow } from './ListRow';
 export { default as LoadingState } from './LoadingState';
 export { default as MoveControls } from './MoveControls';
 export { default as ParsedField } from './ParsedField';
+export { default as PdfViewer } from './PdfViewer';
 export { default as ProgressBar } from './ProgressBar';
 export { default as ProgressCard } from './ProgressCard';
 export { default as QueryState } from './QueryState';

@@ -1,0 +1,50 @@
+// The PDF viewer's zoom level. A pinch changes it, and the centre of the view stays in position.
+
+import { useCallback, useEffect, useState } from 'react';
+import { flushSync } from 'react-dom';
+
+export const MIN_ZOOM = 1;
+export const MAX_ZOOM = 6;
+
+function measurePinchDistance({ touches: [first, second] }) {
+  return second ? Math.hypot(first.clientX - second.clientX, first.clientY - second.clientY) : null;
+}
+
+export function usePdfViewerZoom(scrollerRef) {
+  const [zoom, setZoom] = useState(MIN_ZOOM);
+
+  const multiplyZoom = useCallback(
+    (factor) => {
+      const scroller = scrollerRef.current;
+      const { clientWidth, clientHeight } = scroller;
+      const centerX = (scroller.scrollLeft + clientWidth / 2) / scroller.scrollWidth;
+      const centerY = (scroller.scrollTop + clientHeight / 2) / scroller.scrollHeight;
+      flushSync(() => setZoom((value) => Math.min(Math.max(value * factor, MIN_ZOOM), MAX_ZOOM)));
+      scroller.scrollTo(
+        centerX * scroller.scrollWidth - clientWidth / 2,
+        centerY * scroller.scrollHeight - clientHeight / 2,
+      );
+    },
+    [scrollerRef],
+  );
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const options = { passive: true, signal: controller.signal };
+    let previousDistance = null;
+
+    function trackPinch(event) {
+      const distance = measurePinchDistance(event);
+      if (event.type === 'touchmove' && distance && previousDistance) {
+        multiplyZoom(distance / previousDistance);
+      }
+      previousDistance = distance;
+    }
+
+    scrollerRef.current.addEventListener('touchstart', trackPinch, options);
+    scrollerRef.current.addEventListener('touchmove', trackPinch, options);
+    return () => controller.abort();
+  }, [scrollerRef, multiplyZoom]);
+
+  return { zoom, multiplyZoom };
+}

@@ -1,0 +1,113 @@
+// A row of buttons that add files, with the reason for any refusal.
+//
+// It is inline and not a menu, because iOS cannot present a picker while a modal is closing.
+
+import { useState } from 'react';
+import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
+
+import { Banner, Icon, Row, Text, Touchable } from '@components/common';
+import { COLORS, RADII, SPACING } from '@constants/theme';
+import { useServices } from '@contexts/ServicesContext';
+import { useAsyncAction } from '@hooks/useAsyncAction';
+import { FILE_CATEGORIES } from '@lib/files';
+
+import { pickFiles } from '../pickerService';
+
+const SOURCES = [
+  {
+    id: 'camera',
+    label: 'Camera',
+    icon: 'camera-outline',
+    categories: ['image'],
+    permission: 'Camera',
+  },
+  {
+    id: 'video',
+    label: 'Video',
+    icon: 'videocam-outline',
+    categories: ['video'],
+    permission: 'Camera',
+  },
+  {
+    id: 'library',
+    label: 'Photos',
+    icon: 'images-outline',
+    categories: ['image', 'video'],
+    permission: 'Photo',
+  },
+  { id: 'document', label: 'Files', icon: 'folder-open-outline', categories: FILE_CATEGORIES },
+];
+
+const PICKER_ERROR_MESSAGE = 'Nothing was added. Try again, or add it through Files.';
+
+/** `accept` lists file categories. `onPick` is called with one or more staged FileRefs. */
+export default function FilePickerButtons({
+  accept = FILE_CATEGORIES,
+  isMultiple = false,
+  onPick,
+}) {
+  const { media } = useServices();
+  const [attempt, setAttempt] = useState({});
+  const { run, isBusy, errorMessage } = useAsyncAction(async (source) => {
+    setAttempt({ source });
+    const { files, problems, isDenied } = await pickFiles(source.id, { accept, isMultiple });
+    setAttempt({ source, problems, isDenied });
+    if (files.length > 0) await onPick(files);
+  });
+
+  if (!media.isAvailable) {
+    return (
+      <Banner message="Adding photos and files isn’t available in this version of Miterline." />
+    );
+  }
+
+  const sources = SOURCES.filter(({ categories }) =>
+    categories.some((category) => accept.includes(category)),
+  );
+  return (
+    <View style={styles.container}>
+      <Banner
+        tone="danger"
+        message={errorMessage ? PICKER_ERROR_MESSAGE : attempt.problems?.join('\n')}
+      />
+      {attempt.isDenied && (
+        <Banner
+          tone="warning"
+          title={`${attempt.source.permission} access is off`}
+          message="Allow it in Settings, or add a file through Files."
+          action={{ label: 'Open Settings', onPress: () => Linking.openSettings() }}
+        />
+      )}
+      <Row align="stretch" role="group" aria-label="Add a file">
+        {sources.map((source) => (
+          <Touchable key={source.id} onPress={() => run(source)} style={styles.button}>
+            {isBusy && attempt.source === source ? (
+              <ActivityIndicator aria-hidden color={COLORS.accent} />
+            ) : (
+              <Icon name={source.icon} color="heading" />
+            )}
+            <Text variant="label" color="heading">
+              {source.label}
+            </Text>
+          </Touchable>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.md },
+  button: {
+    flex: 1,
+    minHeight: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: COLORS.borderStrong,
+    backgroundColor: COLORS.surface,
+  },
+});
