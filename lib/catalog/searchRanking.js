@@ -2,7 +2,7 @@
 import { listNames } from './searchIndex.js';
 import { tokenizeText } from './searchTerms.js';
 
-const FIELD_WEIGHTS = { item: 1, alias: 0.92, option: 0.85, module: 0.75 };
+const FIELD_WEIGHTS = { item: 1, alias: 0.96, option: 0.85, module: 0.75 };
 const PHRASE_WEIGHTS = { item: 0.55, alias: 0.45, option: 0.4, module: 0.45 };
 const ITEM_ORDER_PENALTY = 0.02;
 const OPTION_TIE_BREAK = 0.01;

@@ -11,8 +11,9 @@ const FILLER_TERMS = new Set(
 // Verbs that select a trade. They are frequent in the catalog, yet decide what a query means.
 const TRADE_VERBS = new Set('demo frame insulate paint relocate remove repaint stain'.split(' '));
 
-// Two-word verbs, mapped to the one word that the catalog uses.
+// Spaced dimensions and multi-word verbs, mapped to the one word that the catalog uses.
 const QUERY_REWRITES = [
+  [/(\d) ?[x×] ?(?=\d)/gi, '$1x'],
   [/\b((tear|rip|take)[ -]?(out|down|up)|pull up|knock out)\b/gi, 'remove'],
   [/\b(remove (and|&) replace|r ?& ?r)(?= \w)/gi, 'replace'],
   [/\bsupply (and|&) install\b/gi, 'install'],
@@ -49,20 +50,26 @@ function toSingular(word) {
   return word.slice(0, -1);
 }
 
-export function tokenizeText(text) {
-  return text
+function splitWords(text) {
+  const foldedText = text
     .toLowerCase()
     .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .split(/[^\p{L}\p{N}]+/u)
-    .filter((word) => word !== '' && !STOP_WORDS.has(word))
+    .replace(/[\u0300-\u036f'’]/g, '');
+  return foldedText.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+export function tokenizeText(text) {
+  return splitWords(text)
+    .filter((word) => !STOP_WORDS.has(word))
     .map(toSingular);
 }
 
 export function tokenizeQuery(query) {
-  return tokenizeText(
+  const terms = tokenizeText(
     QUERY_REWRITES.reduce((text, [pattern, word]) => text.replace(pattern, word), query),
   );
+  // A lone stop word is the start of a longer word: "to" is typed on the way to "toilet".
+  return terms.length > 0 ? terms : splitWords(query).slice(-1);
 }
 
 export function isFillerTerm(term) {
