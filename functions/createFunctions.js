@@ -1,5 +1,7 @@
 // Wires each handler to its trigger.
 
+import { createAccount, NEW_ACCOUNT_SCHEMA } from './account.js';
+import { RECEIPT_SCHEMA, redeemReceipt } from './plan.js';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 
 import {
@@ -20,6 +22,8 @@ export function createFunctions(services) {
   const createCallable = createCallableFactory(services);
 
   return {
+    createAccount: createCallable(NEW_ACCOUNT_SCHEMA, createAccount),
+    redeemReceipt: createCallable(RECEIPT_SCHEMA, redeemReceipt),
     checkMediaUse: createCallable(MEDIA_USE_SCHEMA, checkMediaUse),
 
     updateOffer: createCallable(OFFER_ACTION_SCHEMA, updateOffer),

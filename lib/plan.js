@@ -1,5 +1,8 @@
 // Which plan a company is on, and the month in which a send is counted.
 
+/** The id of the Pro subscription in the app stores. */
+export const PRO_PRODUCT_ID = 'pro';
+
 /** Returns 'pro' or 'free'. A pro plan whose `planExpiresAt` is not after `now` is free. */
 export function getEffectivePlan({ plan, planExpiresAt }, now) {
   const isExpired = Boolean(planExpiresAt) && planExpiresAt <= now;
