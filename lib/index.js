@@ -2,3 +2,5 @@
 
 export { grandTotal, parseAmount } from './money.js';
 export { searchCatalog } from './catalog/search.js';
+export { keywordMatches } from './scope/keywords.js';
+export { parseLength } from './scope/length.js';
