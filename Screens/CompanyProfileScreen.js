@@ -1,7 +1,7 @@
 // The Company profile route.
 
-import { Screen } from '@components/common';
+import { CompanyProfileView } from '@modules/account';
 
 export default function CompanyProfileScreen() {
-  return <Screen title="Company profile" />;
+  return <CompanyProfileView />;
 }

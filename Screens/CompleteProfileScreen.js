@@ -1,7 +1,7 @@
-// The Finish signing up route.
+// The route of a signed-in user who has no profile yet.
 
-import { Screen } from '@components/common';
+import { CompleteProfileView } from '@modules/account';
 
 export default function CompleteProfileScreen() {
-  return <Screen title="Finish signing up" />;
+  return <CompleteProfileView />;
 }

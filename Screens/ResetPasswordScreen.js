@@ -1,7 +1,7 @@
 // The Reset password route.
 
-import { Screen } from '@components/common';
+import { ResetPasswordView } from '@modules/account';
 
-export default function ResetPasswordScreen() {
-  return <Screen title="Reset password" />;
+export default function ResetPasswordScreen({ route }) {
+  return <ResetPasswordView initialEmail={route.params?.email} />;
 }

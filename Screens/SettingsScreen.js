@@ -1,7 +1,13 @@
-// The Settings route.
+// The Settings tab. When wide, the plan is shown beside it.
 
-import { Screen } from '@components/common';
+import { Screen, TwoPane } from '@components/common';
+import { SettingsView } from '@modules/account';
+import { PlanRow, PlanView } from '@modules/plan';
 
 export default function SettingsScreen() {
-  return <Screen title="Settings" />;
+  return (
+    <Screen title="Settings" hasBackdrop>
+      <TwoPane primary={<SettingsView planRow={<PlanRow />} />} secondary={<PlanView />} />
+    </Screen>
+  );
 }

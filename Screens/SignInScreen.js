@@ -1,7 +1,7 @@
 // The Sign in route.
 
-import { Screen } from '@components/common';
+import { SignInView } from '@modules/account';
 
 export default function SignInScreen() {
-  return <Screen title="Sign in" />;
+  return <SignInView />;
 }

@@ -1,7 +1,7 @@
 // The Sign up route.
 
-import { Screen } from '@components/common';
+import { SignUpView } from '@modules/account';
 
 export default function SignUpScreen() {
-  return <Screen title="Sign up" />;
+  return <SignUpView />;
 }

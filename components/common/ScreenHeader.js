@@ -18,7 +18,7 @@ function BackButton({ backTo }) {
   function goBack() {
     // Only a route opened by a link or a reload has a `path`. Below it are just the tabs.
     const isParentMissing = route.path && navigation.getState().index <= 1;
-    if (backTo && isParentMissing) navigation.replace(backTo.name, backTo.params);
+    if (backTo && isParentMissing) navigation.popTo(backTo.name, backTo.params);
     else navigation.goBack();
   }
 

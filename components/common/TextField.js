@@ -21,6 +21,14 @@ const INPUT_PROPS_BY_KIND = {
   verbatim: VERBATIM_INPUT,
 };
 
+function getEnterKeyProps({ multiline, onNext, submitForm }) {
+  if (multiline) return null;
+  if (onNext)
+    return { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => onNext() };
+  return { onSubmitEditing: () => submitForm?.() };
+}
+
+/** Enter calls `onNext` if it is given, and otherwise submits the surrounding form. */
 export default function TextField({
   label,
   isLabelHidden,
@@ -34,6 +42,7 @@ export default function TextField({
   onChange,
   onFocus,
   onBlur,
+  onNext,
   style,
   inputStyle,
   ...inputProps
@@ -71,8 +80,8 @@ export default function TextField({
           onChangeText={onChange}
           onFocus={handleFocus}
           onBlur={handleBlur}
-          onSubmitEditing={inputProps.multiline ? undefined : () => submitForm?.()}
           style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
+          {...getEnterKeyProps({ multiline: inputProps.multiline, onNext, submitForm })}
           {...INPUT_PROPS_BY_KIND[kind]}
           {...inputProps}
         />

@@ -1,0 +1,52 @@
+// The root component: fonts, providers and the error boundary. An entry point hands in `services`.
+
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ErrorBoundary, LoadingState, ToastHost } from '@components/common';
+import { COLORS } from '@constants/theme';
+import { ServicesContext } from '@contexts/ServicesContext';
+import { SessionWatcher } from '@modules/account';
+import RootNavigator from '@navigation/RootNavigator';
+
+const FONT_SOURCES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, ...Ionicons.font };
+
+SplashScreen.preventAutoHideAsync();
+
+export default function App({ services }) {
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  // If a font fails to load, the system font takes its place.
+  const areFontsSettled = areFontsLoaded || Boolean(fontError);
+
+  useEffect(() => {
+    if (areFontsSettled) SplashScreen.hide();
+  }, [areFontsSettled]);
+
+  return (
+    <ServicesContext value={services}>
+      <SafeAreaProvider style={styles.root}>
+        <KeyboardProvider>
+          <StatusBar style="dark" />
+          <ErrorBoundary>
+            <SessionWatcher />
+            {areFontsSettled ? <RootNavigator /> : <LoadingState />}
+          </ErrorBoundary>
+          <ToastHost />
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </ServicesContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { backgroundColor: COLORS.background },
+});

@@ -1,0 +1,7 @@
+// The plan: its status, the gate in front of Pro features, and purchases.
+
+export { default as PlanRow } from './components/PlanRow';
+export { default as PlanView } from './PlanView';
+export { default as UpsellHost } from './UpsellHost';
+export { requirePro } from './upsellStore';
+export { usePlan } from './usePlan';

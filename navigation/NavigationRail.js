@@ -1,0 +1,90 @@
+// The navy rail that replaces the bottom tabs when wide, and stays beside detail screens.
+
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BrandMark, Icon, Row, Text, Touchable } from '@components/common';
+import { COLORS, RADII, SIZES, SPACING } from '@constants/theme';
+import { useAccount } from '@modules/account';
+
+import { TAB_ROUTES } from './routeTable';
+
+function RailItem({ route, isSelected, onPress }) {
+  const color = isSelected ? 'onDark' : 'onDarkMuted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.item, isSelected && styles.selectedItem]}
+    >
+      {isSelected && <View style={styles.selectionBar} />}
+      <Icon name={route.icon} color={color} />
+      <Text variant="strong" color={color}>
+        {route.title}
+      </Text>
+    </Touchable>
+  );
+}
+
+export default function NavigationRail({ selectedName, onSelect }) {
+  const { user, company } = useAccount();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      role="navigation"
+      style={[styles.rail, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
+      <Row gap="xs" style={styles.brand}>
+        <BrandMark size={36} />
+        <Text variant="header" color="onDark">
+          Miterline
+        </Text>
+      </Row>
+      <View role="tablist" aria-label="Main" style={styles.items}>
+        {TAB_ROUTES.map((route) => (
+          <RailItem
+            key={route.name}
+            route={route}
+            isSelected={route.name === selectedName}
+            onPress={() => onSelect(route.name)}
+          />
+        ))}
+      </View>
+      <View style={styles.account}>
+        <Text variant="strong" color="onDark" numberOfLines={1}>
+          {user.name}
+        </Text>
+        <Text variant="caption" color="onDarkMuted" numberOfLines={1}>
+          {company.name}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: { width: SIZES.rail, paddingHorizontal: SPACING.sm, backgroundColor: COLORS.rail },
+  brand: { minHeight: SIZES.header, paddingHorizontal: SPACING.sm },
+  items: { flex: 1, gap: SPACING.xs, paddingTop: SPACING.lg },
+  item: {
+    minHeight: SIZES.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    overflow: 'hidden',
+    borderRadius: RADII.control,
+  },
+  selectedItem: { backgroundColor: COLORS.onDarkFill },
+  selectionBar: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: 4,
+    backgroundColor: COLORS.accent,
+  },
+  account: { padding: SPACING.lg },
+});

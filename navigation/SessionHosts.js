@@ -1,0 +1,11 @@
+// The components that are mounted once while a user is signed in: listeners and shared dialogs.
+
+import { UpsellHost } from '@modules/plan';
+
+export default function SessionHosts() {
+  return (
+    <>
+      <UpsellHost />
+    </>
+  );
+}
