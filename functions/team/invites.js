@@ -13,8 +13,6 @@ import { consumeMailQuota } from '../shared/rateLimits.js';
 import { createRefusal } from '../shared/refusals.js';
 import { buildAppUrl } from '../shared/settings.js';
 
-const SIGN_IN_LINK_PATH = '/sign-in-link';
-
 export function getInviteId({ kind, targetId, email }) {
   return createHash('sha256').update(`${kind}/${targetId}/${email}`).digest('hex');
 }
@@ -43,7 +41,8 @@ async function findVerifiedUserId(email) {
 
 async function buildMailAction({ email, recipientId, path }) {
   if (recipientId) return { label: 'Open in Miterline', url: buildAppUrl(path) };
-  const settings = { url: buildAppUrl(SIGN_IN_LINK_PATH), handleCodeInApp: true };
+  const continueUrl = buildAppUrl(`/sign-in-link?next=${encodeURIComponent(path)}`);
+  const settings = { url: continueUrl, handleCodeInApp: true };
   const url = await getAdminAuth().generateSignInWithEmailLink(email, settings);
   return { label: 'Sign in to Miterline', url };
 }

@@ -1,5 +1,7 @@
 // Field schemas from which the form and callable schemas are composed.
 
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 
 import { MAX_NAME_LENGTH } from '../limits.js';
@@ -34,4 +36,9 @@ export const EMAIL_SCHEMA = v.pipe(OPTIONAL_EMAIL_SCHEMA, v.nonEmpty(EMAIL_MESSA
 /** A Firestore document id: one path segment, so it cannot address another document. */
 export const ID_SCHEMA = v.pipe(v.string(), v.regex(/^[A-Za-z\d][\w-]{0,127}$/));
 
-export const CALENDAR_DATE_SCHEMA = v.pipe(v.string(), v.isoDate('Choose a date.'));
+// isoDate checks only the format, and accepts February 31.
+export const CALENDAR_DATE_SCHEMA = v.pipe(
+  v.string(),
+  v.isoDate('Choose a date.'),
+  v.check((calendarDate) => isValid(parseISO(calendarDate)), 'Choose a date.'),
+);

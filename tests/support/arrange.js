@@ -1,0 +1,4 @@
+// Tests arrange their data with the same functions as the development seed.
+
+export * from '../../dev/seed/arrangers.js';
+export * from '../../dev/seed/teamArrangers.js';
