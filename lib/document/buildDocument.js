@@ -68,8 +68,7 @@ export function buildProposalDocument({
       standardInfo,
       customPages,
       attachments,
-      previousVersion,
-      acceptedVersion,
+      baseVersion: acceptedVersion ?? previousVersion,
     }),
   };
 }

@@ -2,7 +2,7 @@
 
 import { hasFixedPrice } from '../pricing/methods.js';
 import { compareDocuments } from './changes.js';
-import { DEFAULT_INTRO } from './defaults.js';
+import { DEFAULT_CHANGE_ORDER_INTRO, DEFAULT_INTRO } from './defaults.js';
 import { arrangePages } from './pages.js';
 import { isPdfFile } from './traversal.js';
 
@@ -29,16 +29,17 @@ function buildCover({ customPage }, { proposal, attachments, clientName }) {
   };
 }
 
-function buildIntro({ customPage }, { clientName }) {
-  const intro = customPage?.body?.trim() ? customPage : DEFAULT_INTRO;
+function buildIntro({ customPage }, { clientName, baseVersion }) {
+  const defaultIntro =
+    baseVersion?.status === 'accepted' ? DEFAULT_CHANGE_ORDER_INTRO : DEFAULT_INTRO;
+  const intro = customPage?.body?.trim() ? customPage : defaultIntro;
   return {
     title: fillClientName(intro.title, clientName),
     body: fillClientName(intro.body, clientName),
   };
 }
 
-function buildChanges(page, { content, previousVersion, acceptedVersion }) {
-  const baseVersion = acceptedVersion ?? previousVersion;
+function buildChanges(page, { content, baseVersion }) {
   if (!baseVersion) return null;
 
   const { entries, price } = compareDocuments(JSON.parse(baseVersion.documentJson), content);

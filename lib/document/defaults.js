@@ -15,6 +15,15 @@ export const DEFAULT_INTRO = {
   ].join('\n\n'),
 };
 
+export const DEFAULT_CHANGE_ORDER_INTRO = {
+  title: 'An update to your project',
+  body: [
+    'Dear {client},',
+    'This change order revises the proposal that you accepted. The following pages describe the whole job as it now stands.',
+    'Please look it over, and tell us if anything is not as we discussed.',
+  ].join('\n\n'),
+};
+
 /** Returns the layout fields of a new proposal. `pageDefaults` is the user's last arrangement. */
 export function createProposalDefaults({ pageDefaults, today }) {
   return {

@@ -10,7 +10,7 @@ const BACKGROUND_COLOR = rgb(1, 1, 1);
 const BACKGROUND_PADDING = 4;
 
 // The baseline of the footer's first line.
-const BASELINE = FOOTER_OFFSET + FOOTER_HEIGHT - 14.25;
+const BASELINE = FOOTER_OFFSET + FOOTER_HEIGHT - 13.5;
 
 /** Converts offsets from the displayed bottom right corner to the page's own coordinates. */
 function toPagePosition(page, { fromRight, fromBottom }) {

@@ -15,13 +15,15 @@ function createTokens(brandColor) {
 }`;
 }
 
-// Ligatures and contextual alternates are off, so that text copied from the PDF is as typed.
+// For text copied from the PDF, ligatures are off and text boxes are positioned: positioned boxes
+// are painted in source order, whereas floats are painted before all other text.
 const TEXT_STYLES = `
 * { box-sizing: border-box; margin: 0; }
 body {
   color: var(--body); line-height: 1.45; overflow-wrap: anywhere; font-variant-ligatures: none;
   font-family: Inter, -apple-system, Roboto, 'Segoe UI', 'Helvetica Neue', Arial, sans-serif;
 }
+h1, h2, h3, p, dl { position: relative; }
 h1, h2, h3, .strong { color: var(--heading); font-weight: 600; }
 b { color: var(--heading); font-weight: 500; }
 h1 { font-size: 2rem; line-height: 1.15; letter-spacing: -0.02em; }
@@ -47,7 +49,7 @@ const HEADER_STYLES = `
 .title { margin-top: 1.8rem; }
 .facts { display: flex; gap: 1.5rem; margin-top: 1.2rem; padding: 1.1rem 1.3rem; background: var(--surface); border-radius: 4px; }
 .client { flex: 2; }
-.fact-grid { flex: 4; display: grid; grid-template-columns: repeat(3, auto); gap: 0.7rem 1.2rem; align-content: start; }
+.fact-grid { flex: 3; display: grid; grid-template-columns: repeat(3, auto); gap: 0.7rem 1.2rem; align-content: start; }
 `;
 
 // Section headings float, because WebKit slices lines of text in a flex item that spans pages.
@@ -65,12 +67,12 @@ const SCOPE_STYLES = `
 .trade + .trade .trade-heading { border-top: 1px solid var(--border); }
 .trade-heading h3 { float: left; width: 21%; color: var(--brand-text); }
 .trade-heading .amount { float: right; color: var(--heading); font-weight: 600; }
-.line, .line-detail, .topic-text { margin-left: 23%; }
-.line, .line-detail, .clause { padding: 0 0 0.2rem 1rem; }
+.line, .line-detail, .topic-text { margin-left: 25%; }
+.line, .line-detail, .clause { padding-bottom: 0.24rem; }
+.line, .clause { display: list-item; }
+.clause { margin-left: 1.1rem; }
 .priced-sections .line, .priced-sections .line-detail { margin-right: 16%; }
-.line::before, .clause::before {
-  content: ''; float: left; width: 0.28rem; height: 0.28rem; margin: 0.6rem 0 0 -1rem; background: var(--rule);
-}
+::marker { color: var(--rule); }
 .mark {
   padding: 0.1rem 0.4rem; border-radius: 3px; background: var(--surface);
   color: var(--secondary); font-size: 0.8rem; font-weight: 500; white-space: nowrap;
@@ -82,8 +84,9 @@ const SCOPE_STYLES = `
 }
 .exclusions .heading { border: 0; }
 .exclusions h2 { color: var(--warning); }
-.exclusions .clause::before { background: var(--warning); }
-.terms { font-size: 0.92rem; }
+.exclusions ::marker { color: var(--warning); }
+.terms, .clause { font-size: 0.94rem; }
+.quantity { white-space: nowrap; }
 `;
 
 const PRICE_STYLES = `
@@ -92,8 +95,10 @@ const PRICE_STYLES = `
 .row-note { max-width: 40%; color: var(--secondary); text-align: right; }
 .row .amount { min-width: 6.5rem; }
 .row.strong { border: 0; }
+.totals { background: var(--surface); }
+.totals .row { padding-inline: 1.3rem; }
 .grand-total {
-  align-items: center; margin-top: -1px; padding: 0.9rem 1.3rem; border: 0;
+  align-items: center; margin-top: -1px; padding-block: 0.9rem; border: 0;
   background: var(--brand); color: var(--on-brand); font-size: 1.15rem; font-weight: 600;
 }
 .grand-total .amount { font-size: 1.7rem; letter-spacing: -0.02em; }
@@ -112,8 +117,8 @@ const PRICE_STYLES = `
 
 const PHOTO_AND_SIGNATURE_STYLES = `
 .photo-row { display: grid; grid-template-columns: repeat(3, 1fr); gap: 0.7rem; padding-top: 0.7rem; }
-.photo { position: relative; aspect-ratio: 4 / 3; background: var(--surface); }
-.photo img { position: absolute; width: 100%; height: 100%; object-fit: contain; }
+.photo { position: relative; aspect-ratio: 1; background: var(--surface); }
+.photo img { position: absolute; width: 100%; height: 100%; object-fit: cover; }
 .signers { display: flex; gap: 1rem 2.5rem; margin-top: 0.4rem; }
 .signer { flex: 1; }
 .signature-space { display: flex; align-items: flex-end; min-height: 4rem; border-bottom: 1px solid var(--secondary); }
@@ -136,7 +141,8 @@ const NARROW_SCREEN_STYLES = `
   .fact-grid { grid-template-columns: 1fr 1fr; }
   .trade-heading { display: flex; justify-content: space-between; gap: 1rem; margin-bottom: 0.3rem; }
   .trade-heading h3 { width: auto; }
-  .block .line, .block .line-detail, .topic-text { margin-inline: 0; }
+  .block .line, .block .line-detail { margin-inline: 1.1rem 0; }
+  .topic-text { margin-left: 0; }
   .row .amount { min-width: 0; }
   .grand-total .row-label { flex: auto; }
   .grand-total .amount { font-size: 1.3rem; white-space: normal; }

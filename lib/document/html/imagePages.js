@@ -4,6 +4,7 @@ import { html } from '../../html.js';
 import { renderHeadedBlocks, renderHeading } from './blocks.js';
 
 const PHOTOS_PER_ROW = 3;
+const MAX_UNBREAKABLE_ROW_COUNT = 2;
 
 export function renderPhotosPage({ files }, { images }) {
   const photos = files
@@ -22,7 +23,7 @@ export function renderPhotosPage({ files }, { images }) {
       ${photos.slice(startIndex, startIndex + PHOTOS_PER_ROW)}
     </div>`;
   });
-  return html`<section class="block">
+  return html`<section class="block ${rows.length <= MAX_UNBREAKABLE_ROW_COUNT && 'unbreakable'}">
     ${renderHeadedBlocks(renderHeading('Job photos'), rows)}
   </section>`;
 }

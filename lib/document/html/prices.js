@@ -32,8 +32,10 @@ function listProductRows({ pricing, groups }) {
 export function renderPrice(document, upgradeIds) {
   const summary = summarizePrice(document, upgradeIds);
   if (!summary) return null;
-  const blocks = [...listProductRows(document).map(renderAmountRow), renderTotals(summary)];
-  return html`<section class="block unbreakable">${renderHeading('Price')}${blocks}</section>`;
+  const rows = [...listProductRows(document), ...summary.rows];
+  return html`<section class="block unbreakable">
+    ${rows.length > 0 && renderHeading('Price')} ${renderTotals({ rows, total: summary.total })}
+  </section>`;
 }
 
 function describeAllowance({ group, line, total }) {

@@ -12,7 +12,9 @@ const FOOTER_HEIGHT_PX = Math.floor(FOOTER_HEIGHT / MAX_POINTS_PER_PIXEL);
 
 export const PRINT_STYLES = `
 @page { size: ${PAGE_SIZE.width}pt ${PAGE_SIZE.height}pt; margin: ${top}pt ${right}pt ${bottom}pt ${left}pt; }
-html { font-size: 13px; -webkit-text-size-adjust: 100%; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+html { font-size: 12.5px; text-rendering: geometricPrecision; -webkit-text-size-adjust: 100%; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+body { padding: 0 1px; }
+.page-signature { break-before: avoid; }
 .new-sheet { page-break-before: always; }
 .new-sheet > .block:first-child, .page:first-child > .block:first-child { margin-top: 0; }
 
@@ -28,10 +30,10 @@ html { font-size: 13px; -webkit-text-size-adjust: 100%; -webkit-print-color-adju
 .cover-text h1 { color: inherit; font-size: 3.2rem; line-height: 1.08; letter-spacing: -0.025em; }
 .cover-text h1.long { font-size: 1.9rem; line-height: 1.2; }
 .tagline { margin-top: 1rem; font-size: 1.1rem; }
-.cover-facts { display: grid; grid-template-columns: 5fr 4fr 3fr; gap: 1.8rem; padding-top: 2.2rem; }
+.cover-facts { display: grid; grid-template-columns: 5fr 4fr auto; gap: 1.8rem; padding-top: 2.2rem; }
 .cover-facts .strong { margin: 0.2rem 0; font-size: 1.25rem; line-height: 1.25; }
 
-.letter { margin: 5rem 11% 0; font-size: 1.12rem; line-height: 1.6; }
+.letter { margin: 7rem 11% 0; font-size: 1.18rem; line-height: 1.6; }
 .letter h1 { margin-top: 0.5rem; }
 .letter-body { margin-top: 2rem; }
 .letter-sender { margin-top: 2.4rem; padding-left: 1rem; border-left: 2px solid var(--brand); font-size: 1rem; line-height: 1.5; }

@@ -4,6 +4,7 @@ import { html, trustMarkup } from '../../html.js';
 import { renderChangesPage } from './changesPage.js';
 import { createContentStyles } from './contentStyles.js';
 import { renderCoverPage } from './coverPage.js';
+import { FONT_STYLES } from './fonts/fontStyles.js';
 import { renderPhotosPage, renderUploadPage } from './imagePages.js';
 import { renderFooter } from './letterhead.js';
 import { PRINT_STYLES } from './printStyles.js';
@@ -33,14 +34,15 @@ export function listPrintedPages({ pages }, acceptance) {
 function renderPages(pages, context) {
   return pages
     .map((page) => ({
-      layout: PAGE_LAYOUTS[page.kind],
+      kind: page.kind,
       markup: PAGE_LAYOUTS[page.kind].render(page, context),
     }))
     .filter(({ markup }) => markup)
-    .map(({ layout, markup }, index, renderedPages) => {
+    .map(({ kind, markup }, index, renderedPages) => {
       const isNewSheet =
-        index > 0 && (layout.startsSheet || renderedPages[index - 1].layout.endsSheet);
-      return html`<div class="page ${isNewSheet && 'new-sheet'}">${markup}</div>`;
+        index > 0 &&
+        (PAGE_LAYOUTS[kind].startsSheet || PAGE_LAYOUTS[renderedPages[index - 1].kind].endsSheet);
+      return html`<div class="page page-${kind} ${isNewSheet && 'new-sheet'}">${markup}</div>`;
     });
 }
 
@@ -57,7 +59,7 @@ export function renderProposalHtml(
     hasFooterSheet = false,
   } = {},
 ) {
-  const styles = createContentStyles(document.company.brandColor) + PRINT_STYLES;
+  const styles = FONT_STYLES + createContentStyles(document.company.brandColor) + PRINT_STYLES;
   return String(
     html`<!doctype html>
       <html lang="en">

@@ -9,6 +9,15 @@ import { renderHeadedBlocks, renderHeading, renderParagraphs } from './blocks.js
 // A section with at most this many paragraphs moves to the next page whole.
 const MAX_UNBREAKABLE_PARAGRAPH_COUNT = 5;
 
+const QUANTITY_PATTERN = /(\d[\d,.]{0,16} [A-Z]{2,4}\b)/;
+
+// Splitting on a capturing pattern puts each quantity with its unit at an odd index.
+function renderWithUnbrokenQuantities(text) {
+  return text
+    .split(QUANTITY_PATTERN)
+    .map((part, index) => (index % 2 === 1 ? html`<span class="quantity">${part}</span>` : part));
+}
+
 function renderMarks({ supply, allowance }) {
   return [SUPPLY_LABELS[supply], allowance && `Allowance ${formatAllowance(allowance)}`]
     .filter(Boolean)
@@ -18,8 +27,9 @@ function renderMarks({ supply, allowance }) {
 function renderLineParagraphs(line) {
   const [firstLine, ...otherLines] = line.text.trim().split('\n');
   const label = firstLine.startsWith(line.label) ? line.label : '';
+  const description = renderWithUnbrokenQuantities(firstLine.slice(label.length));
   return [
-    html`<p class="line"><b>${label}</b>${firstLine.slice(label.length)}${renderMarks(line)}</p>`,
+    html`<p class="line"><b>${label}</b>${description}${renderMarks(line)}</p>`,
     ...renderParagraphs(otherLines.join('\n')).map(
       (paragraph) => html`<div class="line-detail">${paragraph}</div>`,
     ),

@@ -66,8 +66,7 @@ export function renderSignaturePage(page, { document, acceptance }) {
   const totals = calculateTotals(document);
   if (!totals) return null;
 
-  const upgradeClause =
-    document.pricing.upgrades.length > 0 && ', plus any upgrades I have checked';
+  const upgradeClause = document.pricing.upgrades.length > 0 && ', plus checked upgrades';
   return html`<section class="block unbreakable">
     ${renderHeading('Acceptance')}
     <p class="spaced">

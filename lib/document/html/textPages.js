@@ -5,6 +5,8 @@ import { html } from '../../html.js';
 import { renderDotted, renderHeadedBlocks, renderHeading, renderParagraphs } from './blocks.js';
 import { renderLetterhead } from './letterhead.js';
 
+const MAX_UNBREAKABLE_TERMS_LENGTH = 1200;
+
 export function renderIntroPage({ title, body }, { document, images }) {
   const { company, sender } = document;
   return html`${renderLetterhead(document, images)}
@@ -33,7 +35,9 @@ export function renderStandardInfoPage({ items }) {
 }
 
 export function renderTermsPage({ body }) {
-  return html`<section class="block terms">
+  return html`<section
+    class="block terms ${body.length <= MAX_UNBREAKABLE_TERMS_LENGTH && 'unbreakable'}"
+  >
     ${renderHeadedBlocks(renderHeading('Terms'), renderParagraphs(body))}
   </section>`;
 }
