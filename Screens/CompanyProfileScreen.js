@@ -1,7 +1,31 @@
-// The Company profile route.
+// The Company profile route, with the logo handled by the files module.
 
-import { CompanyProfileView } from '@modules/account';
+import { StyleSheet } from 'react-native';
+
+import { showUndo } from '@components/common';
+import { CompanyProfileView, LogoField, useAccount } from '@modules/account';
+import { FilePickerButtons, FileThumbnail, saveFile } from '@modules/files';
 
 export default function CompanyProfileScreen() {
-  return <CompanyProfileView />;
+  const { id, logo } = useAccount().company;
+
+  function saveLogo(file, previousFile) {
+    saveFile({ path: `companies/${id}`, field: 'logo', kind: 'logo', file, previousFile });
+  }
+
+  function removeLogo() {
+    saveLogo(null, logo);
+    showUndo('Logo removed.', () => saveLogo(logo, null));
+  }
+
+  const logoField = (
+    <LogoField
+      preview={
+        logo && <FileThumbnail file={logo} contentFit="contain" style={StyleSheet.absoluteFill} />
+      }
+      picker={<FilePickerButtons accept={['image']} onPick={([file]) => saveLogo(file, logo)} />}
+      onRemove={removeLogo}
+    />
+  );
+  return <CompanyProfileView logoField={logoField} />;
 }

@@ -7,6 +7,7 @@ import { PRO_PRODUCT_ID } from '../lib/plan.js';
 import { loadAccount } from './shared/access.js';
 import { readDocument, runTransaction, writeDocument } from './shared/documents.js';
 import { createRefusal } from './shared/refusals.js';
+import { refreshMessagesEnabled } from './team/ownerFields.js';
 
 const MAX_RECEIPT_LENGTH = 200_000;
 
@@ -46,22 +47,27 @@ async function isUsedByAnotherCompany(transaction, redemptionPath, companyId) {
   return otherCompany !== null;
 }
 
-export async function redeemReceipt({ receipt }, { caller, services }) {
-  const { receiptId, expiresAt } = await verifyReceipt(services.receiptVerifier, receipt);
+/** Resolves to the id of the company that the subscription now serves. */
+async function applySubscription(transaction, userId, { receiptId, expiresAt }) {
+  const { company, plan } = await loadAccount(userId, transaction);
   const redemptionPath = getRedemptionPath(receiptId);
+  if (await isUsedByAnotherCompany(transaction, redemptionPath, company.id)) {
+    throw createReceiptRefusal('receipt-in-use');
+  }
+  writeDocument(transaction, redemptionPath, { companyId: company.id });
 
-  await runTransaction(async (transaction) => {
-    const { company, plan } = await loadAccount(caller.userId, transaction);
-    if (await isUsedByAnotherCompany(transaction, redemptionPath, company.id)) {
-      throw createReceiptRefusal('receipt-in-use');
-    }
-    writeDocument(transaction, redemptionPath, { companyId: company.id });
+  const extendsPlan = plan === 'free' || expiresAt > (company.planExpiresAt ?? Infinity);
+  if (extendsPlan) {
+    const planFields = { plan: 'pro', planExpiresAt: expiresAt };
+    writeDocument(transaction, `companies/${company.id}`, planFields);
+  }
+  return company.id;
+}
 
-    const isAlreadyCovered = plan === 'pro' && (company.planExpiresAt ?? Infinity) >= expiresAt;
-    if (isAlreadyCovered) return;
-    writeDocument(transaction, `companies/${company.id}`, {
-      plan: 'pro',
-      planExpiresAt: expiresAt,
-    });
-  });
+export async function redeemReceipt({ receipt }, { caller, services }) {
+  const subscription = await verifyReceipt(services.receiptVerifier, receipt);
+  const companyId = await runTransaction((transaction) =>
+    applySubscription(transaction, caller.userId, subscription),
+  );
+  await refreshMessagesEnabled(companyId);
 }

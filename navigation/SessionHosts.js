@@ -1,11 +1,13 @@
 // The components that are mounted once while a user is signed in: listeners and shared dialogs.
 
+import { FilesHost } from '@modules/files';
 import { UpsellHost } from '@modules/plan';
 
 export default function SessionHosts() {
   return (
     <>
       <UpsellHost />
+      <FilesHost />
     </>
   );
 }

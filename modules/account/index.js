@@ -3,6 +3,7 @@
 export { default as AccountUnavailableView } from './AccountUnavailableView';
 export { default as CompanyProfileView } from './CompanyProfileView';
 export { default as CompleteProfileView } from './CompleteProfileView';
+export { default as LogoField } from './components/LogoField';
 export { default as VerificationBanner } from './components/VerificationBanner';
 export { default as EmailLinkView } from './EmailLinkView';
 export { default as ResetPasswordView } from './ResetPasswordView';

@@ -2,6 +2,7 @@
 
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 
+import { CACHE_DIRECTORY, removeDeviceDirectory } from '@services/deviceFiles';
 import { getFirebaseAuth } from '@services/firebase';
 import { startSync, stopSync } from '@services/sync';
 
@@ -25,11 +26,11 @@ async function beginSession({ uid, email, emailVerified }, services) {
   useSessionStore.setState({ isEmailConfirmed: emailVerified });
   if (activeSession?.userId === uid) return;
 
+  const previousSessionEnd = endSession();
   const session = { userId: uid, services };
   activeSession = session;
-  clearSessionState();
   await Promise.all([
-    stopSync({ purgeCache: true }),
+    previousSessionEnd,
     startSync(session),
     lastUserRecord.write({ uid, email, emailVerified }),
   ]);
@@ -37,13 +38,19 @@ async function beginSession({ uid, email, emailVerified }, services) {
 }
 
 async function endSession({ purgeOutbox = false } = {}) {
+  const session = activeSession;
   activeSession = null;
   clearSessionState();
-  await Promise.all([stopSync({ purgeCache: true, purgeOutbox }), lastUserRecord.remove()]);
+  if (!session) return;
+
+  await stopSync({ purgeCache: true, purgeOutbox });
+  // Files outside the cache directory are waiting for upload, so they belong with the outbox.
+  if (purgeOutbox) await removeDeviceDirectory(session.userId);
+  else await removeDeviceDirectory(session.userId, CACHE_DIRECTORY);
 }
 
 async function handleSignedOut() {
-  await endSession();
+  await Promise.all([endSession(), lastUserRecord.remove()]);
   if (!activeSession) useSessionStore.setState({ status: 'signedOut' });
 }
 
