@@ -1,0 +1,19 @@
+// Which cached collections a device must drop when an assignment allows less than it did.
+
+const SCOPE_COLLECTION_IDS = ['groups', 'sections', 'lines', 'clauses'];
+
+/** `previous` is { proposalId, opportunityId, perms, thread }; `current` is { perms, thread }. */
+export function listPathsToPurge(previous, current) {
+  const proposalPath = `proposals/${previous.proposalId}`;
+  const attachmentPaths = [`opportunities/${previous.opportunityId}/attachments`];
+  const pathsByPerm = {
+    scope: SCOPE_COLLECTION_IDS.map((collectionId) => `${proposalPath}/${collectionId}`),
+    photos: attachmentPaths,
+    files: attachmentPaths,
+    pricing: [`${proposalPath}/prices`],
+  };
+  const removedPerms = previous.perms.filter((perm) => !current.perms.includes(perm));
+  const paths = new Set(removedPerms.flatMap((perm) => pathsByPerm[perm]));
+  if (previous.thread !== current.thread) paths.add(`${proposalPath}/messages`);
+  return [...paths];
+}
