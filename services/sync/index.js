@@ -1,9 +1,11 @@
 // The app's one write path and its offline-capable read path.
 
 export { RefusalError } from '../firebase/errors';
+export { attemptOperation } from './attempts';
 export { buildFirestoreQuery } from './firestoreRemote';
 export { getRootPath } from './paths';
 export { mergeStatuses } from './queries';
+export { createSerialQueue } from './serialQueue';
 export {
   useCollection,
   useDocument,
@@ -11,6 +13,7 @@ export {
   useIsOnline,
   useIsPending,
   useJobs,
+  useStoredDocuments,
   useSyncSummary,
 } from './syncHooks';
 export {

@@ -4,7 +4,7 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { createDocumentQuery, serializeQuery } from './queries';
+import { createDocumentQuery, matchesQuery, serializeQuery } from './queries';
 import { hasUnsyncedEdits, subscribeToQuery, syncStore } from './syncService';
 import { selectDocument, selectDocuments } from './syncStore';
 
@@ -37,6 +37,16 @@ export function useCollection(query) {
     useShallow((state) => (isReadable ? selectDocuments(state, query) : NO_DOCUMENTS)),
   );
   return useMemo(() => ({ documents, status }), [documents, status]);
+}
+
+/** Returns the device's documents that match `query`, tombstones included. Starts no listener. */
+export function useStoredDocuments(query) {
+  const selectMatches = ({ collections }) =>
+    Object.values(collections[query.path] ?? {}).filter((stored) => matchesQuery(stored, query));
+  return useStore(
+    syncStore,
+    useShallow((state) => (query ? selectMatches(state) : NO_DOCUMENTS)),
+  );
 }
 
 /** Returns true while the document at `path`, or one under it, has unsynced edits. */
