@@ -1,0 +1,35 @@
+// Builds the documents of a sample opportunity.
+
+import { randomUUID } from 'node:crypto';
+
+/** Returns { opportunity, documents }. `fields` may set any field of the card or its details. */
+export function buildOpportunity({ userId, companyId }, fields = {}) {
+  const {
+    id = randomUUID(),
+    clientEmail = `client-${id.slice(-12)}@example.com`,
+    clientPhone = '(503) 555-0199',
+    notes = '',
+    stage = 'new',
+    createdAt = Date.now(),
+    ...cardFields
+  } = fields;
+  const details = { clientEmail, clientPhone, notes };
+  const card = {
+    ownerId: userId,
+    ownerCompanyId: companyId,
+    createdBy: userId,
+    clientName: 'Jordan Sample',
+    address: '12 Sample Lane, Portland, OR',
+    projectTypes: ['kitchen'],
+    searchTokens: [],
+    stage,
+    stageHistory: [{ stage, changedAt: createdAt }],
+    createdAt,
+    updatedAt: createdAt,
+    ...cardFields,
+  };
+  return {
+    opportunity: { id, ...card, ...details },
+    documents: { [`opportunities/${id}`]: card, [`opportunities/${id}/private/details`]: details },
+  };
+}

@@ -1,0 +1,31 @@
+// Browser tests: the installed Chromium at phone size, against the local stack.
+
+import { defineConfig } from '@playwright/test';
+
+import { getAdminEnvironment, getFunctionsEnvironment } from './dev/runner/environment.js';
+import { findChromium } from './functions/printing/findChromium.js';
+import { STACK } from './tests/support/stack.js';
+import { PHONE_VIEWPORT } from './tests/support/viewports.js';
+
+// Tests arrange data with the Admin SDK and the functions' own code.
+Object.assign(process.env, getAdminEnvironment(STACK), getFunctionsEnvironment(STACK));
+
+export default defineConfig({
+  testDir: 'tests/e2e',
+  globalSetup: './tests/support/globalSetup.js',
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  // The first call to each emulated function starts a process, and the first print a browser.
+  timeout: 90_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: STACK.appUrl,
+    viewport: PHONE_VIEWPORT,
+    locale: 'en-US',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+});

@@ -1,0 +1,62 @@
+// Playwright's `test`, extended to fail on any browser error and to open pages for more users.
+
+import { expect, test as baseTest } from '@playwright/test';
+
+import { signIn } from './signIn.js';
+
+// What Chromium and the Firestore SDK log when a test goes offline or aborts a request.
+const DISCONNECTION_PATTERNS = [
+  /net::ERR_(INTERNET_DISCONNECTED|FAILED)\b/,
+  /Could not reach Cloud Firestore backend/,
+];
+
+function createErrorMonitor() {
+  const messages = [];
+  const allowedPatterns = [...DISCONNECTION_PATTERNS];
+  return {
+    watchContext(context) {
+      context.on('weberror', (webError) => {
+        const { message, stack } = webError.error();
+        messages.push(stack || message);
+      });
+      context.on('console', (message) => {
+        if (message.type() === 'error')
+          messages.push(`${message.text()} (${message.location().url})`);
+      });
+    },
+    allowPattern: (pattern) => allowedPatterns.push(pattern),
+    listUnexpectedErrors: () =>
+      messages.filter((message) => !allowedPatterns.some((pattern) => pattern.test(message))),
+  };
+}
+
+export const test = baseTest.extend({
+  errorMonitor: [
+    async ({ context }, provide) => {
+      const errorMonitor = createErrorMonitor();
+      errorMonitor.watchContext(context);
+      await provide(errorMonitor);
+      expect(errorMonitor.listUnexpectedErrors(), 'console errors and uncaught errors').toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  /** allowConsoleError(pattern) accepts an error that the test causes on purpose. */
+  allowConsoleError: ({ errorMonitor }, provide) => provide(errorMonitor.allowPattern),
+
+  /** openPage(user or null, path, contextOptions) opens a page in a browser context of its own. */
+  openPage: async ({ browser, errorMonitor }, provide) => {
+    const contexts = [];
+    await provide(async (user, path, contextOptions) => {
+      const context = await browser.newContext(contextOptions);
+      contexts.push(context);
+      errorMonitor.watchContext(context);
+      const page = await context.newPage();
+      await (user ? signIn(page, user, path) : page.goto(path));
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+export { expect };

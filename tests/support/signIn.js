@@ -1,0 +1,56 @@
+// Signs a browser in without the sign-in screen, by storing the session as Firebase Auth would.
+
+import { requestJson } from '../../dev/requestJson.js';
+import { FIREBASE_CONFIG } from '../../dev/stackConfig.js';
+import { STACK } from './stack.js';
+
+const { apiKey } = FIREBASE_CONFIG;
+const SIGN_IN_URL = `${STACK.authUrl}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=${apiKey}`;
+const BLANK_PAGE_URL = `${STACK.appUrl}/blank`;
+
+async function createSessionRecord({ email, password, isVerified }) {
+  const { localId, idToken, refreshToken, expiresIn } = await requestJson('POST', SIGN_IN_URL, {
+    email,
+    password,
+  });
+  const expirationTime = Date.now() + Number(expiresIn) * 1000;
+  return {
+    fbase_key: `firebase:authUser:${apiKey}:[DEFAULT]`,
+    value: {
+      uid: localId,
+      email,
+      emailVerified: isVerified ?? true,
+      isAnonymous: false,
+      stsTokenManager: { accessToken: idToken, refreshToken, expirationTime },
+    },
+  };
+}
+
+// Runs in the page.
+function storeSessionRecord(record) {
+  const storeName = 'firebaseLocalStorage';
+  return new Promise((resolve, reject) => {
+    const request = indexedDB.open('firebaseLocalStorageDb', 1);
+    request.onerror = () => reject(request.error);
+    request.onupgradeneeded = () =>
+      request.result.createObjectStore(storeName, { keyPath: 'fbase_key' });
+    request.onsuccess = () => {
+      const transaction = request.result.transaction(storeName, 'readwrite');
+      transaction.objectStore(storeName).put(record);
+      transaction.onerror = () => reject(transaction.error);
+      transaction.oncomplete = () => resolve();
+    };
+  });
+}
+
+/** Opens the app at `path` as `user`. The session lasts for the page's browser context. */
+export async function signIn(page, user, path = '/pipeline') {
+  // Storage can be written only from a document of the app's origin. A separate page keeps that
+  // document out of the history of `page`.
+  const blankPage = await page.context().newPage();
+  await blankPage.route(BLANK_PAGE_URL, (route) => route.fulfill({ contentType: 'text/html' }));
+  await blankPage.goto(BLANK_PAGE_URL);
+  await blankPage.evaluate(storeSessionRecord, await createSessionRecord(user));
+  await blankPage.close();
+  await page.goto(path);
+}

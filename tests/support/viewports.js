@@ -1,0 +1,4 @@
+// The screen sizes that browser tests use.
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const TABLET_VIEWPORT = { width: 1180, height: 820 };
