@@ -2,7 +2,8 @@
 
 import { createAccount, NEW_ACCOUNT_SCHEMA } from './account.js';
 import { RECEIPT_SCHEMA, redeemReceipt } from './plan.js';
-import { onDocumentUpdated } from 'firebase-functions/firestore';
+import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
+import { onRequest } from 'firebase-functions/https';
 
 import {
   ASSIGNMENT_ACTION_SCHEMA,
@@ -10,12 +11,21 @@ import {
   SHARE_PRODUCTS_SCHEMA,
   TEAM_ACTION_SCHEMA,
 } from '../lib/schemas/team.js';
+import { serveHomeownerPage } from './closing/homeownerPage.js';
+import { deliverSignedCopy, getSignedCopyPath } from './closing/signedCopy.js';
+import { updateVersion, VERSION_ACTION_SCHEMA } from './closing/updateVersion.js';
+import { PRINT_SCHEMA, printProposal } from './printing/printProposal.js';
 import { checkMediaUse, MEDIA_USE_SCHEMA } from './sending/checkMediaUse.js';
+import { SEND_SCHEMA, sendProposal } from './sending/sendProposal.js';
+import { SEND_TIMEOUT_SECONDS } from './sending/sendRecords.js';
 import { createCallableFactory } from './shared/callable.js';
 import { updateAssignment, updateOffer, updateTeam } from './team/actions.js';
 import { handleProposalUpdate } from './team/assignmentStore.js';
 import { CLAIM_INVITES_SCHEMA, claimInvites } from './team/claimInvites.js';
 import { shareProducts } from './team/shareProducts.js';
+
+// These functions run Chromium or hold whole PDFs in memory.
+const PDF_OPTIONS = { memory: '2GiB', concurrency: 4, timeoutSeconds: SEND_TIMEOUT_SECONDS };
 
 /** `services` is { push, media, receiptVerifier }. A build may lack any of them. */
 export function createFunctions(services) {
@@ -24,7 +34,22 @@ export function createFunctions(services) {
   return {
     createAccount: createCallable(NEW_ACCOUNT_SCHEMA, createAccount),
     redeemReceipt: createCallable(RECEIPT_SCHEMA, redeemReceipt),
+    printProposal: createCallable(PRINT_SCHEMA, printProposal, PDF_OPTIONS),
+    sendProposal: createCallable(SEND_SCHEMA, sendProposal, PDF_OPTIONS),
     checkMediaUse: createCallable(MEDIA_USE_SCHEMA, checkMediaUse),
+
+    updateVersion: createCallable(VERSION_ACTION_SCHEMA, updateVersion),
+    homeownerPage: onRequest({ memory: '1GiB' }, (request, response) =>
+      serveHomeownerPage(request, response, services),
+    ),
+    deliverSignedCopy: onDocumentCreated(
+      {
+        ...PDF_OPTIONS,
+        document: getSignedCopyPath('{proposalId}', '{versionNumber}'),
+        retry: true,
+      },
+      ({ params }) => deliverSignedCopy(params, services),
+    ),
 
     updateOffer: createCallable(OFFER_ACTION_SCHEMA, updateOffer),
     updateAssignment: createCallable(ASSIGNMENT_ACTION_SCHEMA, updateAssignment),

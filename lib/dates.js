@@ -36,3 +36,17 @@ export function formatShortDate(calendarDate) {
 export function formatInstant(instant) {
   return format(instant, 'MMM d, yyyy, h:mm a');
 }
+
+/** Returns the calendar date of `instant` in the IANA `timeZone`. */
+export function toCalendarDateInZone(instant, timeZone) {
+  const options = { year: 'numeric', month: '2-digit', day: '2-digit', timeZone };
+  const [month, day, year] = new Intl.DateTimeFormat('en-US', options).format(instant).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+/** Formats an instant as "March 14, 2027 at 3:05 PM PDT". */
+export function formatInstantInZone(instant, timeZone) {
+  const options = { hour: 'numeric', minute: '2-digit', timeZoneName: 'short', timeZone };
+  const time = new Intl.DateTimeFormat('en-US', options).format(instant);
+  return `${formatLongDate(toCalendarDateInZone(instant, timeZone))} at ${time}`;
+}

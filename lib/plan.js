@@ -1,5 +1,7 @@
 // Which plan a company is on, and the month in which a send is counted.
 
+import { toCalendarDateInZone } from './dates.js';
+
 /** The id of the Pro subscription in the app stores. */
 export const PRO_PRODUCT_ID = 'pro';
 
@@ -11,7 +13,5 @@ export function getEffectivePlan({ plan, planExpiresAt }, now) {
 
 /** Returns the calendar month of `instant` in the IANA `timeZone`, as YYYY-MM. */
 export function getUsageMonth(instant, timeZone) {
-  const formatPart = (options) =>
-    new Intl.DateTimeFormat('en-US', { ...options, timeZone }).format(instant);
-  return `${formatPart({ year: 'numeric' })}-${formatPart({ month: '2-digit' })}`;
+  return toCalendarDateInZone(instant, timeZone).slice(0, 'YYYY-MM'.length);
 }

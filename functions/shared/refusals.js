@@ -10,6 +10,11 @@ export function createRefusal(code, message, reason = null) {
   return new HttpsError(code, message, { reason });
 }
 
+/** Returns an error that the app's outbox retries, as it does a lost connection. */
+export function createRetryableError(message, reason) {
+  return new HttpsError('unavailable', message, { reason });
+}
+
 /** Returns the output of `schema` for `input`, or throws its first issue as a refusal. */
 export function parseInput(schema, input) {
   const result = v.safeParse(schema, input, { abortEarly: true, message: MALFORMED_INPUT_MESSAGE });

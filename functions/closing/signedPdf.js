@@ -1,0 +1,54 @@
+// Builds the signed copy: a sheet that records the acceptance, followed by the PDF as it was sent.
+
+import { PDFDocument } from '@cantoo/pdf-lib';
+
+import { renderTitle } from '../../lib/document/html/blocks.js';
+import { createContentStyles } from '../../lib/document/html/contentStyles.js';
+import { renderLetterhead } from '../../lib/document/html/letterhead.js';
+import { renderPayments, renderPrice } from '../../lib/document/html/prices.js';
+import { PRINT_STYLES } from '../../lib/document/html/printStyles.js';
+import { renderFacts } from '../../lib/document/html/scopePage.js';
+import { renderAcceptance } from '../../lib/document/html/signaturePage.js';
+import { html, trustMarkup } from '../../lib/html.js';
+import { createProposalPdf } from '../../lib/pdf/createProposalPdf.js';
+import { describeAcceptance } from '../../lib/sending/acceptance.js';
+import { printHtml } from '../printing/printHtml.js';
+import { readStoredFile } from '../shared/media.js';
+
+function renderAcceptanceSheet(document, acceptance) {
+  const styles = createContentStyles(document.company.brandColor) + PRINT_STYLES;
+  return html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <title>${document.title} (signed)</title>
+        ${trustMarkup(`<style>${styles}</style>`)}
+      </head>
+      <body>
+        ${[
+          renderLetterhead(document),
+          renderTitle('Signed acceptance', document.title),
+          renderFacts(document),
+          renderPrice(document, acceptance.upgradeIds),
+          renderPayments(document, acceptance.upgradeIds),
+          renderAcceptance(document, acceptance),
+        ]}
+        <p class="caption">
+          The signer checked: “${acceptance.consentText}” The proposal follows as it was sent.
+        </p>
+      </body>
+    </html>`;
+}
+
+async function loadSentPdf(services, version, document) {
+  if (version.pdfKey) return readStoredFile(services, version.pdfKey);
+  return (await createProposalPdf({ document, printHtml })).bytes;
+}
+
+export async function createSignedPdf(services, version, document) {
+  const sheetHtml = String(renderAcceptanceSheet(document, describeAcceptance(version)));
+  const pdf = await PDFDocument.load(await printHtml(sheetHtml));
+  const sentPdf = await PDFDocument.load(await loadSentPdf(services, version, document));
+  for (const page of await pdf.copyPages(sentPdf, sentPdf.getPageIndices())) pdf.addPage(page);
+  return Buffer.from(await pdf.save());
+}

@@ -1,0 +1,95 @@
+// What a contractor does to a sent version: take a signature, record an answer, withdraw the link.
+
+import * as v from 'valibot';
+
+import {
+  PAPER_ACCEPTANCE_SCHEMA,
+  REJECTION_SCHEMA,
+  SIGNED_ACCEPTANCE_SCHEMA,
+} from '../../lib/schemas/closing.js';
+import { ID_SCHEMA } from '../../lib/schemas/fields.js';
+import { VERSION_NUMBER_SCHEMA } from '../../lib/schemas/sending.js';
+import { findAcceptanceBlocker } from '../../lib/sending/acceptance.js';
+import { BLOCKER_MESSAGES } from '../../lib/sending/versionStatus.js';
+import { createUnsentRefusal, loadVersionContext, saveVersion } from '../sending/versionStore.js';
+import { loadOwnedDocument } from '../shared/access.js';
+import { runTransaction } from '../shared/documents.js';
+import { createRefusal } from '../shared/refusals.js';
+import { saveAcceptance, saveRejection } from './decisions.js';
+
+function createActionSchema(action, schema) {
+  return v.object({
+    action: v.literal(action),
+    proposalId: ID_SCHEMA,
+    versionNumber: VERSION_NUMBER_SCHEMA,
+    ...schema?.entries,
+  });
+}
+
+export const VERSION_ACTION_SCHEMA = v.variant('action', [
+  createActionSchema('sign', SIGNED_ACCEPTANCE_SCHEMA),
+  createActionSchema('recordAcceptance', PAPER_ACCEPTANCE_SCHEMA),
+  createActionSchema('recordRejection', REJECTION_SCHEMA),
+  createActionSchema('reopen'),
+  createActionSchema('withdrawLink'),
+]);
+
+function createBlockerRefusal(blocker) {
+  return createRefusal('failed-precondition', BLOCKER_MESSAGES[blocker], blocker);
+}
+
+function isRepeatedAcceptance({ status, decision }, input, method) {
+  return (
+    status === 'accepted' &&
+    decision.method === method &&
+    decision.signerName === input.signerName &&
+    decision.upgradeIds.length === input.upgradeIds.length &&
+    decision.upgradeIds.every((id) => input.upgradeIds.includes(id))
+  );
+}
+
+function acceptVersion(transaction, context, input, method) {
+  const { version, proposal } = context;
+  if (isRepeatedAcceptance(version, input, method)) return;
+  const document = JSON.parse(version.documentJson);
+  const blocker = findAcceptanceBlocker({ version, proposal, document, method, now: Date.now() });
+  if (blocker) throw createBlockerRefusal(blocker);
+  saveAcceptance(transaction, context, input, { method, recordedBy: proposal.ownerId });
+}
+
+const ACTIONS = {
+  sign: (transaction, context, input) => acceptVersion(transaction, context, input, 'device'),
+
+  recordAcceptance: (transaction, context, input) =>
+    acceptVersion(transaction, context, input, 'paper'),
+
+  recordRejection(transaction, context, input) {
+    const { version, proposal } = context;
+    if (version.status === 'accepted') throw createBlockerRefusal('accepted');
+    if (version.status === 'rejected') return;
+    saveRejection(transaction, context, input, { method: 'paper', recordedBy: proposal.ownerId });
+  },
+
+  reopen(transaction, context) {
+    const { status } = context.version;
+    if (status === 'accepted') throw createBlockerRefusal('accepted');
+    if (status === 'rejected')
+      saveVersion(transaction, context, { status: 'sent', decision: null });
+  },
+
+  withdrawLink(transaction, context) {
+    if (context.version.linkWithdrawnAt) return;
+    saveVersion(transaction, context, { linkWithdrawnAt: Date.now() });
+  },
+};
+
+/** Every action is idempotent, because the app repeats a request whose reply was lost. */
+export function updateVersion(input, { caller }) {
+  const { action, proposalId, versionNumber } = input;
+  return runTransaction(async (transaction) => {
+    await loadOwnedDocument(`proposals/${proposalId}`, caller.userId, transaction);
+    const context = await loadVersionContext(proposalId, versionNumber, transaction);
+    if (!context || context.version.status === 'pending') throw createUnsentRefusal();
+    ACTIONS[action](transaction, context, input);
+  });
+}
