@@ -1,6 +1,7 @@
 // The components that are mounted once while a user is signed in: listeners and shared dialogs.
 
 import { FilesHost } from '@modules/files';
+import { LibraryHost } from '@modules/library';
 import { UpsellHost } from '@modules/plan';
 
 export default function SessionHosts() {
@@ -8,6 +9,7 @@ export default function SessionHosts() {
     <>
       <UpsellHost />
       <FilesHost />
+      <LibraryHost />
     </>
   );
 }

@@ -1,0 +1,49 @@
+// Combines a user's, their teammates' and the built-in library items, and selects those in force.
+//
+// An item's `origin` is 'own', 'team' or 'builtIn'. `disabledBuiltIns` lists "<collection>/<id>".
+
+import { BUILT_IN_MODULES, BUILT_IN_PRESETS, BUILT_IN_RULES } from '../catalog/index.js';
+
+const setOrigin = (items, origin) => items.map((item) => ({ ...item, origin }));
+
+export const BUILT_IN_ITEMS = {
+  tradeModules: setOrigin(BUILT_IN_MODULES, 'builtIn'),
+  presets: setOrigin(BUILT_IN_PRESETS, 'builtIn'),
+  keywordRules: setOrigin(BUILT_IN_RULES, 'builtIn'),
+  standardInfo: [],
+  customPages: [],
+};
+
+// Items of these collections enter a proposal without being chosen.
+const AUTOMATIC_COLLECTIONS = ['keywordRules', 'standardInfo', 'customPages'];
+
+export function getItemPath(collection, itemId) {
+  return `${collection}/${itemId}`;
+}
+
+export function getItemTitle(item) {
+  return item.name ?? item.title ?? item.keyword ?? '';
+}
+
+function compareItems(left, right) {
+  const sortDifference = (left.sort ?? 0) - (right.sort ?? 0);
+  return sortDifference || getItemTitle(left).localeCompare(getItemTitle(right));
+}
+
+/** Returns the user's items, then their teammates', then the built-in ones. */
+export function listItems(collection, { ownDocuments, companyDocuments, userId }) {
+  const teamDocuments = companyDocuments.filter(({ ownerId }) => ownerId !== userId);
+  return [
+    ...setOrigin(ownDocuments, 'own').sort(compareItems),
+    ...setOrigin(teamDocuments, 'team').sort(compareItems),
+    ...BUILT_IN_ITEMS[collection],
+  ];
+}
+
+/** Returns true if the user's proposals can use `item`. */
+export function isItemInForce(collection, item, { companyOwnerId, disabledBuiltIns }) {
+  if (item.origin === 'builtIn')
+    return !disabledBuiltIns.includes(getItemPath(collection, item.id));
+  if (item.origin === 'own' || item.ownerId === companyOwnerId) return true;
+  return !AUTOMATIC_COLLECTIONS.includes(collection);
+}

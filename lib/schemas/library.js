@@ -1,0 +1,76 @@
+// The input rules of the Library's editors. Each schema's output is the fields of its document.
+
+import * as v from 'valibot';
+
+import { PAGE_KIND_LABELS, RULE_KIND_LABELS } from '../library/labels.js';
+import { MAX_BODY_LENGTH, MAX_TEXT_LENGTH } from '../limits.js';
+import { describeAmountError, parseAmount } from '../money.js';
+import { PROJECT_TYPES } from '../projectTypes.js';
+import { createRequiredTextSchema, createTextSchema } from './fields.js';
+
+export const PRODUCT_SCHEMA = v.object({
+  name: createRequiredTextSchema('Name'),
+  sku: createTextSchema('SKU'),
+  unit: createTextSchema('Unit'),
+  unitPrice: v.pipe(
+    v.string(),
+    v.check(
+      (text) => describeAmountError(text) === null,
+      ({ input }) => describeAmountError(input),
+    ),
+    v.transform(parseAmount),
+  ),
+});
+
+// Loose objects keep the aliases, measure and waste of a copied built-in module.
+const MODULE_OPTION_SCHEMA = v.looseObject({ label: createRequiredTextSchema('Option') });
+
+export const MODULE_ITEM_SCHEMA = v.looseObject({
+  label: createRequiredTextSchema('Item'),
+  options: v.pipe(v.array(MODULE_OPTION_SCHEMA), v.nonEmpty('Add at least one option.')),
+});
+
+export const TRADE_MODULE_SCHEMA = v.object({
+  name: createRequiredTextSchema('Name'),
+  items: v.pipe(v.array(MODULE_ITEM_SCHEMA), v.nonEmpty('Add at least one item.')),
+});
+
+export const PRESET_SCHEMA = v.object({
+  name: createRequiredTextSchema('Name'),
+  groupName: createTextSchema('Heading'),
+  description: createTextSchema('Description', MAX_TEXT_LENGTH),
+  projectType: v.picklist(PROJECT_TYPES, 'Choose a project type.'),
+  sections: v.pipe(v.array(v.looseObject({})), v.nonEmpty('Add at least one line.')),
+});
+
+export const KEYWORD_RULE_SCHEMA = v.object({
+  keyword: v.pipe(
+    createTextSchema('Keyword', MAX_TEXT_LENGTH),
+    v.regex(/[^,\s]/, 'Keyword is required.'),
+  ),
+  kind: v.picklist(Object.keys(RULE_KIND_LABELS)),
+  text: createRequiredTextSchema('Text', MAX_TEXT_LENGTH),
+});
+
+export const STANDARD_INFO_SCHEMA = v.object({
+  title: createRequiredTextSchema('Title'),
+  body: createRequiredTextSchema('Text', MAX_BODY_LENGTH),
+  enabled: v.boolean(),
+});
+
+export const CUSTOM_PAGE_SCHEMA = v.pipe(
+  v.object({
+    kind: v.picklist(Object.keys(PAGE_KIND_LABELS)),
+    title: createRequiredTextSchema('Title'),
+    body: createTextSchema('Text', MAX_BODY_LENGTH),
+    file: v.nullable(v.looseObject({})),
+  }),
+  v.forward(
+    v.check(({ kind, file }) => kind !== 'upload' || file !== null, 'Add a PDF or an image.'),
+    ['file'],
+  ),
+  v.forward(
+    v.check(({ kind, body }) => kind !== 'intro' || body !== '', 'Text is required.'),
+    ['body'],
+  ),
+);

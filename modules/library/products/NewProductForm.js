@@ -1,0 +1,35 @@
+// Creates a product from inside the product picker.
+
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button, Row, SubmitContext } from '@components/common';
+import { SPACING } from '@constants/theme';
+import { useSchemaForm } from '@hooks/useSchemaForm';
+import { PRODUCT_SCHEMA } from '@lib/schemas/library';
+
+import { createItem } from '../libraryService';
+import ProductFields, { BLANK_PRODUCT } from './ProductFields';
+
+export default function NewProductForm({ initialName, onCreate, onCancel }) {
+  const form = useSchemaForm({
+    schema: PRODUCT_SCHEMA,
+    defaultValues: { ...BLANK_PRODUCT, name: initialName },
+    onSubmit: (fields) => onCreate({ ...fields, id: createItem('products', fields) }),
+  });
+
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <SubmitContext value={form.submit}>
+        <ProductFields form={form} />
+      </SubmitContext>
+      <Row justify="flex-end" wrap>
+        <Button label="Cancel" variant="secondary" onPress={onCancel} />
+        <Button label="Save and use" onPress={form.submit} />
+      </Row>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.lg, padding: SPACING.lg },
+});
