@@ -15,6 +15,7 @@ import { serveHomeownerPage } from './closing/homeownerPage.js';
 import { deliverSignedCopy, getSignedCopyPath } from './closing/signedCopy.js';
 import { updateVersion, VERSION_ACTION_SCHEMA } from './closing/updateVersion.js';
 import { PRINT_SCHEMA, printProposal } from './printing/printProposal.js';
+import { handleMessageCreate } from './messages.js';
 import { checkMediaUse, MEDIA_USE_SCHEMA } from './sending/checkMediaUse.js';
 import { SEND_SCHEMA, sendProposal } from './sending/sendProposal.js';
 import { SEND_TIMEOUT_SECONDS } from './sending/sendRecords.js';
@@ -57,5 +58,8 @@ export function createFunctions(services) {
     claimInvites: createCallable(CLAIM_INVITES_SCHEMA, claimInvites),
     shareProducts: createCallable(SHARE_PRODUCTS_SCHEMA, shareProducts),
     handleProposalUpdate: onDocumentUpdated('proposals/{proposalId}', handleProposalUpdate),
+    handleMessageCreate: onDocumentCreated('proposals/{proposalId}/messages/{messageId}', (event) =>
+      handleMessageCreate(event, services),
+    ),
   };
 }

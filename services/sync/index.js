@@ -8,6 +8,7 @@ export { mergeStatuses } from './queries';
 export { createSerialQueue } from './serialQueue';
 export {
   useCollection,
+  useCollections,
   useDocument,
   useEditGroups,
   useIsOnline,

@@ -49,6 +49,19 @@ export function useStoredDocuments(query) {
   );
 }
 
+/** Returns the documents on the device that any of a variable number of `queries` selects. */
+export function useCollections(queries) {
+  const queriesKey = JSON.stringify(queries);
+  useEffect(() => {
+    const unsubscribes = JSON.parse(queriesKey).map((query) => subscribeToQuery(query));
+    return () => unsubscribes.forEach((unsubscribe) => unsubscribe?.());
+  }, [queriesKey]);
+  return useStore(
+    syncStore,
+    useShallow((state) => queries.flatMap((query) => selectDocuments(state, query))),
+  );
+}
+
 /** Returns true while the document at `path`, or one under it, has unsynced edits. */
 export function useIsPending(path) {
   return useStore(syncStore, () => hasUnsyncedEdits(path));

@@ -76,5 +76,5 @@ export function summarizeSync({ editGroups, jobs, isStorageFull, isStalled }) {
   let state = isStalled ? 'waiting' : 'saving';
   if (items.length === 0) state = 'saved';
   if (isStorageFull || items.some((item) => item.failure)) state = 'attention';
-  return { state, unsyncedCount: items.length, isStorageFull };
+  return { state, unsyncedCount: items.length, isStorageFull, isStalled };
 }
