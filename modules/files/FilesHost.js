@@ -2,9 +2,15 @@
 
 import { useEffect } from 'react';
 
+import { useAccount } from '@modules/account';
+
 import { clearViewedFiles, removeUnusedFiles } from './localFiles';
+import { useOfflineFiles } from './useFileUri';
 
 export default function FilesHost() {
+  const { company } = useAccount();
+  useOfflineFiles(company.logo ? [company.logo] : []);
+
   useEffect(() => {
     removeUnusedFiles().catch((error) => {
       console.warn('File cleanup failed; it runs again at the next start:', error);

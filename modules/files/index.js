@@ -3,6 +3,7 @@
 export { default as AttachmentsPanel } from './AttachmentsPanel';
 export { default as FilesHost } from './FilesHost';
 export { default as FilePickerButtons } from './components/FilePickerButtons';
+export { default as FileSummary } from './components/FileSummary';
 export { default as FileThumbnail } from './components/FileThumbnail';
 export { default as FileViewer } from './components/FileViewer';
 export { deleteDocumentWithFile, saveFile } from './fileDocuments';

@@ -6,6 +6,7 @@ import { Image } from 'expo-image';
 
 import { selectEvictedEntries, selectExpiredStagedEntries } from '@lib/fileRetention';
 import { getStoredFileName } from '@lib/files';
+import { getAccount } from '@modules/account';
 import {
   CACHE_DIRECTORY,
   copyToDeviceFile,
@@ -14,7 +15,6 @@ import {
   removeDeviceFile,
   writeDeviceFile,
 } from '@services/deviceFiles';
-import { getFirebaseAuth } from '@services/firebase';
 import { createId, readJobs, RefusalError } from '@services/sync';
 import { readUriBytes } from '@utils/readUriBytes';
 
@@ -23,7 +23,7 @@ const STAGED_DIRECTORY = 'staged';
 const CACHED_DIRECTORY = `${CACHE_DIRECTORY}/files`;
 const PINS_DIRECTORY = `${CACHE_DIRECTORY}/pins`;
 
-export const getUserId = () => getFirebaseAuth().currentUser?.uid;
+export const getUserId = () => getAccount()?.userId;
 export const getStagedPath = (file) => `${STAGED_DIRECTORY}/${getStoredFileName(file)}`;
 export const getCachedPath = (file) => `${CACHED_DIRECTORY}/${getStoredFileName(file)}`;
 

@@ -40,7 +40,10 @@ const SOURCES = [
 
 const PICKER_ERROR_MESSAGE = 'Nothing was added. Try again, or add it through Files.';
 
-/** `accept` lists file categories. `onPick` is called with one or more staged FileRefs. */
+/**
+ * `accept` lists file categories. `onPick(files, { hasProblems })` gets one or more staged FileRefs,
+ * and whether a message about other, refused files is now shown here.
+ */
 export default function FilePickerButtons({
   accept = FILE_CATEGORIES,
   isMultiple = false,
@@ -52,7 +55,7 @@ export default function FilePickerButtons({
     setAttempt({ source });
     const { files, problems, isDenied } = await pickFiles(source.id, { accept, isMultiple });
     setAttempt({ source, problems, isDenied });
-    if (files.length > 0) await onPick(files);
+    if (files.length > 0) await onPick(files, { hasProblems: problems.length > 0 });
   });
 
   if (!media.isAvailable) {

@@ -9,12 +9,12 @@ import { retryJob, useJobs, useSyncSummary } from '@services/sync';
 import { UPLOAD_JOB_TYPE } from '../uploads';
 
 function UploadProgress({ jobs }) {
-  const { state } = useSyncSummary();
+  const { isStalled } = useSyncSummary();
   const progress = jobs.find(({ status }) => status === 'running')?.progress ?? 0;
   const fileCount = new Set(jobs.map(({ payload }) => payload.file.id)).size;
   const subject = fileCount === 1 ? '1 file' : `${fileCount} files`;
 
-  if (state === 'waiting' && progress === 0) {
+  if (isStalled && progress === 0) {
     return (
       <Row>
         <Icon name="cloud-offline-outline" size={16} />
