@@ -1,7 +1,7 @@
 // The Team route.
 
-import { Screen } from '@components/common';
+import { TeamView } from '@modules/team';
 
 export default function TeamScreen() {
-  return <Screen title="Team" />;
+  return <TeamView />;
 }

@@ -23,6 +23,7 @@ import { createCallableFactory } from './shared/callable.js';
 import { updateAssignment, updateOffer, updateTeam } from './team/actions.js';
 import { handleProposalUpdate } from './team/assignmentStore.js';
 import { CLAIM_INVITES_SCHEMA, claimInvites } from './team/claimInvites.js';
+import { handleUserUpdate } from './team/members.js';
 import { shareProducts } from './team/shareProducts.js';
 
 // These functions run Chromium or hold whole PDFs in memory.
@@ -58,6 +59,7 @@ export function createFunctions(services) {
     claimInvites: createCallable(CLAIM_INVITES_SCHEMA, claimInvites),
     shareProducts: createCallable(SHARE_PRODUCTS_SCHEMA, shareProducts),
     handleProposalUpdate: onDocumentUpdated('proposals/{proposalId}', handleProposalUpdate),
+    handleUserUpdate: onDocumentUpdated('users/{userId}', handleUserUpdate),
     handleMessageCreate: onDocumentCreated('proposals/{proposalId}/messages/{messageId}', (event) =>
       handleMessageCreate(event, services),
     ),

@@ -3,10 +3,12 @@
 import { FilesHost } from '@modules/files';
 import { LibraryHost } from '@modules/library';
 import { UpsellHost } from '@modules/plan';
+import { TeamHost } from '@modules/team';
 
 export default function SessionHosts() {
   return (
     <>
+      <TeamHost />
       <UpsellHost />
       <FilesHost />
       <LibraryHost />

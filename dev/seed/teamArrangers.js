@@ -20,7 +20,7 @@ const BLANK_BID = {
 
 /** `options` is { purpose, perms, dueAt, sectionIds, isAccepted, bid }, each optional. */
 export async function arrangeAssignment(owner, { id: proposalId }, assignee, options = {}) {
-  const { isAccepted, bid, ...terms } = options;
+  const { isAccepted, bid, ...terms } = { ...DEFAULT_TERMS, ...options };
   const account = await loadAccount(owner.userId);
   await runTransaction((transaction) =>
     writeAssignment(transaction, {
@@ -28,15 +28,15 @@ export async function arrangeAssignment(owner, { id: proposalId }, assignee, opt
       proposalId,
       email: assignee.email,
       assigneeId: assignee.userId,
-      terms: { ...DEFAULT_TERMS, ...terms },
+      terms,
     }),
   );
 
   const context = { caller: assignee, services: {} };
   if (isAccepted) await acceptAssignment({ proposalId }, context);
   if (bid) {
-    const input = { proposalId, bid: { ...BLANK_BID, ...bid }, requestId: randomUUID() };
-    await submitBid(input, context);
+    const completeBid = { ...BLANK_BID, sectionIds: terms.sectionIds, ...bid };
+    await submitBid({ proposalId, bid: completeBid, requestId: randomUUID() }, context);
   }
 }
 

@@ -1,6 +1,11 @@
 // What a proposal's owner does with assignments: assign, change the terms, revoke and restore.
 
-import { getLiveStatus, isLive } from '../../lib/team/assignments.js';
+import {
+  getLiveStatus,
+  hasRequiredPerms,
+  isLive,
+  REQUIRED_PERMS_MESSAGE,
+} from '../../lib/team/assignments.js';
 import { loadAccount, loadOwnedDocument, requirePro } from '../shared/access.js';
 import { deleteDocument, readDocument, runTransaction } from '../shared/documents.js';
 import { createRefusal } from '../shared/refusals.js';
@@ -12,13 +17,9 @@ import { buildOwnerFields } from './ownerFields.js';
 const PRO_REQUIRED_MESSAGE = 'Assigning a proposal needs Miterline Pro.';
 const UNANSWERED_FIELDS = { acceptedAt: null, bid: null };
 
-function requireScopeForTakeoff({ purpose, perms }) {
-  if (purpose !== 'takeoff' || perms.includes('scope')) return;
-  throw createRefusal(
-    'invalid-argument',
-    'A take-off needs access to the scope.',
-    'scope-required',
-  );
+function requireScopeForTakeoff(terms) {
+  if (hasRequiredPerms(terms)) return;
+  throw createRefusal('invalid-argument', REQUIRED_PERMS_MESSAGE, 'scope-required');
 }
 
 async function loadAssignableProposal(proposalId, userId, transaction) {

@@ -59,3 +59,13 @@ export async function leaveTeam({ companyId }, { caller }) {
   const { company } = await loadAccount(caller.userId);
   if (company.id === companyId) await endMembership(company, caller.userId);
 }
+
+/** Teammates and assignees cannot read a user's document, so a new name is copied to them. */
+export async function handleUserUpdate({ data: { before, after } }) {
+  if (before.get('name') === after.get('name')) return;
+  await runTransaction(async (transaction) => {
+    const { user } = await loadAccount(after.id, transaction);
+    writeDocument(transaction, getMemberPath(user.companyId, user.id), { name: user.name });
+  });
+  await refreshOwnerFields(after.id);
+}

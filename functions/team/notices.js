@@ -2,15 +2,7 @@
 
 import { formatLongDate } from '../../lib/dates.js';
 import { formatProjectTypes } from '../../lib/projectTypes.js';
-import { PERM_LABELS } from '../../lib/team/assignments.js';
-
-const PURPOSE_PHRASES = {
-  bid: 'a bid',
-  estimate: 'an estimate',
-  takeoff: 'a take-off',
-  sales: 'help with a sale',
-  consult: 'a consultation',
-};
+import { formatPerms, PURPOSE_PHRASES } from '../../lib/team/assignments.js';
 
 function listFacts(valuesByLabel) {
   const facts = Object.entries(valuesByLabel).map(([label, value]) => ({ label, value }));
@@ -44,7 +36,7 @@ export function buildAssignmentNotice({ user, company }, proposal, { purpose, pe
     body: `${company.name} has assigned you to “${proposal.title}”.`,
     facts: listFacts({
       Due: dueAt && formatLongDate(dueAt),
-      'Shared with you': perms.map((perm) => PERM_LABELS[perm]).join(', '),
+      'Shared with you': formatPerms(perms),
     }),
     path: `/proposals/${proposal.id}/assigned`,
   };

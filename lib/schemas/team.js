@@ -78,6 +78,8 @@ const BID_SCHEMA = v.object({
     [],
   ),
   file: v.nullish(UPLOADED_FILE_SCHEMA, null),
+  // What the assignee had on screen, which may have changed by the time the bid arrives.
+  sectionIds: ASSIGNMENT_TERMS_ENTRIES.sectionIds,
   scopeHash: v.nullish(v.pipe(v.string(), v.maxLength(MAX_NAME_LENGTH)), null),
 });
 

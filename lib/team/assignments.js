@@ -1,6 +1,7 @@
 // Purposes, permissions and statuses of assignments, and the access that follows from them.
 
 import { groupByField } from '../collections.js';
+import { countDaysBetween } from '../dates.js';
 
 export const PURPOSE_LABELS = {
   bid: 'Bid',
@@ -10,13 +11,27 @@ export const PURPOSE_LABELS = {
   consult: 'Consult',
 };
 
+/** Each completes the sentence "They asked you for …". */
+export const PURPOSE_PHRASES = {
+  bid: 'a bid',
+  estimate: 'an estimate',
+  takeoff: 'a take-off',
+  sales: 'help with a sale',
+  consult: 'a consultation',
+};
+
 export const PERM_LABELS = { scope: 'Scope', photos: 'Photos', files: 'Files', pricing: 'Pricing' };
 
 export const PURPOSES = Object.keys(PURPOSE_LABELS);
 export const PERMS = Object.keys(PERM_LABELS);
 export const TEAM_THREAD = 'team';
+export const REQUIRED_PERMS_MESSAGE = 'A take-off needs access to the scope.';
 
 const SUBMISSION_PURPOSES = ['bid', 'estimate', 'takeoff'];
+
+export function formatPerms(perms) {
+  return perms.map((perm) => PERM_LABELS[perm]).join(', ') || 'Messages only';
+}
 
 export function isLive(assignment) {
   return assignment.status !== 'revoked';
@@ -26,8 +41,18 @@ export function expectsSubmission({ purpose }) {
   return SUBMISSION_PURPOSES.includes(purpose);
 }
 
-export function isAwaitingSubmission(assignment) {
+export function hasRequiredPerms({ purpose, perms }) {
+  return purpose !== 'takeoff' || perms.includes('scope');
+}
+
+function isAwaitingSubmission(assignment) {
   return isLive(assignment) && expectsSubmission(assignment) && !assignment.bid;
+}
+
+/** Returns by how many days an outstanding submission is overdue on the calendar date `today`. */
+export function countDaysLate(assignment, today) {
+  if (!assignment.dueAt || !isAwaitingSubmission(assignment)) return 0;
+  return Math.max(countDaysBetween(assignment.dueAt, today), 0);
 }
 
 /** Returns the status that an assignment has unless it is revoked. */

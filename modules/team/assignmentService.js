@@ -56,7 +56,7 @@ export function acceptAssignment(proposal) {
   return enqueueAcceptance(proposal.id, `Accept ${proposal.title}`);
 }
 
-/** `bid` is { amount, inclusions, exclusions, file, scopeHash }, or { quantities } for a take-off. */
+/** `bid` is { amount, inclusions, exclusions, file, sectionIds, scopeHash }, or { quantities }. */
 export function submitBid(proposal, bid) {
   return enqueueSubmission(proposal.id, `Submit for ${proposal.title}`, { bid });
 }

@@ -3,3 +3,4 @@
 export { useAssignments, useOwnAssignment } from './assignmentHooks';
 export { answerOffer, offerOpportunity, useOfferJobs, withdrawOffer } from './offerService';
 export { default as TeamHost } from './TeamHost';
+export { default as TeamView } from './TeamView';
