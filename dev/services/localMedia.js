@@ -2,12 +2,11 @@
 
 import { getStoredFileName } from '@lib/files';
 import { copyToDeviceFile, getDeviceFileUri, removeDeviceFile } from '@services/deviceFiles';
-import { getFirebaseAuth } from '@services/firebase';
+import { getSyncUserId } from '@services/sync';
 
 import { requestJson } from '../requestJson';
 import { putFile } from './localMediaUpload';
 
-const getUserId = () => getFirebaseAuth().currentUser.uid;
 const getDevicePath = (storageKey) => `local-media/${encodeURIComponent(storageKey)}`;
 
 export function createLocalMedia(servicesUrl) {
@@ -17,7 +16,7 @@ export function createLocalMedia(servicesUrl) {
     isAvailable: true,
 
     async upload(file, kind, { onProgress } = {}) {
-      const userId = getUserId();
+      const userId = getSyncUserId();
       const storageKey = `${kind}-${getStoredFileName(file)}`;
       await putFile(getServerUrl(storageKey), file, onProgress);
       await copyToDeviceFile(userId, getDevicePath(storageKey), file.uri);
@@ -25,12 +24,12 @@ export function createLocalMedia(servicesUrl) {
     },
 
     async getUrl(storageKey) {
-      const deviceUri = await getDeviceFileUri(getUserId(), getDevicePath(storageKey));
+      const deviceUri = await getDeviceFileUri(getSyncUserId(), getDevicePath(storageKey));
       return deviceUri ?? getServerUrl(storageKey);
     },
 
     async remove(storageKey) {
-      await removeDeviceFile(getUserId(), getDevicePath(storageKey));
+      await removeDeviceFile(getSyncUserId(), getDevicePath(storageKey));
       await requestJson('DELETE', getServerUrl(storageKey));
     },
   };

@@ -1,10 +1,9 @@
 // Adds, changes and deletes an opportunity's attachments. An attachment has the id of its file.
 
 import { listAttachmentKinds } from '@lib/files';
-import { createDocument, updateDocument } from '@services/sync';
+import { createDocument, getSyncUserId, updateDocument } from '@services/sync';
 
 import { deleteDocumentWithFile } from './fileDocuments';
-import { getUserId } from './localFiles';
 import { enqueueUpload } from './uploads';
 
 export const getAttachmentsPath = (opportunityId) => `opportunities/${opportunityId}/attachments`;
@@ -17,7 +16,7 @@ function createTarget(opportunityId, { id, kind, file }) {
 export function addAttachment(opportunityId, file) {
   const [kind] = listAttachmentKinds(file);
   const target = createTarget(opportunityId, { id: file.id, kind, file });
-  createDocument(target.path, { kind, file, uploadedBy: getUserId(), createdAt: Date.now() });
+  createDocument(target.path, { kind, file, uploadedBy: getSyncUserId(), createdAt: Date.now() });
   enqueueUpload(target);
 }
 

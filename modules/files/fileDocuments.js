@@ -10,12 +10,13 @@ import {
   defineJob,
   deleteDocument,
   getRootPath,
+  getSyncUserId,
   readJobs,
   restoreDocument,
   updateDocument,
 } from '@services/sync';
 
-import { getCachedPath, getStagedPath, getUserId } from './localFiles';
+import { getCachedPath, getStagedPath } from './localFiles';
 import { checkFileReference, enqueueUpload, findStorageKey } from './uploads';
 
 // Longer than an Undo offer stays on screen.
@@ -23,7 +24,7 @@ const UNDO_PERIOD_MS = 10_000;
 
 async function removeUnusedMedia(target, { jobId, services }) {
   const { file } = target;
-  const userId = getUserId();
+  const userId = getSyncUserId();
   // A send that waits, or that failed and can be retried, still needs the files that it captured.
   const otherJobs = readJobs().filter(({ id }) => id !== jobId);
   if (isFileQueued(file.id, otherJobs) || (await checkFileReference(target))) return;
@@ -42,9 +43,9 @@ const enqueueRemovalJob = defineJob({ type: 'removeMedia', run: removeUnusedMedi
 
 /** Queues the removal after the undo period. It does nothing if the file is in use again by then. */
 function scheduleMediaRemoval({ file, path, field }) {
-  const userId = getUserId();
+  const userId = getSyncUserId();
   setTimeout(() => {
-    if (userId !== getUserId()) return;
+    if (userId !== getSyncUserId()) return;
     enqueueRemovalJob({
       payload: { file, path, field },
       label: `Remove ${file.name}`,

@@ -6,7 +6,6 @@ import { Image } from 'expo-image';
 
 import { selectEvictedEntries, selectExpiredStagedEntries } from '@lib/fileRetention';
 import { getStoredFileName } from '@lib/files';
-import { getAccount } from '@modules/account';
 import {
   CACHE_DIRECTORY,
   copyToDeviceFile,
@@ -15,7 +14,7 @@ import {
   removeDeviceFile,
   writeDeviceFile,
 } from '@services/deviceFiles';
-import { createId, readJobs, RefusalError } from '@services/sync';
+import { createId, getSyncUserId, readJobs, RefusalError } from '@services/sync';
 import { readUriBytes } from '@utils/readUriBytes';
 
 // Like the outbox, staged files outlive a sign-out.
@@ -23,7 +22,6 @@ const STAGED_DIRECTORY = 'staged';
 const CACHED_DIRECTORY = `${CACHE_DIRECTORY}/files`;
 const PINS_DIRECTORY = `${CACHE_DIRECTORY}/pins`;
 
-export const getUserId = () => getAccount()?.userId;
 export const getStagedPath = (file) => `${STAGED_DIRECTORY}/${getStoredFileName(file)}`;
 export const getCachedPath = (file) => `${CACHED_DIRECTORY}/${getStoredFileName(file)}`;
 
@@ -33,13 +31,13 @@ export const getStorageKeyPath = (file) => `${getStagedPath(file)}.key`;
 /** Copies a picked file out of the picker's temporary storage, and resolves to its FileRef. */
 export async function stageFile({ uri, name, mimeType, sizeBytes }) {
   const file = { id: createId(), storageKey: null, name, mimeType, sizeBytes };
-  await copyToDeviceFile(getUserId(), getStagedPath(file), uri);
+  await copyToDeviceFile(getSyncUserId(), getStagedPath(file), uri);
   return file;
 }
 
 /** Resolves to the URI of the device's copy of `file`, or else to its URL in Media. */
 export async function resolveFileUri(file, { media }) {
-  const userId = getUserId();
+  const userId = getSyncUserId();
   const localUri =
     (await getDeviceFileUri(userId, getCachedPath(file))) ??
     (await getDeviceFileUri(userId, getStagedPath(file)));
@@ -59,7 +57,7 @@ export async function readFileBytes(file, services) {
 
 /** Caches `file` for offline use, last in line for eviction. Resolves to the URI of that copy. */
 export async function pinFile(file, services) {
-  const userId = getUserId();
+  const userId = getSyncUserId();
   const cachedPath = getCachedPath(file);
   if (!(await getDeviceFileUri(userId, cachedPath))) {
     await copyToDeviceFile(userId, cachedPath, await resolveFileUri(file, services));
@@ -70,7 +68,7 @@ export async function pinFile(file, services) {
 
 /** Removes the staged files that no job needs, and the cached files beyond the cache's limit. */
 export async function removeUnusedFiles() {
-  const userId = getUserId();
+  const userId = getSyncUserId();
   const jobs = readJobs();
   const [stagedEntries, cachedEntries, pinEntries] = await Promise.all(
     [STAGED_DIRECTORY, CACHED_DIRECTORY, PINS_DIRECTORY].map((directory) =>

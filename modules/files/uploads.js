@@ -7,14 +7,20 @@ import {
   readDeviceFileText,
   writeDeviceFile,
 } from '@services/deviceFiles';
-import { defineJob, getRootPath, loadDocument, readDocument, updateDocument } from '@services/sync';
+import {
+  defineJob,
+  getRootPath,
+  getSyncUserId,
+  loadDocument,
+  readDocument,
+  updateDocument,
+} from '@services/sync';
 
 import {
   createNotUploadedError,
   getCachedPath,
   getStagedPath,
   getStorageKeyPath,
-  getUserId,
 } from './localFiles';
 
 export const UPLOAD_JOB_TYPE = 'upload';
@@ -41,11 +47,11 @@ function uploadWithIdleTimeout(media, file, kind, onProgress) {
 
 /** Resolves to the storage key of `file`, which may be a copy made before its upload, or null. */
 export async function findStorageKey(file) {
-  return file.storageKey ?? readDeviceFileText(getUserId(), getStorageKeyPath(file));
+  return file.storageKey ?? readDeviceFileText(getSyncUserId(), getStorageKeyPath(file));
 }
 
 async function uploadOnce(file, kind, { media }, onProgress) {
-  const userId = getUserId();
+  const userId = getSyncUserId();
   const existingKey = await findStorageKey(file);
   if (existingKey) return existingKey;
 
@@ -78,13 +84,13 @@ export async function checkFileReference({ file, path, field }) {
 
 async function runUpload(target, { services, reportProgress }) {
   const { file, kind, path, field } = target;
-  const userId = getUserId();
+  const userId = getSyncUserId();
   if (!(await checkFileReference(target))) return;
   const uploadedFile = await uploadStagedFile(file, kind, services, reportProgress);
 
   // During the upload, the user can replace the file or sign out.
   const isStillReferenced = readDocument(path)?.[field]?.id === file.id;
-  if (userId !== getUserId()) throw new Error(`User ${userId} signed out during an upload.`);
+  if (userId !== getSyncUserId()) throw new Error(`User ${userId} signed out during an upload.`);
   if (isStillReferenced) updateDocument(path, { [field]: uploadedFile });
 }
 

@@ -24,6 +24,7 @@ export {
   deleteDocument,
   discardEdits,
   discardJob,
+  getSyncUserId,
   loadCollection,
   loadDocument,
   purgeDocuments,

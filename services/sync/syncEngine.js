@@ -173,6 +173,7 @@ export function createSyncEngine({
   }
 
   return {
+    userId,
     hasUnsyncedEdits,
     subscribeToQuery: subscriptions.subscribeToQuery,
     waitForJob: jobQueue.waitForOutcome,

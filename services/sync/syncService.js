@@ -63,6 +63,9 @@ export function stopSync(options) {
   return runInOrder(() => stopEngine(options));
 }
 
+/** Jobs run before the account has loaded, and offline even before Auth has reported its user. */
+export const getSyncUserId = () => engine?.userId;
+
 /**
  * Applies `writes` on the device at once and atomically, and queues them for the server.
  * A write is { path, fields, isNew?, dependsOn? }. `dependsOn` is the path of a document that must
