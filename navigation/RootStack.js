@@ -6,6 +6,7 @@ import { Button, ErrorBoundary, LoadingState } from '@components/common';
 import { ROUTES } from '@constants/routes';
 import { AccountUnavailableView } from '@modules/account';
 
+import { usePendingLink } from './linking';
 import {
   COMPLETE_PROFILE_ROUTE,
   DETAIL_ROUTES,
@@ -36,6 +37,8 @@ function renderScreenBoundary({ navigation, children }) {
 }
 
 export default function RootStack({ status }) {
+  usePendingLink(status === 'ready');
+
   if (status === 'loading') return <LoadingState />;
   if (status === 'unavailable') return <AccountUnavailableView />;
 

@@ -11,13 +11,11 @@ import { useIsWide } from '@hooks/useIsWide';
 import { navigateToTab } from '@utils/navigateToTab';
 import { schedulePreload } from '@utils/preloadModule';
 
-import { usePendingLink } from './linking';
 import NavigationRail from './NavigationRail';
 import SessionHosts from './SessionHosts';
 
 export default function ShellLayout({ state, navigation, children }) {
   const isWide = useIsWide();
-  usePendingLink();
   useEffect(() => schedulePreload(), []);
   // A toast can name one user's data, so it ends with their session.
   useEffect(() => hideToast, []);

@@ -53,15 +53,18 @@ export function createLinking({ appUrl, firebase }) {
   };
 }
 
-/** Opens the path that was deferred while signed out. An unknown path opens the first tab. */
-export function usePendingLink() {
+/**
+ * Opens the deferred path once `isReady`; an unknown path opens the first tab. Call it from the
+ * navigator's parent, whose effects run after the navigator has registered with the container.
+ */
+export function usePendingLink(isReady) {
   const navigation = useNavigation();
   const pendingPath = usePendingPath();
 
   useEffect(() => {
-    if (!pendingPath) return;
+    if (!isReady || !pendingPath) return;
     setPendingPath(null);
     const state = getStateFromPath(pendingPath, PATH_CONFIG);
     navigation.reset(isSignedInState(state) ? state : { routes: [{ name: ROUTES.TABS }] });
-  }, [navigation, pendingPath]);
+  }, [isReady, navigation, pendingPath]);
 }
