@@ -4,7 +4,7 @@
 
 import { MAX_NAME_LENGTH } from '../limits.js';
 import { buildCreation, buildDeletion } from './changes.js';
-import { buildLineFields } from './lineText.js';
+import { buildLineFields, buildOptionFields } from './lineText.js';
 import { computeSort, listChildren } from './ordering.js';
 import { AMOUNT_COLLECTIONS, collectIds, findById, getContentFields } from './workingCopy.js';
 
@@ -84,6 +84,19 @@ export function setLineProduct({ lines, costs }, lineId, product) {
     changes.push({ collection: 'costs', id: lineId, fields: costFields });
   }
   return changes;
+}
+
+/**
+ * Changes a line's catalog item or option. A typed quantity does not carry over to another unit,
+ * nor a product to another item.
+ */
+export function setLineOption(workingCopy, line, { item, option }) {
+  const fields = buildOptionFields(item, option);
+  return [
+    { collection: 'lines', id: line.id, fields },
+    ...(fields.unit === line.unit ? [] : setLineQuantity(line.id, null)),
+    ...(item.id === line.itemId ? [] : setLineProduct(workingCopy, line.id, null)),
+  ];
 }
 
 /** Lists { collection, document } for a group, section or line and all that belongs to it. */
