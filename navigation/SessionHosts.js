@@ -3,12 +3,14 @@
 import { FilesHost } from '@modules/files';
 import { LibraryHost } from '@modules/library';
 import { UpsellHost } from '@modules/plan';
+import { ProposalHost } from '@modules/proposal';
 import { TeamHost } from '@modules/team';
 
 export default function SessionHosts() {
   return (
     <>
       <TeamHost />
+      <ProposalHost />
       <UpsellHost />
       <FilesHost />
       <LibraryHost />
