@@ -1,7 +1,7 @@
-// The Scope route.
+// The Scope Builder route.
 
-import { Screen } from '@components/common';
+import { ScopeBuilderView } from '@modules/scope';
 
-export default function ScopeBuilderScreen() {
-  return <Screen title="Scope" />;
+export default function ScopeBuilderScreen({ route }) {
+  return <ScopeBuilderView proposalId={route.params.proposalId} />;
 }

@@ -1,0 +1,90 @@
+// The screen around a loaded scope: header, list, side pane, footer and the open dialog.
+
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, Row, Screen, TwoPane } from '@components/common';
+import { ROUTES } from '@constants/routes';
+import { findById } from '@lib/scope/workingCopy';
+import { useDraftState, useProposalOpportunity } from '@modules/proposal';
+
+import { BuilderContext } from '../BuilderContext';
+import { useBuilderState } from '../useBuilderState';
+import { useSearchWarmup } from '../useSearchWarmup';
+import BuilderDialogs from './BuilderDialogs';
+import DraftBanner, { describeDraftState } from './DraftBanner';
+import ProposalMenu from './ProposalMenu';
+import ScopeList from './ScopeList';
+
+export default function BuilderLayout({ workingCopy, sidePane, OpportunityPicker }) {
+  const { proposal, groups, sections, lines, clauses } = workingCopy;
+  const navigation = useNavigation();
+  const { opportunity } = useProposalOpportunity(proposal);
+  const draftState = useDraftState(proposal.id);
+  const { builder, dialog, collapsedGroupIds } = useBuilderState(proposal.id);
+  const visibleGroupIdRef = useRef(null);
+  useSearchWarmup();
+
+  function startAddingLine() {
+    const group = findById(groups, visibleGroupIdRef.current) ?? groups[0];
+    if (group) builder.openDialog('addLine', { groupId: group.id });
+    else builder.openDialog('addGroup');
+  }
+
+  const footer = (
+    <Row>
+      <Button
+        label="Add line"
+        icon="add"
+        variant="secondary"
+        onPress={startAddingLine}
+        style={styles.button}
+      />
+      <Button
+        label="Pricing"
+        icon="pricetag-outline"
+        onPress={() => navigation.navigate(ROUTES.PRICING, { proposalId: proposal.id })}
+        style={styles.button}
+      />
+    </Row>
+  );
+  const scopePane = (
+    <>
+      <DraftBanner draftState={draftState} />
+      <ScopeList
+        groups={groups}
+        sections={sections}
+        lines={lines}
+        clauses={clauses}
+        collapsedGroupIds={collapsedGroupIds}
+        visibleGroupIdRef={visibleGroupIdRef}
+      />
+    </>
+  );
+
+  return (
+    <BuilderContext value={builder}>
+      <Screen
+        title={proposal.title}
+        subtitle={[describeDraftState(draftState), opportunity?.clientName]
+          .filter(Boolean)
+          .join(' · ')}
+        backTo={{ name: ROUTES.OPPORTUNITY, params: { opportunityId: proposal.opportunityId } }}
+        actions={<ProposalMenu proposal={proposal} groupCount={groups.length} />}
+        footer={footer}
+      >
+        <TwoPane primary={scopePane} secondary={sidePane} />
+      </Screen>
+      <BuilderDialogs
+        dialog={dialog}
+        workingCopy={workingCopy}
+        OpportunityPicker={OpportunityPicker}
+      />
+    </BuilderContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});

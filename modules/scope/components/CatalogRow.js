@@ -1,0 +1,51 @@
+// A catalog line in the search list. Once added, it shows its quantity, and a press removes it.
+
+import { StyleSheet } from 'react-native';
+
+import { Icon, ListRow } from '@components/common';
+import { SPACING } from '@constants/theme';
+import { composeLineText } from '@lib/scope/lineText';
+
+import QuantityField from './QuantityField';
+
+function describePlacement({ module, addedLine, isInGroup }) {
+  if (addedLine) return `Added to ${module.name}`;
+  return isInGroup ? `${module.name} · already in the scope` : module.name;
+}
+
+export default function CatalogRow({ module, item, option, addedLine, isInGroup, onPress }) {
+  const title = composeLineText({ itemLabel: item.label, optionLabel: option.label });
+  const quantityField = addedLine && (
+    <QuantityField
+      line={addedLine}
+      label={`Quantity of ${title}`}
+      isLabelHidden
+      suffix={addedLine.unit}
+      style={styles.quantity}
+    />
+  );
+
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={Boolean(addedLine)}
+      title={title}
+      subtitle={describePlacement({ module, addedLine, isInGroup })}
+      numberOfLines={3}
+      leading={
+        <Icon
+          name={addedLine ? 'checkmark-circle' : 'add-circle-outline'}
+          size={24}
+          color={addedLine ? 'success' : 'accent'}
+        />
+      }
+      actions={quantityField}
+      hasChevron={false}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  quantity: { width: 104, margin: SPACING.sm, marginLeft: 0 },
+});

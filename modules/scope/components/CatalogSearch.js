@@ -1,0 +1,103 @@
+// One search box over every trade. While it is blank, it lists recent, frequent and usual lines.
+
+import { useMemo, useState } from 'react';
+
+import { Divider, ListRow } from '@components/common';
+import { searchCatalog } from '@lib/catalog/search';
+import {
+  collectGroupKeys,
+  getCatalogIds,
+  getCatalogKey,
+  listSuggestions,
+} from '@lib/scope/suggestions';
+import { findById } from '@lib/scope/workingCopy';
+import { getPresets, useTradeModules } from '@modules/library';
+
+import { useBuilder } from '../BuilderContext';
+import CatalogRow from './CatalogRow';
+import SearchableList from './SearchableList';
+
+const getRowKey = (catalogRow) => getCatalogKey(getCatalogIds(catalogRow));
+
+function buildSuggestionSections({ group, ...options }) {
+  const presets = getPresets().filter(({ projectType }) => projectType === group.projectType);
+  const { recent, frequent, typical } = listSuggestions({ ...options, presets });
+  return [
+    { title: 'Recent', data: recent },
+    { title: 'Frequent', data: frequent },
+    { title: 'Often in this kind of job', data: typical },
+  ];
+}
+
+/** `onAdd(catalogRow)` returns the id of the new line, or null. `onCustom` receives the query. */
+export default function CatalogSearch({
+  workingCopy,
+  group,
+  modules,
+  history,
+  query,
+  onQueryChange,
+  onAdd,
+  onCustom,
+}) {
+  const { commands } = useBuilder();
+  const { companyModules } = useTradeModules();
+  const [lineIdsByKey, setLineIdsByKey] = useState({});
+  const usedKeys = useMemo(() => collectGroupKeys(workingCopy, group.id), [workingCopy, group.id]);
+  // Computed once, so that no row moves under the user's thumb when a line is added.
+  const [suggestionSections] = useState(() =>
+    buildSuggestionSections({ group, history, modules, usedKeys }),
+  );
+  const matches = useMemo(
+    () => searchCatalog(query, companyModules).filter(({ module }) => findById(modules, module.id)),
+    [query, companyModules, modules],
+  );
+  const searchText = query.trim();
+
+  function renderRow({ item: catalogRow }) {
+    const key = getRowKey(catalogRow);
+    const addedLine = lineIdsByKey[key] && findById(workingCopy.lines, lineIdsByKey[key]);
+
+    function toggleLine() {
+      if (addedLine) commands.deleteLine(addedLine.id);
+      else setLineIdsByKey({ ...lineIdsByKey, [key]: onAdd(catalogRow) });
+    }
+
+    return (
+      <CatalogRow
+        {...catalogRow}
+        addedLine={addedLine}
+        isInGroup={usedKeys.has(key)}
+        onPress={toggleLine}
+      />
+    );
+  }
+
+  const customLineRow = (
+    <>
+      <Divider />
+      <ListRow
+        icon="create-outline"
+        title={`Write “${searchText}” as a custom line`}
+        subtitle={matches.length === 0 ? 'Nothing in the catalog matches.' : null}
+        onPress={() => onCustom(searchText)}
+      />
+    </>
+  );
+
+  return (
+    <SearchableList
+      searchProps={{
+        label: 'Search all trades',
+        value: query,
+        onChange: onQueryChange,
+        autoFocus: true,
+        selectTextOnFocus: true,
+      }}
+      sections={searchText ? [{ title: 'Best matches', data: matches }] : suggestionSections}
+      keyExtractor={getRowKey}
+      renderItem={renderRow}
+      ListFooterComponent={searchText ? customLineRow : null}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+// The scope builder's commands: each saves one edit, and a deletion offers Undo.
+
+import { showUndo } from '@components/common';
+import { setClauseRemoved } from '@lib/scope/clauses';
+import * as edits from '@lib/scope/edits';
+import { moveToIndex } from '@lib/scope/ordering';
+import { addPreset } from '@lib/scope/presets';
+import { editProposal } from '@modules/proposal';
+import { createId } from '@services/sync';
+import { playSelectionHaptic } from '@utils/haptics';
+
+/** Returns the commands for one proposal. Each returns a falsy value if its edit was refused. */
+export function createScopeCommands(proposalId) {
+  const saveEdit = (edit) => editProposal(proposalId, edit);
+  const updateDocument = (collection, id, fields) => saveEdit([{ collection, id, fields }]);
+
+  function saveWithUndo(message, edit) {
+    const undo = saveEdit(edit);
+    if (undo) showUndo(message, undo);
+    return undo;
+  }
+
+  /** Returns the id of the new line. */
+  function addLine({ groupId, module, fields }) {
+    const lineId = createId();
+    const isSaved = saveEdit((workingCopy, context) =>
+      edits.addLine(workingCopy, { groupId, module, fields, lineId }, context),
+    );
+    if (!isSaved) return null;
+    playSelectionHaptic();
+    return lineId;
+  }
+
+  return {
+    addLine,
+    updateDocument,
+    setLineQuantity: (lineId, quantity) => saveEdit(edits.setLineQuantity(lineId, quantity)),
+    setLineMeasure: (lineId, measure) => saveEdit(edits.setLineMeasure(lineId, measure)),
+    setLineOption: (line, item, option) =>
+      saveEdit((workingCopy) => edits.setLineOption(workingCopy, line, { item, option })),
+    setLineProduct: (lineId, product) =>
+      saveEdit((workingCopy) => edits.setLineProduct(workingCopy, lineId, product)),
+    setClauseRemoved: (clauseId, isRemoved) =>
+      saveEdit((workingCopy) => setClauseRemoved(workingCopy, clauseId, isRemoved)),
+    moveToIndex: (move) => saveEdit((workingCopy) => moveToIndex(workingCopy, move)),
+
+    addEmptyGroup: (name) =>
+      saveEdit((workingCopy, context) =>
+        edits.addGroup(workingCopy, { name, projectType: 'other' }, context),
+      ),
+    addPreset: (preset) =>
+      saveWithUndo(`${preset.name} added at the end`, (workingCopy, context) =>
+        addPreset(workingCopy, preset, context),
+      ),
+    duplicateGroup: ({ id, name }) =>
+      saveWithUndo(`A copy of ${name} was added below it`, (workingCopy, context) =>
+        edits.duplicateGroup(workingCopy, id, context),
+      ),
+
+    replaceRoom: (groupId, room, message) =>
+      saveWithUndo(message, [{ collection: 'groups', id: groupId, fields: { room } }]),
+    deleteLine: (lineId) =>
+      saveWithUndo('Line deleted', (workingCopy) => edits.deleteLine(workingCopy, lineId)),
+    deleteSubtree: ({ id, name }) =>
+      saveWithUndo(`${name} deleted`, (workingCopy) => edits.deleteSubtree(workingCopy, id)),
+  };
+}
