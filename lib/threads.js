@@ -3,9 +3,20 @@
 // A thread is { id, label, isPrivate, readerNames }. `readerNames` are the other people in it.
 
 import { groupByField } from './collections.js';
-import { isLive, TEAM_THREAD } from './team/assignments.js';
+import { getThread, isLive, TEAM_THREAD } from './team/assignments.js';
 
 const MAX_PUSH_BODY_LENGTH = 160;
+
+/** Returns the assignments that a queued request will create, as far as the device can know. */
+export function predictAssignments({ emails, purpose }) {
+  const thread = getThread({ id: null, purpose });
+  return emails.map((email) => ({
+    assigneeId: null,
+    assigneeName: email,
+    status: 'invited',
+    thread,
+  }));
+}
 
 /**
  * Returns the owner's threads, the team's first. A thread whose assignees were all revoked has no
