@@ -4,6 +4,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 
 import { renderTitle } from '../../lib/document/html/blocks.js';
 import { createContentStyles } from '../../lib/document/html/contentStyles.js';
+import { FONT_STYLES } from '../../lib/document/html/fonts/fontStyles.js';
 import { renderLetterhead } from '../../lib/document/html/letterhead.js';
 import { renderPayments, renderPrice } from '../../lib/document/html/prices.js';
 import { PRINT_STYLES } from '../../lib/document/html/printStyles.js';
@@ -16,7 +17,7 @@ import { printHtml } from '../printing/printHtml.js';
 import { readStoredFile } from '../shared/media.js';
 
 function renderAcceptanceSheet(document, acceptance) {
-  const styles = createContentStyles(document.company.brandColor) + PRINT_STYLES;
+  const styles = FONT_STYLES + createContentStyles(document.company.brandColor) + PRINT_STYLES;
   return html`<!doctype html>
     <html lang="en">
       <head>

@@ -2,3 +2,4 @@
 
 export * from '../../dev/seed/arrangers.js';
 export * from '../../dev/seed/teamArrangers.js';
+export * from '../../dev/seed/sendingArrangers.js';
