@@ -9,7 +9,6 @@ function updateTeam(action, input, options) {
   return callFunction('updateTeam', { action, ...input }, options);
 }
 
-export const claimInvites = () => callFunction('claimInvites', {});
 export const inviteMember = (email, requestId) => updateTeam('invite', { email, requestId });
 export const cancelInvitation = (email) => updateTeam('cancelInvitation', { email });
 export const acceptInvitation = (companyId) => updateTeam('accept', { companyId });
