@@ -1,7 +1,7 @@
-// The Assigned proposal route.
+// The AssignedProposal route.
 
-import { Screen } from '@components/common';
+import { AssignedProposalView } from '@modules/team';
 
-export default function AssignedProposalScreen() {
-  return <Screen title="Assigned proposal" />;
+export default function AssignedProposalScreen({ route }) {
+  return <AssignedProposalView proposalId={route.params.proposalId} />;
 }

@@ -1,7 +1,7 @@
 // The Bids route.
 
-import { Screen } from '@components/common';
+import { BidsView } from '@modules/team';
 
-export default function BidsScreen() {
-  return <Screen title="Bids" />;
+export default function BidsScreen({ route }) {
+  return <BidsView proposalId={route.params.proposalId} />;
 }

@@ -8,9 +8,8 @@ import { create } from 'zustand';
 
 import { listPathsToPurge } from '@lib/team/cachedAccess';
 import { clearViewedFiles } from '@modules/files';
+import { getOpportunityPath, getProposalPath } from '@modules/proposal';
 import { loadDocument, purgeDocuments } from '@services/sync';
-
-import { getProposalPath } from './assignmentService';
 
 const NO_RECORDS = [];
 
@@ -57,7 +56,7 @@ export async function reconcileAccess(userId, record, { perms, thread }) {
 
 /** Purges the proposal and its opportunity, then removes the record. */
 export async function purgeAccess(userId, record) {
-  const paths = [getProposalPath(record.proposalId), `opportunities/${record.opportunityId}`];
+  const paths = [getProposalPath(record.proposalId), getOpportunityPath(record.opportunityId)];
   await Promise.all([...paths.map(purgeDocuments), clearViewedFiles()]);
   await AsyncStorage.removeItem(getKey(userId, record));
   await loadAccessRecords(userId);

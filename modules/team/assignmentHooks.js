@@ -4,10 +4,11 @@ import { useEffect, useMemo } from 'react';
 
 import { isLive } from '@lib/team/assignments';
 import { useAccount } from '@modules/account';
+import { getProposalPath } from '@modules/proposal';
 import { mergeStatuses, useCollection, useDocument, useJobs } from '@services/sync';
 
 import { addAccessRecord, reportAccessRecordError } from './accessRecords';
-import { getAssignmentsPath, getProposalPath } from './assignmentService';
+import { getAssignmentsPath, JOB_TYPES } from './assignmentService';
 
 /** For the owner. Returns { assignments, status }, oldest first, with the revoked ones. */
 export function useAssignments(proposalId) {
@@ -56,4 +57,9 @@ export function useProposalJobs(jobType, proposalId) {
     () => jobs.filter(({ payload }) => payload.proposalId === proposalId),
     [jobs, proposalId],
   );
+}
+
+/** Returns the queued assignments. Each job's payload is that of assignProposal. */
+export function useAssignJobs(proposalId) {
+  return useProposalJobs(JOB_TYPES.assign, proposalId);
 }

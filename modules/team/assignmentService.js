@@ -1,6 +1,7 @@
 // Assignments. Assigning, accepting and submitting wait in the outbox; the rest need a connection.
 
 import { UPLOAD_TIMEOUT_MS, uploadStagedFile } from '@modules/files';
+import { getProposalPath } from '@modules/proposal';
 import { callFunction } from '@services/firebase';
 import { defineJob } from '@services/sync';
 
@@ -9,7 +10,6 @@ export const JOB_TYPES = { assign: 'assign', accept: 'acceptAssignment', submit:
 // The server mails each assignee in turn.
 const ASSIGN_TIMEOUT_MS = 55_000;
 
-export const getProposalPath = (proposalId) => `proposals/${proposalId}`;
 export const getAssignmentsPath = (proposalId) => `${getProposalPath(proposalId)}/assignments`;
 
 function updateAssignment(action, input, options) {

@@ -1,6 +1,10 @@
 // Working with others: offers, assignments, bids and the company's team.
 
-export { useAssignments, useOwnAssignment } from './assignmentHooks';
+export { default as AssignDialog } from './AssignDialog';
+export { default as AssignedProposalView } from './AssignedProposalView';
+export { useAssignJobs, useAssignments, useOwnAssignment } from './assignmentHooks';
+export { default as AssignmentsPanel } from './AssignmentsPanel';
+export { default as BidsView } from './BidsView';
 export { answerOffer, offerOpportunity, useOfferJobs, withdrawOffer } from './offerService';
 export { default as TeamHost } from './TeamHost';
 export { default as TeamView } from './TeamView';

@@ -1,0 +1,19 @@
+// The status of an assignment, or how late its submission is.
+
+import { StatusChip } from '@components/common';
+import { useNow } from '@hooks/useNow';
+import { toCalendarDate } from '@lib/dates';
+import { countDaysLate } from '@lib/team/assignments';
+
+const CHIPS_BY_STATUS = {
+  invited: { label: 'Invited', tone: 'grey' },
+  accepted: { label: 'Accepted', tone: 'blue' },
+  submitted: { label: 'Submitted', tone: 'green' },
+  revoked: { label: 'Revoked', tone: 'grey' },
+};
+
+export default function AssignmentChip({ assignment }) {
+  const dayCount = countDaysLate(assignment, toCalendarDate(useNow()));
+  if (dayCount === 0) return <StatusChip {...CHIPS_BY_STATUS[assignment.status]} />;
+  return <StatusChip tone="red" label={`${dayCount} ${dayCount === 1 ? 'day' : 'days'} late`} />;
+}

@@ -1,0 +1,37 @@
+// An assignee's take-off, which the owner applies to the scope in one tap.
+
+import { Button, Card, showUndo, Text } from '@components/common';
+import { formatShortDate } from '@lib/dates';
+import { applyTakeoff, compareTakeoff } from '@lib/team/takeoffs';
+import { editProposal } from '@modules/proposal';
+
+import AssignmentChip from './AssignmentChip';
+import TakeoffTable from './TakeoffTable';
+
+export default function TakeoffCard({ assignment, workingCopy }) {
+  const { assigneeName, bid, dueAt } = assignment;
+  const rows = compareTakeoff(bid?.quantities ?? [], workingCopy.lines);
+  const changes = applyTakeoff(rows);
+  const changeCountText = `${changes.length} ${changes.length === 1 ? 'quantity' : 'quantities'}`;
+
+  function applyQuantities() {
+    showUndo(`Applied ${changeCountText}`, editProposal(workingCopy.proposal.id, changes));
+  }
+
+  return (
+    <Card title={assigneeName} action={<AssignmentChip assignment={assignment} />}>
+      {!bid && (
+        <Text color="secondary">
+          No quantities yet.{dueAt && ` They are due ${formatShortDate(dueAt)}.`}
+        </Text>
+      )}
+      {bid && rows.length === 0 && (
+        <Text color="secondary">The measured lines are no longer in the scope.</Text>
+      )}
+      <TakeoffTable rows={rows} />
+      {changes.length > 0 && (
+        <Button label={`Apply ${changeCountText}`} onPress={applyQuantities} />
+      )}
+    </Card>
+  );
+}
