@@ -1,7 +1,15 @@
-// The Messages route.
+// The route of a proposal's messages.
 
-import { Screen } from '@components/common';
+import { MessagesView } from '@modules/messages';
 
-export default function MessagesScreen() {
-  return <Screen title="Messages" />;
+export default function MessagesScreen({ navigation, route }) {
+  const { proposalId, thread } = route.params;
+  return (
+    <MessagesView
+      key={proposalId}
+      proposalId={proposalId}
+      threadId={thread}
+      onSelectThread={(threadId) => navigation.setParams({ thread: threadId })}
+    />
+  );
 }

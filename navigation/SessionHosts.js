@@ -2,6 +2,7 @@
 
 import { FilesHost } from '@modules/files';
 import { LibraryHost } from '@modules/library';
+import { PushHost } from '@modules/messages';
 import { UpsellHost } from '@modules/plan';
 import { ProposalHost } from '@modules/proposal';
 import { TeamHost } from '@modules/team';
@@ -14,6 +15,7 @@ export default function SessionHosts() {
       <UpsellHost />
       <FilesHost />
       <LibraryHost />
+      <PushHost />
     </>
   );
 }

@@ -1,0 +1,43 @@
+// Registers for pushes after sign-in, shows each as a notice, and opens the path of a tapped one.
+
+import { useLinkTo } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+import { showNotice } from '@components/common';
+import { useServices } from '@contexts/ServicesContext';
+import { registerSignOutTask, useAccount } from '@modules/account';
+import { subscribeToNotifications } from '@services/notifications';
+
+import { registerDevice, unregisterDevice } from './pushRegistration';
+
+export default function PushHost() {
+  const services = useServices();
+  const { userId } = useAccount();
+  const linkTo = useLinkTo();
+
+  const openPush = useEffectEvent(({ path }) => {
+    if (path) linkTo(path);
+  });
+  const showPush = useEffectEvent(({ title, body, path }) => {
+    const action = path ? { label: 'Open', onPress: () => linkTo(path) } : null;
+    showNotice([title, body].filter(Boolean).join('\n'), action);
+  });
+
+  useEffect(() => {
+    if (!services.push.isAvailable) return undefined;
+    registerDevice({ userId, services }).catch((error) => {
+      console.warn('Push registration failed; it runs again at the next start:', error);
+    });
+    const cleanups = [
+      services.push.onReceive((payload) => showPush(payload)),
+      subscribeToNotifications({
+        onReceive: (payload) => showPush(payload),
+        onTap: (payload) => openPush(payload),
+      }),
+      registerSignOutTask(unregisterDevice),
+    ];
+    return () => cleanups.forEach((cleanUp) => cleanUp());
+  }, [services, userId]);
+
+  return null;
+}

@@ -1,0 +1,31 @@
+// The state of a message that is still in the outbox, with Retry and Discard if it was refused.
+
+import { Button, Icon, Row, Text } from '@components/common';
+import { discardJob, retryJob, useSyncSummary } from '@services/sync';
+
+export default function DeliveryStatus({ job: { id, failure, progress } }) {
+  const { isStalled } = useSyncSummary();
+
+  if (failure) {
+    return (
+      <>
+        <Text role="alert" variant="caption" color="danger" align="right">
+          Not sent. {failure.message}
+        </Text>
+        <Row>
+          <Button variant="link" label="Discard" onPress={() => discardJob(id)} />
+          <Button variant="link" label="Retry" onPress={() => retryJob(id)} />
+        </Row>
+      </>
+    );
+  }
+  if (isStalled && !progress) {
+    return (
+      <Row gap="xs">
+        <Icon name="cloud-offline-outline" size={14} />
+        <Text variant="label">Waiting for connection</Text>
+      </Row>
+    );
+  }
+  return <Text variant="label">Sending{progress ? ` ${Math.round(progress * 100)}%` : '…'}</Text>;
+}

@@ -1,0 +1,5 @@
+// Messages: each proposal's threads, their unread counts, and incoming pushes.
+
+export { default as MessagesView } from './MessagesView';
+export { default as PushHost } from './PushHost';
+export { useUnreadCount } from './useThreads';
