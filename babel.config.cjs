@@ -15,4 +15,6 @@ const alias = Object.fromEntries(
 module.exports = {
   presets: ['babel-preset-expo'],
   plugins: [['module-resolver', { alias }]],
+  // Jest runs modules as CommonJS, where it does not support import().
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

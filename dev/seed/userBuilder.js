@@ -20,31 +20,34 @@ const DEFAULT_COMPANY = {
   planExpiresAt: null,
 };
 
-function buildCompanyDocuments({ userId, companyId }, { plan = 'free', sendCount, company }) {
-  const fields = { ...DEFAULT_COMPANY, ownerId: userId, plan, ...company };
+function buildCompanyDocuments(companyId, ownerId, { plan = 'free', sendCount, company }) {
+  const fields = { ...DEFAULT_COMPANY, ownerId, plan, ...company };
   const usagePath = `companies/${companyId}/usage/${getUsageMonth(Date.now(), fields.timeZone)}`;
   return { [`companies/${companyId}`]: fields, ...(sendCount && { [usagePath]: { sendCount } }) };
 }
 
 /**
- * Returns { user, documents }, with `documents` keyed by path. The user owns a new company, built
- * from `plan`, `sendCount` and the fields in `company`, unless `companyId` names one to join.
+ * Returns { user, documents }, with `documents` keyed by path. The user owns a company built from
+ * `plan`, `sendCount` and the fields in `company`. With `companyId` (and `admin`), they are on
+ * another company's team.
  */
 export function buildUser(options = {}) {
+  const userId = options.userId ?? randomUUID();
+  const ownCompanyId = `company-${userId}`;
   const {
-    userId = randomUUID(),
     email = `user-${userId.slice(-12)}@example.com`,
     name = 'Sam Sample',
     roleTag = 'contractor',
     isVerified = true,
-    companyId = `company-${userId}`,
-    admin = !options.companyId,
+    companyId = ownCompanyId,
+    admin = companyId === ownCompanyId,
   } = options;
-  const user = { userId, email, password: TEST_PASSWORD, name, companyId, isVerified };
-  const documents = {
-    [`users/${userId}`]: { name, email, companyId, roleTag, createdAt: Date.now() },
-    [`companies/${companyId}/members/${userId}`]: { admin, name, email, roleTag },
-    ...(!options.companyId && buildCompanyDocuments(user, options)),
+  return {
+    user: { userId, email, password: TEST_PASSWORD, name, companyId, isVerified },
+    documents: {
+      [`users/${userId}`]: { name, email, companyId, roleTag, createdAt: Date.now() },
+      [`companies/${companyId}/members/${userId}`]: { admin, name, email, roleTag },
+      ...buildCompanyDocuments(ownCompanyId, userId, options),
+    },
   };
-  return { user, documents };
 }

@@ -3,6 +3,7 @@
 import { expect, test as baseTest } from '@playwright/test';
 
 import { signIn } from './signIn.js';
+import { STACK } from './stack.js';
 
 // What Chromium and the Firestore SDK log when a test goes offline or aborts a request.
 const DISCONNECTION_PATTERNS = [
@@ -10,9 +11,12 @@ const DISCONNECTION_PATTERNS = [
   /Could not reach Cloud Firestore backend/,
 ];
 
+// The Auth emulator's own pages, which e-mailed links open, have no icon.
+const AUTH_ICON_PATTERN = new RegExp(`:${STACK.ports.auth}/favicon.ico`);
+
 function createErrorMonitor() {
   const messages = [];
-  const allowedPatterns = [...DISCONNECTION_PATTERNS];
+  const allowedPatterns = [...DISCONNECTION_PATTERNS, AUTH_ICON_PATTERN];
   return {
     watchContext(context) {
       context.on('weberror', (webError) => {
