@@ -52,6 +52,7 @@ export default function ToastHost() {
       config={TOAST_CONFIG}
       position="bottom"
       swipeable={false}
+      topOffset={insets.top + SIZES.header + SPACING.xs}
       bottomOffset={insets.bottom + FOOTER_AND_TABS_CLEARANCE}
       keyboardOffset={FOOTER_CLEARANCE}
     />

@@ -45,4 +45,4 @@ export { default as TwoPane } from './TwoPane';
 export { default as VirtualList } from './VirtualList';
 export { ScreenSlotsContext, SubmitContext } from './contexts';
 export { createLazyComponent } from './createLazyComponent';
-export { hideToast, showError, showNotice, showUndo } from './toasts';
+export { hideToast, showError, showNotice, showPushNotice, showUndo } from './toasts';

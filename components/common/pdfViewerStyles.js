@@ -13,7 +13,7 @@ export const PDF_VIEWER_CSS = `
     max-width: 340px; margin: auto; padding: ${SPACING.xl}px;
     color: ${COLORS.secondary}; text-align: center;
   }
-  .pdf-scroller { flex: 1; overflow: auto; scrollbar-gutter: stable; touch-action: pan-x pan-y; }
+  .pdf-scroller { flex: 1; overflow: auto scroll; touch-action: pan-x pan-y; }
   .pdf-pages { display: grid; gap: ${PAGE_GAP}px; margin: 0 auto; padding: ${PAGE_GAP}px; }
   .pdf-page {
     position: relative; display: flex; overflow: hidden;

@@ -12,11 +12,12 @@ let activeToast = null;
 export function presentActiveToast() {
   const remainingMs = activeToast ? activeToast.expiresAt - Date.now() : 0;
   if (remainingMs <= 0) return;
-  Toast.show({ type: 'card', props: activeToast.props, visibilityTime: remainingMs });
+  const { props, position } = activeToast;
+  Toast.show({ type: 'card', props, position, visibilityTime: remainingMs });
 }
 
-function showToast(props, durationMs) {
-  activeToast = { props, expiresAt: Date.now() + durationMs };
+function showToast(props, durationMs, position = 'bottom') {
+  activeToast = { props, position, expiresAt: Date.now() + durationMs };
   presentActiveToast();
   AccessibilityInfo.announceForAccessibility(props.message);
 }
@@ -29,6 +30,11 @@ export function hideToast() {
 /** `action` is an optional { label, onPress }. */
 export function showNotice(message, action) {
   showToast({ message, action }, action ? LONG_DURATION_MS : SHORT_DURATION_MS);
+}
+
+/** Like a system notification, it shows at the top, where it covers no conversation or form. */
+export function showPushNotice(message, action) {
+  showToast({ message, action }, LONG_DURATION_MS, 'top');
 }
 
 export function showError(message) {

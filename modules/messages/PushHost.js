@@ -3,7 +3,7 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
-import { showNotice } from '@components/common';
+import { showPushNotice } from '@components/common';
 import { useServices } from '@contexts/ServicesContext';
 import { registerSignOutTask, useAccount } from '@modules/account';
 import { subscribeToNotifications } from '@services/notifications';
@@ -20,7 +20,7 @@ export default function PushHost() {
   });
   const showPush = useEffectEvent(({ title, body, path }) => {
     const action = path ? { label: 'Open', onPress: () => linkTo(path) } : null;
-    showNotice([title, body].filter(Boolean).join('\n'), action);
+    showPushNotice([title, body].filter(Boolean).join('\n'), action);
   });
 
   useEffect(() => {
