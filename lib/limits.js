@@ -7,6 +7,8 @@ export const MAX_FILE_BYTES = 25 * BYTES_PER_MEGABYTE;
 export const MAX_EMAILED_PDF_BYTES = 15 * BYTES_PER_MEGABYTE;
 
 export const MAX_PROPOSAL_LINE_COUNT = 1000;
+export const MAX_PRINTED_PHOTO_COUNT = 200;
+export const MAX_PAYMENT_COUNT = 50;
 export const MAX_FROZEN_DOCUMENT_BYTES = 800 * 1024;
 
 export const MAX_NAME_LENGTH = 200;
@@ -16,6 +18,7 @@ export const MAX_STORAGE_KEY_LENGTH = 1024;
 
 export const MAX_AMOUNT = '99999999.99';
 export const MAX_TAX_RATE_PCT = 30;
+export const MAX_MARKUP_PCT = 1000;
 export const MAX_QUANTITY = 9999999;
 export const MAX_ROOM_LENGTH_FT = 1000;
 
