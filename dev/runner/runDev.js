@@ -2,10 +2,9 @@
 
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
+import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-
-import { lanNetwork } from 'lan-network';
 
 import { seedOnFirstRun } from '../seed/index.js';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins.js';
@@ -25,6 +24,7 @@ const MAX_PORT = 65000;
 
 const OPTIONS = {
   clear: { type: 'boolean' },
+  host: { type: 'string' },
   lan: { type: 'boolean' },
   port: { type: 'string', default: '5100' },
   reset: { type: 'boolean' },
@@ -36,10 +36,12 @@ function parsePort(text) {
   throw new Error(`--port must be an integer from ${MIN_PORT} to ${MAX_PORT}, not "${text}".`);
 }
 
-async function findLanHost() {
-  const { address, internal } = await lanNetwork({ noProbe: true, noDhcp: true });
-  if (internal) throw new Error('--lan needs a network interface with an IPv4 address.');
-  return address;
+function findLanHost() {
+  const lanInterface = Object.values(networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === 'IPv4' && !internal);
+  if (!lanInterface) throw new Error('--lan needs a network interface with an IPv4 address.');
+  return lanInterface.address;
 }
 
 function printSummary(stack) {
@@ -62,7 +64,7 @@ function printSummary(stack) {
 
 await runSupervised(async (supervisor) => {
   const { values: options } = parseArgs({ options: OPTIONS });
-  const host = options.lan ? await findLanHost() : LOOPBACK_HOST;
+  const host = options.lan ? (options.host ?? findLanHost()) : LOOPBACK_HOST;
   const stack = createStackConfig(`http://${host}:${parsePort(options.port)}`);
   await checkPrerequisites(stack, 'To use other ports: npm run dev -- --port 5300');
   if (options.reset) await rm(DATA_DIRECTORY, { recursive: true, force: true });
