@@ -1,5 +1,7 @@
 // The development entry point: the app with the emulators and local Billing, Push and Media.
 
+import './randomUuidPolyfill';
+
 import { registerRootComponent } from 'expo';
 
 import App from '../App';
