@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
     borderBottomColor: COLORS.border,
   },
   title: { flex: 1, paddingVertical: SPACING.sm },
-  body: { gap: SPACING.md, padding: SPACING.lg },
+  body: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
   dividedRow: { borderTopWidth: 1, borderTopColor: COLORS.border },
 });
