@@ -18,6 +18,7 @@ export { default as EmptyState } from './EmptyState';
 export { default as ErrorBoundary } from './ErrorBoundary';
 export { default as FieldFrame } from './FieldFrame';
 export { default as FormField } from './FormField';
+export { default as HtmlViewer } from './HtmlViewer';
 export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as ListRow } from './ListRow';

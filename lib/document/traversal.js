@@ -18,3 +18,16 @@ export function listDocumentFiles({ company, pages }) {
   const pageFiles = pages.flatMap((page) => page.files ?? [page.file]);
   return [...indexById([company.logo, ...pageFiles].filter(Boolean)).values()];
 }
+
+/** Returns `document` with each FileRef replaced by the one in `files` that has its id, if any. */
+export function replaceDocumentFiles(document, files) {
+  const filesById = indexById(files);
+  const replaceFile = (file) => filesById.get(file?.id) ?? file;
+  const pages = document.pages.map((page) => ({
+    ...page,
+    ...(page.file && { file: replaceFile(page.file) }),
+    ...(page.files && { files: page.files.map(replaceFile) }),
+  }));
+  const company = { ...document.company, logo: replaceFile(document.company.logo) };
+  return { ...document, company, pages };
+}
