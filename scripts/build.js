@@ -8,8 +8,9 @@ import { bundleFunctions } from './bundleFunctions.js';
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './expoCli.js';
 
 function exportApp(outputDirectory) {
-  // Metro's cache holds the settings that an earlier build inlined, so it is cleared.
-  const args = ['export', '--platform', 'all', '--clear', '--output-dir', outputDirectory];
+  const args = ['export', '--platform', 'all', '--output-dir', outputDirectory];
+  // The Hermes compiler is not published for Linux on Arm.
+  if (process.platform === 'linux' && process.arch === 'arm64') args.push('--no-bytecode');
   execFileSync(process.execPath, [EXPO_CLI_PATH, ...args], {
     env: { ...process.env, ...EXPO_ENVIRONMENT },
     stdio: 'inherit',

@@ -7,6 +7,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { json, Router } from 'express';
 import * as v from 'valibot';
 
+import { PRO_PRODUCT_ID } from '../../lib/plan.js';
 import { openJsonFile } from './jsonFile.js';
 
 const ACCOUNT_UPDATE_SCHEMA = v.strictObject({
@@ -44,7 +45,7 @@ export function createStoreRouter(dataDirectory) {
     const { success, output, issues } = v.safeParse(ACCOUNT_UPDATE_SCHEMA, body);
     if (!success) return response.status(400).json({ error: v.summarize(issues) });
     const { plan, purchaseOutcome } = output;
-    if (plan === 'pro') startSubscription(accountId, 'pro');
+    if (plan === 'pro') startSubscription(accountId, PRO_PRODUCT_ID);
     if (plan === 'free') updateAccount(accountId, { subscription: null });
     if (purchaseOutcome) updateAccount(accountId, { purchaseOutcome });
     return response.sendStatus(204);
