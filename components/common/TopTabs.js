@@ -1,5 +1,6 @@
 // A scrolling row of text tabs, each { value, label, badgeCount? }, with a blue underline.
 
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { COLORS, SIZES, SPACING } from '@constants/theme';
@@ -9,9 +10,23 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 export default function TopTabs({ label, tabs, value, onChange }) {
+  const scrollViewRef = useRef(null);
+  const [offsetsByValue, setOffsetsByValue] = useState({});
+  const selectedOffset = offsetsByValue[value] ?? 0;
+
+  // Keeps the selected tab in view, with the end of the previous one.
+  useEffect(() => {
+    scrollViewRef.current.scrollTo({ x: Math.max(0, selectedOffset - 2 * SIZES.touchTarget) });
+  }, [selectedOffset]);
+
+  function recordOffset(tabValue, { x }) {
+    setOffsetsByValue((offsets) => ({ ...offsets, [tabValue]: x }));
+  }
+
   return (
     <View style={styles.bar}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -22,6 +37,7 @@ export default function TopTabs({ label, tabs, value, onChange }) {
               key={tab.value}
               role="tab"
               aria-selected={tab.value === value}
+              onLayout={({ nativeEvent }) => recordOffset(tab.value, nativeEvent.layout)}
               onPress={() => onChange(tab.value)}
               style={[styles.tab, tab.value === value && styles.selectedTab]}
             >

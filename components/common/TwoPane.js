@@ -1,17 +1,24 @@
-// Two panes side by side when wide. On a phone only `primary` is rendered.
+// Two panes side by side when wide. On a phone only one of them is rendered.
 
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SIZES } from '@constants/theme';
 import { useIsWide } from '@hooks/useIsWide';
 
-/** With `isList`, the primary pane is a narrow list; otherwise the panes share the width. */
-export default function TwoPane({ primary, secondary, isList }) {
+/**
+ * With `isList`, the primary pane is a narrow list; otherwise the panes share the width.
+ * With `isSecondaryOpen`, a narrow window shows `secondary`, so a form in it survives a rotation.
+ */
+export default function TwoPane({ primary, secondary, isList, isSecondaryOpen }) {
   const isWide = useIsWide();
   return (
     <View style={styles.panes}>
-      <View style={isWide && isList ? styles.listPane : styles.pane}>{primary}</View>
-      {isWide && <View style={[styles.pane, styles.secondaryPane]}>{secondary}</View>}
+      {(isWide || !isSecondaryOpen) && (
+        <View style={isWide && isList ? styles.listPane : styles.pane}>{primary}</View>
+      )}
+      {(isWide || isSecondaryOpen) && (
+        <View style={[styles.pane, isWide && styles.secondaryPane]}>{secondary}</View>
+      )}
     </View>
   );
 }
