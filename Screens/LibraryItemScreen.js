@@ -1,7 +1,7 @@
-// The Library item route.
+// The route of one library item.
 
-import { Screen } from '@components/common';
+import { LibraryItemView } from '@modules/library';
 
-export default function LibraryItemScreen() {
-  return <Screen title="Library item" />;
+export default function LibraryItemScreen({ route: { params } }) {
+  return <LibraryItemView tabId={params.tab} itemId={params.itemId} />;
 }

@@ -1,7 +1,9 @@
-// The Library route.
+// The Library tab. The `tab` param names its open section.
 
-import { Screen } from '@components/common';
+import { LibraryView } from '@modules/library';
 
-export default function LibraryScreen() {
-  return <Screen title="Library" />;
+export default function LibraryScreen({ navigation, route }) {
+  return (
+    <LibraryView tabId={route.params?.tab} onTabChange={(tab) => navigation.setParams({ tab })} />
+  );
 }

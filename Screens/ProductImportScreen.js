@@ -1,7 +1,7 @@
-// The Import products route.
+// The route that imports a price list.
 
-import { Screen } from '@components/common';
+import { ProductImportView } from '@modules/library';
 
 export default function ProductImportScreen() {
-  return <Screen title="Import products" />;
+  return <ProductImportView />;
 }

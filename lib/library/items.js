@@ -3,6 +3,7 @@
 // An item's `origin` is 'own', 'team' or 'builtIn'. `disabledBuiltIns` lists "<collection>/<id>".
 
 import { BUILT_IN_MODULES, BUILT_IN_PRESETS, BUILT_IN_RULES } from '../catalog/index.js';
+import { isStarterCopy, STARTER_INFO } from './starterInfo.js';
 
 const setOrigin = (items, origin) => items.map((item) => ({ ...item, origin }));
 
@@ -10,7 +11,7 @@ export const BUILT_IN_ITEMS = {
   tradeModules: setOrigin(BUILT_IN_MODULES, 'builtIn'),
   presets: setOrigin(BUILT_IN_PRESETS, 'builtIn'),
   keywordRules: setOrigin(BUILT_IN_RULES, 'builtIn'),
-  standardInfo: [],
+  standardInfo: setOrigin(STARTER_INFO, 'builtIn'),
   customPages: [],
 };
 
@@ -33,17 +34,28 @@ function compareItems(left, right) {
 /** Returns the user's items, then their teammates', then the built-in ones. */
 export function listItems(collection, { ownDocuments, companyDocuments, userId }) {
   const teamDocuments = companyDocuments.filter(({ ownerId }) => ownerId !== userId);
+  const isReplaced = (builtIn) => ownDocuments.some(({ id }) => isStarterCopy(id, builtIn.id));
   return [
     ...setOrigin(ownDocuments, 'own').sort(compareItems),
     ...setOrigin(teamDocuments, 'team').sort(compareItems),
-    ...BUILT_IN_ITEMS[collection],
+    ...BUILT_IN_ITEMS[collection].filter((builtIn) => !isReplaced(builtIn)),
   ];
 }
 
 /** Returns true if the user's proposals can use `item`. */
 export function isItemInForce(collection, item, { companyOwnerId, disabledBuiltIns }) {
-  if (item.origin === 'builtIn')
-    return !disabledBuiltIns.includes(getItemPath(collection, item.id));
-  if (item.origin === 'own' || item.ownerId === companyOwnerId) return true;
+  const { id, origin, ownerId, enabled = true } = item;
+  if (!enabled) return false;
+  if (origin === 'builtIn') return !disabledBuiltIns.includes(getItemPath(collection, id));
+  if (origin === 'own' || ownerId === companyOwnerId) return true;
   return !AUTOMATIC_COLLECTIONS.includes(collection);
+}
+
+/** Returns the item with `itemId`, else the user's copy of the starter with that id, else null. */
+export function findItem(items, itemId) {
+  return (
+    items.find(({ id }) => id === itemId) ??
+    items.find(({ id }) => isStarterCopy(id, itemId)) ??
+    null
+  );
 }

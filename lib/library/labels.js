@@ -2,6 +2,8 @@
 
 import { formatMoney } from '../money.js';
 
+const SUMMARY_LENGTH = 300;
+
 export const RULE_KIND_LABELS = { note: 'Note', exclusion: 'Exclusion' };
 
 export const PAGE_KIND_LABELS = { upload: 'Uploaded page', cover: 'Cover', intro: 'Intro' };
@@ -9,4 +11,14 @@ export const PAGE_KIND_LABELS = { upload: 'Uploaded page', cover: 'Cover', intro
 /** Formats a product's price as "$7.49 / roll". Without a price, returns the unit alone. */
 export function formatUnitPrice({ unitPrice, unit }) {
   return [unitPrice && formatMoney(unitPrice), unit].filter(Boolean).join(' / ');
+}
+
+/** Converts { [value]: label } to the options of a dropdown or a chip group. */
+export function toOptions(labelsByValue) {
+  return Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
+}
+
+/** Returns the start of `body` on one line, for a row's subtitle. */
+export function summarizeBody(body) {
+  return body.slice(0, SUMMARY_LENGTH).replace(/\s+/g, ' ');
 }

@@ -1,4 +1,4 @@
-// The input rules of the Library's editors. Each schema's output is the fields of its document.
+// The input rules of the Library's editors.
 
 import * as v from 'valibot';
 
@@ -6,20 +6,24 @@ import { PAGE_KIND_LABELS, RULE_KIND_LABELS } from '../library/labels.js';
 import { MAX_BODY_LENGTH, MAX_TEXT_LENGTH } from '../limits.js';
 import { describeAmountError, parseAmount } from '../money.js';
 import { PROJECT_TYPES } from '../projectTypes.js';
+import { describeQuantityError, parseQuantity } from '../scope/quantity.js';
 import { createRequiredTextSchema, createTextSchema } from './fields.js';
+
+/** Returns a schema whose output is `parse(text)`, which is null for blank text. */
+function createParsedTextSchema(parse, describeError) {
+  const isValid = (text) => text.trim() === '' || parse(text) !== null;
+  return v.pipe(
+    v.string(),
+    v.check(isValid, ({ input }) => describeError(input)),
+    v.transform(parse),
+  );
+}
 
 export const PRODUCT_SCHEMA = v.object({
   name: createRequiredTextSchema('Name'),
   sku: createTextSchema('SKU'),
   unit: createTextSchema('Unit'),
-  unitPrice: v.pipe(
-    v.string(),
-    v.check(
-      (text) => describeAmountError(text) === null,
-      ({ input }) => describeAmountError(input),
-    ),
-    v.transform(parseAmount),
-  ),
+  unitPrice: createParsedTextSchema(parseAmount, describeAmountError),
 });
 
 // Loose objects keep the aliases, measure and waste of a copied built-in module.
@@ -72,5 +76,22 @@ export const CUSTOM_PAGE_SCHEMA = v.pipe(
   v.forward(
     v.check(({ kind, body }) => kind !== 'intro' || body !== '', 'Text is required.'),
     ['body'],
+  ),
+);
+
+export const PRESET_LINE_SCHEMA = v.pipe(
+  v.object({
+    tradeModuleId: v.string('Choose a trade.'),
+    // The fields of the chosen item and option. A custom line has none.
+    line: v.nullable(v.looseObject({})),
+    quantity: createParsedTextSchema(parseQuantity, describeQuantityError),
+    freeText: createTextSchema('Details', MAX_TEXT_LENGTH),
+  }),
+  v.forward(
+    v.check(
+      ({ line, freeText }) => Boolean(line?.itemLabel || freeText),
+      'Choose an item and an option, or describe the work here.',
+    ),
+    ['freeText'],
   ),
 );

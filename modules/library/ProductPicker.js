@@ -1,71 +1,35 @@
 // Finds or creates a product. It fills its parent, such as the body of a non-scrolling Dialog.
 
-import { useDeferredValue, useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
 
-import { Button, Divider, EmptyState, LoadingState, Row, SearchField } from '@components/common';
-import { SPACING } from '@constants/theme';
-import { searchEntries } from '@lib/library/search';
+import { Button } from '@components/common';
 
+import ItemList from './components/ItemList';
 import NewProductForm from './products/NewProductForm';
-import ProductRow from './products/ProductRow';
+import { PRODUCTS_TAB } from './products/productsTab';
 import { useProducts } from './products/useProducts';
 
 /** `onPick` receives a product with { id, name, sku, unit, unitPrice }. */
 export default function ProductPicker({ onPick }) {
-  const { items, status } = useProducts();
-  const [query, setQuery] = useState('');
-  const [isCreating, setIsCreating] = useState(false);
-  const deferredQuery = useDeferredValue(query);
-  const matches = useMemo(() => searchEntries(items, deferredQuery), [items, deferredQuery]);
+  const source = useProducts();
+  // A string while the form for a new product is open.
+  const [initialName, setInitialName] = useState(null);
 
-  if (isCreating) {
-    const cancelCreation = () => setIsCreating(false);
-    return (
-      <NewProductForm initialName={query.trim()} onCreate={onPick} onCancel={cancelCreation} />
-    );
+  if (initialName !== null) {
+    const closeForm = () => setInitialName(null);
+    return <NewProductForm initialName={initialName} onCreate={onPick} onCancel={closeForm} />;
   }
 
-  const emptyState = (
-    <EmptyState
-      icon="pricetag-outline"
-      title={items.length === 0 ? 'No products yet' : 'No products match'}
-      hint="Tap New to add one. It stays in your Library for the next job."
+  const renderNewButton = (query) => (
+    <Button
+      label="New"
+      aria-label="New product"
+      icon="add"
+      variant="secondary"
+      onPress={() => setInitialName(query.trim())}
     />
   );
-
   return (
-    <View style={styles.picker}>
-      <Row style={styles.toolbar}>
-        <SearchField
-          label="Search products"
-          value={query}
-          onChange={setQuery}
-          style={styles.search}
-        />
-        <Button
-          label="New"
-          aria-label="New product"
-          icon="add"
-          variant="secondary"
-          onPress={() => setIsCreating(true)}
-        />
-      </Row>
-      <Divider />
-      <FlatList
-        data={matches}
-        renderItem={({ item }) => <ProductRow item={item} onSelect={onPick} />}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={status === 'loading' ? <LoadingState /> : emptyState}
-        keyboardShouldPersistTaps="handled"
-        windowSize={3}
-      />
-    </View>
+    <ItemList {...source} tab={PRODUCTS_TAB} renderActions={renderNewButton} onSelect={onPick} />
   );
 }
-
-const styles = StyleSheet.create({
-  picker: { flex: 1 },
-  toolbar: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  search: { flex: 1 },
-});

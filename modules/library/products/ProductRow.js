@@ -23,7 +23,7 @@ function ProductRow({ item, isSelected, onSelect }) {
       }
       hasChevron={false}
       isSelected={isSelected}
-      onPress={() => onSelect(item)}
+      onPress={onSelect && (() => onSelect(item))}
     />
   );
 }

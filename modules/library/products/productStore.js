@@ -6,7 +6,12 @@ import { createProductCache } from './productCache';
 
 const CLOSED_LIST = { cache: null, products: [], isLoading: false };
 
-export const productStore = createStore(() => ({ own: CLOSED_LIST, team: CLOSED_LIST }));
+export const productStore = createStore(() => ({
+  own: CLOSED_LIST,
+  team: CLOSED_LIST,
+  // { title, progress } while a bulk change runs.
+  task: null,
+}));
 
 function updateList(origin, fields) {
   productStore.setState((state) => ({ [origin]: { ...state[origin], ...fields } }));

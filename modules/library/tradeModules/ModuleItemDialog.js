@@ -1,0 +1,101 @@
+// Edits one item of a trade module: its label, and its options with their units.
+
+import { useFieldArray } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import {
+  Button,
+  Dialog,
+  Dropdown,
+  FieldFrame,
+  FormField,
+  IconButton,
+  Row,
+} from '@components/common';
+import { SPACING } from '@constants/theme';
+import { useSchemaForm } from '@hooks/useSchemaForm';
+import { UNITS } from '@lib/catalog';
+import { MODULE_ITEM_SCHEMA } from '@lib/schemas/library';
+import { createId } from '@services/sync';
+
+const UNIT_OPTIONS = UNITS.map((unit) => ({ value: unit, label: unit }));
+
+const createOption = (unit) => ({ id: createId(), label: '', unit });
+
+export function createModuleItem() {
+  return { id: createId(), label: '', options: [createOption(UNITS[0])] };
+}
+
+function OptionRow({ control, index, onRemove }) {
+  const fieldProps = { control, isLabelHidden: true };
+  return (
+    <Row align="flex-start">
+      <FormField
+        {...fieldProps}
+        name={`options.${index}.label`}
+        label={`Option ${index + 1}`}
+        autoCapitalize="none"
+        style={styles.optionLabel}
+      />
+      <FormField
+        {...fieldProps}
+        as={Dropdown}
+        name={`options.${index}.unit`}
+        label={`Unit ${index + 1}`}
+        options={UNIT_OPTIONS}
+        style={styles.optionUnit}
+      />
+      <IconButton
+        icon="close"
+        label={`Remove option ${index + 1}`}
+        disabled={!onRemove}
+        onPress={onRemove}
+      />
+    </Row>
+  );
+}
+
+export default function ModuleItemDialog({ item, onSave, onClose }) {
+  const form = useSchemaForm({ schema: MODULE_ITEM_SCHEMA, defaultValues: item, onSubmit: onSave });
+  const { control } = form;
+  const { fields, append, remove } = useFieldArray({ control, name: 'options' });
+
+  function addOption() {
+    const option = createOption(form.getValues('options').at(-1).unit);
+    append(option, { focusName: `options.${fields.length}.label` });
+  }
+
+  return (
+    <Dialog
+      title={item.label ? 'Edit item' : 'New item'}
+      icon="construct-outline"
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
+      primaryAction={{ label: 'Done', onPress: form.submit }}
+    >
+      <FormField
+        control={control}
+        name="label"
+        label="Item"
+        hint="A scope line reads “Item – option”."
+      />
+      <FieldFrame label="Options" style={styles.options}>
+        {fields.map((field, index) => (
+          <OptionRow
+            key={field.id}
+            control={control}
+            index={index}
+            onRemove={fields.length > 1 ? () => remove(index) : null}
+          />
+        ))}
+        <Button label="Add option" icon="add" variant="secondary" onPress={addOption} />
+      </FieldFrame>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: SPACING.sm },
+  optionLabel: { flex: 1 },
+  optionUnit: { minWidth: 100 },
+});
