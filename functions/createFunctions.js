@@ -57,7 +57,10 @@ export function createFunctions(services) {
     updateAssignment: createCallable(ASSIGNMENT_ACTION_SCHEMA, updateAssignment),
     updateTeam: createCallable(TEAM_ACTION_SCHEMA, updateTeam, { timeoutSeconds: 300 }),
     claimInvites: createCallable(CLAIM_INVITES_SCHEMA, claimInvites),
-    shareProducts: createCallable(SHARE_PRODUCTS_SCHEMA, shareProducts),
+    shareProducts: createCallable(SHARE_PRODUCTS_SCHEMA, shareProducts, {
+      memory: '1GiB',
+      timeoutSeconds: 300,
+    }),
     handleProposalUpdate: onDocumentUpdated('proposals/{proposalId}', handleProposalUpdate),
     handleUserUpdate: onDocumentUpdated('users/{userId}', handleUserUpdate),
     handleMessageCreate: onDocumentCreated('proposals/{proposalId}/messages/{messageId}', (event) =>

@@ -4,3 +4,4 @@ export { grandTotal, parseAmount } from './money.js';
 export { searchCatalog } from './catalog/search.js';
 export { keywordMatches } from './scope/keywords.js';
 export { parseLength } from './scope/length.js';
+export { readPriceList } from './priceList/readPriceList.js';
