@@ -1,7 +1,7 @@
 // The Preview & send route.
 
-import { Screen } from '@components/common';
+import { PreviewView } from '@modules/sending';
 
-export default function PreviewScreen() {
-  return <Screen title="Preview & send" />;
+export default function PreviewScreen({ route }) {
+  return <PreviewView proposalId={route.params.proposalId} />;
 }

@@ -1,7 +1,7 @@
-// The Sign route.
+// The Signing route.
 
-import { Screen } from '@components/common';
+import { SigningView } from '@modules/sending';
 
-export default function SigningScreen() {
-  return <Screen title="Sign" />;
+export default function SigningScreen({ route }) {
+  return <SigningView proposalId={route.params.proposalId} versionNumber={route.params.version} />;
 }

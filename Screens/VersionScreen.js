@@ -1,7 +1,7 @@
 // The Version route.
 
-import { Screen } from '@components/common';
+import { VersionView } from '@modules/sending';
 
-export default function VersionScreen() {
-  return <Screen title="Version" />;
+export default function VersionScreen({ route }) {
+  return <VersionView proposalId={route.params.proposalId} versionNumber={route.params.version} />;
 }

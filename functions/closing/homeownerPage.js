@@ -4,6 +4,7 @@ import * as logger from 'firebase-functions/logger';
 import * as v from 'valibot';
 
 import { REJECTION_SCHEMA, SIGNED_ACCEPTANCE_SCHEMA } from '../../lib/schemas/closing.js';
+import { getInitialUpgradeIds } from '../../lib/sending/acceptance.js';
 import { recoverExpiredSends } from '../sending/sendRecords.js';
 import {
   acceptThroughLink,
@@ -76,10 +77,7 @@ function handleGet(request, context) {
   if (query.has('totals'))
     return createJsonResponse(renderTotalsUpdate(context.document, upgradeIds));
 
-  // A change order starts with the upgrades that were accepted before.
-  const initialIds = query.has('selection')
-    ? upgradeIds
-    : (context.proposal.acceptedUpgradeIds ?? []);
+  const initialIds = query.has('selection') ? upgradeIds : getInitialUpgradeIds(context);
   const values = { ...readFormValues(new URLSearchParams()), upgradeIds: initialIds };
   return serveProposal(request, context, { values });
 }

@@ -32,6 +32,7 @@ export const VERSION_ACTION_SCHEMA = v.variant('action', [
   createActionSchema('recordRejection', REJECTION_SCHEMA),
   createActionSchema('reopen'),
   createActionSchema('withdrawLink'),
+  createActionSchema('restoreLink'),
 ]);
 
 function createBlockerRefusal(blocker) {
@@ -81,6 +82,9 @@ const ACTIONS = {
     if (context.version.linkWithdrawnAt) return;
     saveVersion(transaction, context, { linkWithdrawnAt: Date.now() });
   },
+
+  restoreLink: (transaction, context) =>
+    saveVersion(transaction, context, { linkWithdrawnAt: null }),
 };
 
 /** Every action is idempotent, because the app repeats a request whose reply was lost. */

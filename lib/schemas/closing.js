@@ -8,14 +8,22 @@ import { MAX_TEXT_LENGTH } from '../limits.js';
 import { SIGNATURE_LIMITS } from '../sending/signature.js';
 import { CALENDAR_DATE_SCHEMA, createRequiredTextSchema, createTextSchema } from './fields.js';
 
-const DRAWING_MESSAGE = 'Draw your signature in the box, or choose to type it.';
-const MIN_SEGMENT_COUNT = 3;
+const PATH_PATTERN = /^M\d{1,3} \d{1,3}(?:[ML]\d{1,3} \d{1,3}){3,}$/;
 
-const SIGNATURE_PATH_SCHEMA = v.pipe(
-  v.string(DRAWING_MESSAGE),
-  v.maxLength(SIGNATURE_LIMITS.maxPathLength, DRAWING_MESSAGE),
-  v.regex(/^M\d{1,3} \d{1,3}(?:[ML]\d{1,3} \d{1,3})+$/, DRAWING_MESSAGE),
-  v.check((path) => path.split('L').length > MIN_SEGMENT_COUNT, DRAWING_MESSAGE),
+// A single tap has too few segments to match.
+function isDrawing(path) {
+  return path.length <= SIGNATURE_LIMITS.maxPathLength && PATH_PATTERN.test(path);
+}
+
+const SIGNATURE_SCHEMA = v.pipe(
+  v.variant('kind', [
+    v.object({ kind: v.literal('typed') }),
+    v.object({ kind: v.literal('drawn'), path: v.string() }),
+  ]),
+  v.check(
+    ({ kind, path }) => kind === 'typed' || isDrawing(path),
+    'Draw your signature in the box, or choose to type it.',
+  ),
 );
 
 const ACCEPTANCE_ENTRIES = {
@@ -25,16 +33,14 @@ const ACCEPTANCE_ENTRIES = {
 
 export const SIGNED_ACCEPTANCE_SCHEMA = v.object({
   ...ACCEPTANCE_ENTRIES,
-  signature: v.variant('kind', [
-    v.object({ kind: v.literal('typed') }),
-    v.object({ kind: v.literal('drawn'), path: SIGNATURE_PATH_SCHEMA }),
-  ]),
+  signature: SIGNATURE_SCHEMA,
   hasConsented: v.literal(true, 'Check the box to agree to sign electronically.'),
 });
 
 export const PAPER_ACCEPTANCE_SCHEMA = v.object({
   ...ACCEPTANCE_ENTRIES,
   signedOn: v.pipe(
+    v.string('Choose a date.'),
     CALENDAR_DATE_SCHEMA,
     v.check((date) => isValid(parseISO(date)), 'Choose a date.'),
   ),

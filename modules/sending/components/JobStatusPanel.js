@@ -1,0 +1,59 @@
+// A queued job: running, waiting for a connection with Cancel, or failed with what to do next.
+
+import { Banner, Button, ProgressCard } from '@components/common';
+import { discardJob, retryJob, useSyncSummary } from '@services/sync';
+
+import ButtonRow from './ButtonRow';
+
+/** `recoveryAction` replaces Retry as the main action after a failure; null leaves none. */
+export default function JobStatusPanel({
+  job,
+  runningTitle,
+  waitingDetail,
+  cancelLabel,
+  failureTitle,
+  failureTone = 'danger',
+  bannerAction,
+  recoveryAction = { label: 'Retry', onPress: () => retryJob(job.id) },
+}) {
+  const { isStalled } = useSyncSummary();
+  const discard = () => discardJob(job.id);
+
+  if (job.failure) {
+    return (
+      <>
+        <Banner
+          tone={failureTone}
+          title={failureTitle}
+          message={job.failure.message}
+          action={bannerAction}
+        />
+        <ButtonRow
+          secondaryAction={{ label: 'Dismiss', onPress: discard }}
+          primaryAction={recoveryAction}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      {isStalled ? (
+        <ProgressCard
+          icon="cloud-offline-outline"
+          title="Waiting for connection"
+          detail={waitingDetail}
+        />
+      ) : (
+        <ProgressCard title={runningTitle} detail="You can leave this screen." />
+      )}
+      {(isStalled || job.status === 'waiting') && (
+        <Button
+          variant="secondary"
+          label={cancelLabel}
+          disabled={job.status === 'running'}
+          onPress={discard}
+        />
+      )}
+    </>
+  );
+}

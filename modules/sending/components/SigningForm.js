@@ -1,0 +1,104 @@
+// What the client fills in on the contractor's device: upgrades, name, signature and consent.
+
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import {
+  Button,
+  Card,
+  Checkbox,
+  Dialog,
+  FormField,
+  ListRow,
+  Screen,
+  Text,
+} from '@components/common';
+import { useLeaveGuard } from '@hooks/useLeaveGuard';
+import { useSchemaForm } from '@hooks/useSchemaForm';
+import { summarizePrice } from '@lib/document/labels';
+import { SIGNED_ACCEPTANCE_SCHEMA } from '@lib/schemas/closing';
+import { CONSENT_TEXT, getInitialUpgradeIds } from '@lib/sending/acceptance';
+
+import { enqueueAnswer } from '../versionService';
+import DocumentViewer from './DocumentViewer';
+import SignatureField, { BLANK_SIGNATURE } from './SignatureField';
+import UpgradesField from './UpgradesField';
+
+export default function SigningForm({ context, screenProps }) {
+  const { version, document } = context;
+  const navigation = useNavigation();
+  const [isReading, setIsReading] = useState(false);
+  const { control, formState, submit } = useSchemaForm({
+    schema: SIGNED_ACCEPTANCE_SCHEMA,
+    defaultValues: {
+      upgradeIds: getInitialUpgradeIds(context),
+      signerName: '',
+      signature: BLANK_SIGNATURE,
+      hasConsented: false,
+    },
+    onSubmit: signVersion,
+  });
+  const [upgradeIds, signerName] = useWatch({ control, name: ['upgradeIds', 'signerName'] });
+  const leaveGuard = useLeaveGuard(formState.isDirty);
+  const hasErrors = Object.keys(formState.errors).length > 0;
+
+  function signVersion(values) {
+    enqueueAnswer(context, { action: 'sign', ...values });
+    leaveGuard.allowLeave();
+    navigation.popTo(screenProps.backTo.name, screenProps.backTo.params);
+  }
+
+  const footer = (
+    <>
+      {hasErrors && (
+        <Text variant="caption" color="danger" align="center">
+          Accepting takes your name, signature and consent.
+        </Text>
+      )}
+      <Button
+        variant="success"
+        label={`Accept for ${summarizePrice(document, upgradeIds).total.value}`}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      {...screenProps}
+      subtitle={document.company.name}
+      scroll
+      footer={footer}
+      leaveGuard={leaveGuard}
+    >
+      <Card isList>
+        <ListRow
+          icon="document-text-outline"
+          title={document.title}
+          subtitle="Read the whole proposal"
+          onPress={() => setIsReading(true)}
+        />
+      </Card>
+      <Card>
+        <FormField control={control} name="upgradeIds" as={UpgradesField} document={document} />
+      </Card>
+      <Card>
+        <FormField
+          control={control}
+          name="signerName"
+          label="Full name"
+          kind="name"
+          autoComplete="off"
+        />
+        <FormField control={control} name="signature" as={SignatureField} signerName={signerName} />
+        <FormField control={control} name="hasConsented" as={Checkbox} label={CONSENT_TEXT} />
+      </Card>
+      {isReading && (
+        <Dialog title={document.title} scroll={false} onClose={() => setIsReading(false)}>
+          <DocumentViewer document={document} storageKey={version.pdfKey} />
+        </Dialog>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+// Sending: the preview, sends, frozen versions and the client's answer.
+
+export { default as PreviewView } from './PreviewView';
+export { default as SigningView } from './SigningView';
+export { default as VersionList } from './VersionList';
+export { default as VersionView } from './VersionView';

@@ -1,0 +1,50 @@
+// The checks between a tap on Send or Share and its outbox job: problems, then the free limit.
+
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useRef } from 'react';
+
+import { showError } from '@components/common';
+import { ROUTES } from '@constants/routes';
+import { findSendProblems } from '@lib/document/sendChecks';
+import { requirePro, usePlan } from '@modules/plan';
+import { waitForJob } from '@services/sync';
+
+import { enqueueSend, saveClientEmail } from './sendService';
+
+export function useDraftSend({ proposal, document, contentHash }) {
+  const navigation = useNavigation();
+  const { remainingSendCount } = usePlan();
+  const problems = useMemo(() => findSendProblems(document), [document]);
+  // Stays set from the tap until the sent version arrives, so that a second tap queues nothing.
+  const isSendingRef = useRef(false);
+  const proposalId = proposal.id;
+
+  function openProblems() {
+    if (problems.some(({ field }) => field === 'scope'))
+      navigation.popTo(ROUTES.SCOPE_BUILDER, { proposalId });
+    else navigation.popTo(ROUTES.PRICING, { proposalId, showProblems: true });
+  }
+
+  /** Runs `action` if the document can be sent, and otherwise leads to its problems. */
+  function runIfSendable(action) {
+    if (problems.length === 0) return action();
+    showError(`Not sent. ${problems[0].message}`);
+    return openProblems();
+  }
+
+  async function queueSend(fields) {
+    if (isSendingRef.current) return;
+    isSendingRef.current = true;
+    const jobId = enqueueSend({ proposalId, document, contentHash, ...fields });
+    if (fields.mail && !document.client.email)
+      saveClientEmail(proposal.opportunityId, fields.mail.recipient);
+    isSendingRef.current = (await waitForJob(jobId)).status === 'done';
+  }
+
+  function startSend(fields) {
+    if (remainingSendCount > 0) queueSend(fields);
+    else requirePro('sends', () => queueSend(fields));
+  }
+
+  return { problems, remainingSendCount, openProblems, runIfSendable, startSend };
+}

@@ -1,0 +1,40 @@
+// Changes to a sent version. A `target` is { proposalId, versionNumber }.
+
+import { getProposalPath } from '@modules/proposal';
+import { callFunction } from '@services/firebase';
+import { defineJob, updateDocument, useJobs } from '@services/sync';
+
+const ANSWER_JOB_TYPE = 'recordAnswer';
+
+const enqueueAnswerJob = defineJob({
+  type: ANSWER_JOB_TYPE,
+  run: (payload) => callFunction('updateVersion', payload),
+});
+
+/**
+ * Queues the client's answer, so that a signature taken without a connection is not lost.
+ * `answer` has the `action` sign, recordAcceptance or recordRejection, and that action's input.
+ */
+export function enqueueAnswer({ target, document }, answer) {
+  enqueueAnswerJob({
+    payload: { ...target, ...answer },
+    label: `Record ${document.client.name}’s answer to “${document.title}”`,
+    dependsOn: [getProposalPath(target.proposalId)],
+  });
+}
+
+export function useAnswerJob({ proposalId, versionNumber }) {
+  const isForTarget = ({ payload }) =>
+    payload.proposalId === proposalId && payload.versionNumber === versionNumber;
+  return useJobs(ANSWER_JOB_TYPE).find(isForTarget) ?? null;
+}
+
+/** `action` is withdrawLink, restoreLink or reopen. Each needs a connection. */
+export function updateVersion(target, action) {
+  return callFunction('updateVersion', { ...target, action });
+}
+
+/** Makes the working copy the draft of the next version. */
+export function startNextDraft({ proposalId, versionNumber }) {
+  updateDocument(getProposalPath(proposalId), { editedVersion: versionNumber });
+}
