@@ -5,6 +5,7 @@ export { default as AssignedProposalView } from './AssignedProposalView';
 export { useAssignJobs, useAssignments, useOwnAssignment } from './assignmentHooks';
 export { default as AssignmentsPanel } from './AssignmentsPanel';
 export { default as BidsView } from './BidsView';
+export { default as JobStatus } from './components/JobStatus';
 export { answerOffer, offerOpportunity, useOfferJobs, withdrawOffer } from './offerService';
 export { default as TeamHost } from './TeamHost';
 export { default as TeamView } from './TeamView';

@@ -18,6 +18,9 @@ import { applyStampedWrite, computeStampedUpdate } from '../../lib/stamps.js';
 // The device's clock can be wrong, and the user can change company while a create is queued.
 const SERVER_TIME_FIELDS = ['createdAt', 'updatedAt'];
 const COMPANY_FIELDS = ['companyId', 'ownerCompanyId'];
+// When two tabs race to create a document, the rules judge the second create as an update, so a
+// denial is final only when it is repeated.
+const CONTENTION_CODES = ['aborted', 'already-exists', 'failed-precondition', 'permission-denied'];
 
 function replaceFields(fields, names, value) {
   const replacements = names.filter((name) => name in fields).map((name) => [name, value]);
@@ -65,8 +68,7 @@ export function createFirestoreRemote({ database, getCompanyId }) {
     try {
       return await runWriteTransaction(reference, write);
     } catch (error) {
-      if (error.code !== 'permission-denied') throw error;
-      // When two tabs race to create a document, the rules judge the second create as an update.
+      if (!CONTENTION_CODES.includes(error.code)) throw error;
       return runWriteTransaction(reference, write);
     }
   }

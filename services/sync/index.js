@@ -24,6 +24,7 @@ export {
   deleteDocument,
   discardEdits,
   discardJob,
+  fetchDocumentCount,
   getSyncUserId,
   loadCollection,
   loadDocument,

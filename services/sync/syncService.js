@@ -2,10 +2,10 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { doc, getDocFromServer } from 'firebase/firestore';
+import { doc, getCountFromServer, getDocFromServer } from 'firebase/firestore';
 
 import { getDatabase } from '../firebase';
-import { createFirestoreRemote } from './firestoreRemote';
+import { buildFirestoreQuery, createFirestoreRemote } from './firestoreRemote';
 import { subscribeToNetworkStatus } from './networkStatus';
 import { createDocumentQuery } from './queries';
 import { createSerialQueue } from './serialQueue';
@@ -115,6 +115,12 @@ export async function loadDocument(path) {
 export async function loadCollection(query) {
   const status = await waitForQuery(query);
   return { documents: readCollection(query), status };
+}
+
+/** Counts the documents that `query` selects on the server, at one read for each thousand. */
+export async function fetchDocumentCount(query) {
+  const snapshot = await getCountFromServer(buildFirestoreQuery(getDatabase(), query));
+  return snapshot.data().count;
 }
 
 /**
