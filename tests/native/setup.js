@@ -50,6 +50,7 @@ jest.mock('expo-notifications', () => ({
 }));
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(() => ({})), VideoView: 'VideoView' }));
 jest.mock('expo/dom/internal', () => ({ WebView: 'DomWebView' }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 // Sync updates its store from timers, outside act(). React Navigation reads the deprecated API.
 const IGNORED_LOG_PATTERN = /act\(\.\.\.\)|InteractionManager has been deprecated/;
