@@ -1,7 +1,7 @@
-// The Edit opportunity route.
+// The EditOpportunity route.
 
-import { Screen } from '@components/common';
+import { EditOpportunityView } from '@modules/pipeline';
 
-export default function EditOpportunityScreen() {
-  return <Screen title="Edit opportunity" />;
+export default function EditOpportunityScreen({ route }) {
+  return <EditOpportunityView opportunityId={route.params.opportunityId} />;
 }

@@ -1,7 +1,7 @@
-// The New opportunity route.
+// The NewOpportunity route.
 
-import { Screen } from '@components/common';
+import { NewOpportunityView } from '@modules/pipeline';
 
-export default function NewOpportunityScreen() {
-  return <Screen title="New opportunity" />;
+export default function NewOpportunityScreen({ route }) {
+  return <NewOpportunityView isOffer={Boolean(route.params?.isOffer)} />;
 }

@@ -1,7 +1,7 @@
 // The Opportunity route.
 
-import { Screen } from '@components/common';
+import { OpportunityView } from '@modules/pipeline';
 
-export default function OpportunityScreen() {
-  return <Screen title="Opportunity" />;
+export default function OpportunityScreen({ route }) {
+  return <OpportunityView opportunityId={route.params.opportunityId} title="Opportunity" />;
 }

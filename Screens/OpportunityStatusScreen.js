@@ -1,7 +1,15 @@
-// The Offer status route.
+// The OpportunityStatus route, on which a referrer follows an offer.
 
-import { Screen } from '@components/common';
+import { ROUTES } from '@constants/routes';
+import { OpportunityView } from '@modules/pipeline';
+import { getTabRoute } from '@utils/navigateToTab';
 
-export default function OpportunityStatusScreen() {
-  return <Screen title="Offer status" />;
+export default function OpportunityStatusScreen({ route }) {
+  return (
+    <OpportunityView
+      opportunityId={route.params.opportunityId}
+      title="Opportunity status"
+      backTo={getTabRoute(ROUTES.PIPELINE, { tab: 'offered' })}
+    />
+  );
 }

@@ -1,7 +1,7 @@
 // The Pipeline route.
 
-import { Screen } from '@components/common';
+import { PipelineView } from '@modules/pipeline';
 
-export default function PipelineScreen() {
-  return <Screen title="Pipeline" />;
+export default function PipelineScreen({ route }) {
+  return <PipelineView tab={route.params?.tab} selectedId={route.params?.selectedId} />;
 }

@@ -50,3 +50,12 @@ export function formatInstantInZone(instant, timeZone) {
   const time = new Intl.DateTimeFormat('en-US', options).format(instant);
   return `${formatLongDate(toCalendarDateInZone(instant, timeZone))} at ${time}`;
 }
+
+/** Formats an instant for a list: "3:05 PM" today, then "Yesterday", "Mar 14" or "Mar 14, 2026". */
+export function formatRecentInstant(instant, today) {
+  const date = toCalendarDate(instant);
+  if (date === today) return format(instant, 'h:mm a');
+  if (countDaysBetween(date, today) === 1) return 'Yesterday';
+  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  return isThisYear ? format(instant, 'MMM d') : formatShortDate(date);
+}

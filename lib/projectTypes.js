@@ -24,3 +24,8 @@ export const PROJECT_TYPES = Object.keys(PROJECT_TYPE_LABELS);
 export function formatProjectTypes(projectTypes) {
   return projectTypes.map((projectType) => PROJECT_TYPE_LABELS[projectType]).join(', ');
 }
+
+/** Formats an opportunity as "Kitchen, Bathroom · 12 Main Street". */
+export function formatJobSummary({ projectTypes, address }) {
+  return [formatProjectTypes(projectTypes), address].filter(Boolean).join(' · ');
+}

@@ -10,6 +10,16 @@ export const STAGE_LABELS = {
   lost: 'Lost',
 };
 
+export const OFFER_STAGES = ['offered', 'declined'];
+export const OPEN_STAGES = ['new', 'in_progress', 'sent'];
+export const CLOSED_STAGES = ['won', 'lost'];
+
+/** Returns the stage to which a won or lost opportunity returns: the furthest open one reached. */
+export function getReopenedStage({ firstSentAt, stageHistory }) {
+  if (firstSentAt) return 'sent';
+  return stageHistory.some(({ stage }) => stage === 'in_progress') ? 'in_progress' : 'new';
+}
+
 /** Returns the fields that move `opportunity` to `stage` at the instant `now`. */
 export function buildStageChange(opportunity, stage, now) {
   const history = opportunity.stageHistory ?? [];

@@ -2,6 +2,8 @@
 
 import { randomUUID } from 'node:crypto';
 
+import { buildSearchTokens } from '../../lib/pipeline/clientSearch.js';
+
 /** Returns { opportunity, documents }. `fields` may set any field of the card or its details. */
 export function buildOpportunity({ userId, companyId }, fields = {}) {
   const {
@@ -21,13 +23,13 @@ export function buildOpportunity({ userId, companyId }, fields = {}) {
     clientName: 'Jordan Sample',
     address: '12 Sample Lane, Portland, OR',
     projectTypes: ['kitchen'],
-    searchTokens: [],
     stage,
     stageHistory: [{ stage, changedAt: createdAt }],
     createdAt,
     updatedAt: createdAt,
     ...cardFields,
   };
+  card.searchTokens = buildSearchTokens(card);
   return {
     opportunity: { id, ...card, ...details },
     documents: { [`opportunities/${id}`]: card, [`opportunities/${id}/private/details`]: details },

@@ -1,0 +1,29 @@
+// What the user was asked for on a proposal, and by when.
+
+import { Text } from '@components/common';
+import { useToday } from '@hooks/useToday';
+import { formatShortDate } from '@lib/dates';
+import { countDaysLate, PURPOSE_LABELS } from '@lib/team/assignments';
+import { useAccount } from '@modules/account';
+import { getProposalPath } from '@modules/proposal';
+import { useDocument } from '@services/sync';
+
+function describeProgress({ bid, dueAt }) {
+  if (bid) return ' · submitted';
+  return dueAt ? ` · due ${formatShortDate(dueAt)}` : '';
+}
+
+export default function AssignmentSummary({ proposalId }) {
+  const { userId } = useAccount();
+  const today = useToday();
+  const path = `${getProposalPath(proposalId)}/assignments/${userId}`;
+  const { document: assignment } = useDocument(path);
+  if (!assignment) return null;
+
+  return (
+    <Text variant="caption" color={countDaysLate(assignment, today) > 0 ? 'danger' : 'body'}>
+      {PURPOSE_LABELS[assignment.purpose]} for {assignment.companyName}
+      {describeProgress(assignment)}
+    </Text>
+  );
+}

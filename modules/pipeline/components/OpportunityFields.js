@@ -1,0 +1,63 @@
+// The form fields of an opportunity.
+
+import { Keyboard } from 'react-native';
+
+import { Card, ChipGroup, FormField } from '@components/common';
+import { PROJECT_TYPE_LABELS } from '@lib/projectTypes';
+
+const PROJECT_TYPE_OPTIONS = Object.entries(PROJECT_TYPE_LABELS).map(([value, label]) => ({
+  value,
+  label,
+}));
+
+export default function OpportunityFields({ form }) {
+  const { control, setFocus } = form;
+  // These are the client's details, so the device must not suggest the user's own.
+  const fieldProps = { control, autoComplete: 'off' };
+
+  return (
+    <>
+      <Card>
+        <FormField
+          {...fieldProps}
+          name="clientName"
+          kind="name"
+          label="Client name"
+          onNext={() => setFocus('clientEmail')}
+        />
+        <FormField
+          {...fieldProps}
+          name="clientEmail"
+          kind="email"
+          label="Client e-mail"
+          onNext={() => setFocus('clientPhone')}
+        />
+        <FormField
+          {...fieldProps}
+          name="clientPhone"
+          kind="phone"
+          label="Client phone"
+          onNext={() => setFocus('address')}
+        />
+        <FormField
+          {...fieldProps}
+          name="address"
+          kind="name"
+          label="Job address"
+          onNext={Keyboard.dismiss}
+        />
+      </Card>
+      <Card>
+        <FormField
+          control={control}
+          name="projectTypes"
+          as={ChipGroup}
+          label="Project types"
+          options={PROJECT_TYPE_OPTIONS}
+          isMultiple
+        />
+        <FormField control={control} name="notes" label="Notes" multiline />
+      </Card>
+    </>
+  );
+}

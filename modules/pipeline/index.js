@@ -1,0 +1,7 @@
+// The pipeline: the lists of opportunities, their forms, their detail and their offers.
+
+export { default as EditOpportunityView } from './EditOpportunityView';
+export { default as NewOpportunityView } from './NewOpportunityView';
+export { default as OpportunityPicker } from './OpportunityPicker';
+export { default as OpportunityView } from './OpportunityView';
+export { default as PipelineView } from './PipelineView';

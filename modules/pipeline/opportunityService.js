@@ -1,0 +1,80 @@
+// Creates, edits and deletes opportunities, and changes their stage by hand.
+
+import { dequal } from 'dequal';
+
+import { buildSearchTokens } from '@lib/pipeline/clientSearch';
+import { buildStageChange } from '@lib/stages';
+import { getAccount } from '@modules/account';
+import { getOpportunityPath, getProposalPath } from '@modules/proposal';
+import { createId, saveDocuments, updateDocument } from '@services/sync';
+
+export const getDetailsPath = (opportunityId) =>
+  `${getOpportunityPath(opportunityId)}/private/details`;
+
+export const getOfferPath = (opportunityId) => `${getOpportunityPath(opportunityId)}/private/offer`;
+
+/** Others can read the card, so the client's contact details and the notes are kept apart. */
+function splitValues({ clientName, address, projectTypes, clientEmail, clientPhone, notes }) {
+  const searchTokens = buildSearchTokens({ clientName, address });
+  return {
+    card: { clientName, address, projectTypes, searchTokens },
+    details: { clientEmail, clientPhone, notes },
+  };
+}
+
+function pickChangedFields(fields, initialFields) {
+  const isChanged = ([name, value]) => !dequal(value, initialFields[name]);
+  return Object.fromEntries(Object.entries(fields).filter(isChanged));
+}
+
+/** Takes the output of OPPORTUNITY_SCHEMA, and returns the new opportunity's card. */
+export function createOpportunity(values) {
+  const { userId, company } = getAccount();
+  const { card, details } = splitValues(values);
+  const id = createId();
+  const now = Date.now();
+  const fields = {
+    ...card,
+    ...buildStageChange({}, 'new', now),
+    ownerId: userId,
+    ownerCompanyId: company.id,
+    createdBy: userId,
+    createdAt: now,
+  };
+  saveDocuments([
+    { path: getOpportunityPath(id), fields, isNew: true },
+    { path: getDetailsPath(id), fields: details, isNew: true },
+  ]);
+  return { ...fields, id };
+}
+
+/** Writes only what differs from `initialValues`, so another device's edits to the rest stand. */
+export function updateOpportunity(opportunityId, values, initialValues) {
+  const { card, details } = splitValues(values);
+  const initial = splitValues(initialValues);
+  const writes = [
+    {
+      path: getOpportunityPath(opportunityId),
+      fields: { ...pickChangedFields(card, initial.card), updatedAt: Date.now() },
+    },
+    { path: getDetailsPath(opportunityId), fields: pickChangedFields(details, initial.details) },
+  ];
+  saveDocuments(writes.filter(({ fields }) => Object.keys(fields).length > 0));
+}
+
+export function setOpportunityStage(opportunity, stage) {
+  const fields = buildStageChange(opportunity, stage, Date.now());
+  updateDocument(getOpportunityPath(opportunity.id), fields);
+}
+
+/** Deletes an opportunity with its `proposals`. Returns a function that undoes the deletion. */
+export function deleteOpportunity(opportunityId, proposals) {
+  const paths = [
+    getOpportunityPath(opportunityId),
+    ...proposals.map(({ id }) => getProposalPath(id)),
+  ];
+  const setDeleted = (deleted) =>
+    saveDocuments(paths.map((path) => ({ path, fields: { deleted } })));
+  setDeleted(true);
+  return () => setDeleted(false);
+}
