@@ -49,6 +49,11 @@ export function readServerDocument(path) {
   return documentsByPath.get(path);
 }
 
+/** Returns the server's documents in the collection at `path`, each with its `id`. */
+export function listServerDocuments(path) {
+  return runQuery({ path }).map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
+}
+
 /** Merges `fields` into the server's copy of the document at `path`, and notifies listeners. */
 export function writeServerDocument(path, fields) {
   documentsByPath.set(path, { ...documentsByPath.get(path), ...encodeValue(fields) });
