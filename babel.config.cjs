@@ -4,17 +4,18 @@ const path = require('node:path');
 
 const { compilerOptions } = require('./jsconfig.json');
 
-// The targets are absolute so that they also resolve when dev/ is the project root.
 const alias = Object.fromEntries(
   Object.entries(compilerOptions.paths).map(([pattern, [target]]) => [
     path.posix.dirname(pattern),
-    path.resolve(__dirname, path.dirname(target)),
+    path.posix.dirname(target),
   ]),
 );
 
 module.exports = {
   presets: ['babel-preset-expo'],
-  plugins: [['module-resolver', { alias }]],
+  // Relative targets keep this checkout's path out of Metro's cache, which checkouts share.
+  // With `cwd`, they also resolve when dev/ is the project root.
+  plugins: [['module-resolver', { alias, cwd: __dirname }]],
   // Jest runs modules as CommonJS, where it does not support import().
   env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

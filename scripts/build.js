@@ -1,6 +1,6 @@
 // `npm run build [-- app | functions]`: builds the production app and functions into dist/.
 
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -11,10 +11,11 @@ function exportApp(outputDirectory) {
   const args = ['export', '--platform', 'all', '--output-dir', outputDirectory];
   // The Hermes compiler is not published for Linux on Arm.
   if (process.platform === 'linux' && process.arch === 'arm64') args.push('--no-bytecode');
-  execFileSync(process.execPath, [EXPO_CLI_PATH, ...args], {
+  const { status } = spawnSync(process.execPath, [EXPO_CLI_PATH, ...args], {
     env: { ...process.env, ...EXPO_ENVIRONMENT },
     stdio: 'inherit',
   });
+  if (status !== 0) process.exit(status ?? 1);
 }
 
 const BUILDERS = new Map([
