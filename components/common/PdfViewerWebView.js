@@ -7,6 +7,9 @@ import { useState } from 'react';
 import PdfViewerDocument from './PdfViewerDocument';
 import { openPdf } from './pdfViewerEngine';
 
+// The root element of a DOM component has no height.
+const FRAME_STYLE = { position: 'fixed', inset: 0 };
+
 function createPdfLoader(chunkCount, readChunk) {
   return async function loadPdf() {
     const chunks = [];
@@ -18,5 +21,9 @@ function createPdfLoader(chunkCount, readChunk) {
 export default function PdfViewerWebView({ label, chunkCount, readChunk }) {
   // `readChunk` is a new proxy after each native render, which must not reload the PDF.
   const [loadPdf] = useState(() => createPdfLoader(chunkCount, readChunk));
-  return <PdfViewerDocument label={label} loadPdf={loadPdf} />;
+  return (
+    <div style={FRAME_STYLE}>
+      <PdfViewerDocument label={label} loadPdf={loadPdf} />
+    </div>
+  );
 }
