@@ -1,3 +1,3 @@
 // The app's own Babel config, for the Expo project rooted in dev/.
 
-module.exports = require('../babel.config.cjs');
+module.exports = { extends: '../babel.config.cjs' };
