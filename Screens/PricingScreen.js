@@ -1,7 +1,7 @@
 // The Pricing & layout route.
 
-import { Screen } from '@components/common';
+import { PricingView } from '@modules/pricing';
 
-export default function PricingScreen() {
-  return <Screen title="Pricing & layout" />;
+export default function PricingScreen({ route: { params } }) {
+  return <PricingView proposalId={params.proposalId} showProblems={Boolean(params.showProblems)} />;
 }

@@ -2,18 +2,14 @@
 
 import { indexById } from '../collections.js';
 import { subtractAmounts } from '../money.js';
-import { formatAllowance } from '../pricing/allowances.js';
 import { calculateTotals } from '../pricing/totals.js';
-import { SUPPLY_LABELS } from './labels.js';
+import { listLineMarks } from './labels.js';
 import { listLines } from './traversal.js';
 
 export const CHANGE_KIND_LABELS = { added: 'Added', removed: 'Removed', altered: 'Changed' };
 
 function describeLine({ text, supply, allowance }, includesAmounts) {
-  const marks = [
-    SUPPLY_LABELS[supply],
-    includesAmounts && allowance && `Allowance ${formatAllowance(allowance)}`,
-  ].filter(Boolean);
+  const marks = listLineMarks({ supply, allowance: includesAmounts ? allowance : null });
   return marks.length > 0 ? `${text} (${marks.join('; ')})` : text;
 }
 

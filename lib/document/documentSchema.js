@@ -5,10 +5,9 @@ import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 
 import { FORMAT_VERSION } from '../formatVersion.js';
-import { MAX_FROZEN_DOCUMENT_BYTES, MAX_NAME_LENGTH } from '../limits.js';
+import { MAX_FROZEN_DOCUMENT_BYTES, MAX_NAME_LENGTH, MAX_PAYMENT_COUNT } from '../limits.js';
 import { parseTaxRate } from '../money.js';
 import { hasFixedPrice, PRICING_METHODS } from '../pricing/methods.js';
-import { MAX_PAYMENT_COUNT } from '../pricing/payments.js';
 import { CALENDAR_DATE_SCHEMA } from '../schemas/fields.js';
 import { CHANGE_KIND_LABELS } from './changes.js';
 import { listLines } from './traversal.js';

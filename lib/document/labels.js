@@ -2,9 +2,17 @@
 
 import { formatLongDate } from '../dates.js';
 import { compareAmounts, formatMoney, formatPercent } from '../money.js';
+import { formatAllowance } from '../pricing/allowances.js';
 import { calculateTotals, formatBallpark, formatPrice } from '../pricing/totals.js';
 
 export const SUPPLY_LABELS = { owner: 'Owner supplies', others: 'By others' };
+
+/** Returns the short labels printed after a line: who supplies it, and its allowance. */
+export function listLineMarks({ supply, allowance }) {
+  return [SUPPLY_LABELS[supply], allowance && `Allowance ${formatAllowance(allowance)}`].filter(
+    Boolean,
+  );
+}
 
 /** Returns "270108-K7Q", followed by the version from version 2 on. */
 export function formatProposalNumber({ number, version }) {

@@ -35,7 +35,7 @@ function findBlankPrices(document) {
   );
 }
 
-function findRangeProblems({ ballparkLow, ballparkHigh }) {
+export function findRangeProblems({ ballparkLow, ballparkHigh }) {
   const isReversed = ballparkLow && ballparkHigh && compareAmounts(ballparkLow, ballparkHigh) > 0;
   return reportIf(
     isReversed,

@@ -1,8 +1,8 @@
 // Payment schedules: built-in templates, and dollar amounts that always sum to the grand total.
 
-import { calculatePercentage, compareAmounts, subtractAmounts, sumAmounts } from '../money.js';
+import Big from 'big.js';
 
-export const MAX_PAYMENT_COUNT = 50;
+import { calculatePercentage, compareAmounts, subtractAmounts, sumAmounts } from '../money.js';
 
 function createPercentTemplate(id, name, percentsByLabel) {
   const payments = Object.entries(percentsByLabel).map(([label, value]) => ({
@@ -65,6 +65,15 @@ export function calculatePayments(payments, total) {
       amount,
     };
   });
+}
+
+/** Sets the last payment to the percent that the others leave, or to null if none describes it. */
+export function balancePayments(payments) {
+  const otherPayments = payments.slice(0, -1);
+  const percent = otherPayments.reduce((rest, { value }) => rest.minus(value ?? 0), Big(100));
+  const hasPercent = percent.gte(0) && otherPayments.every(({ basis }) => basis === 'percent');
+  const balance = { basis: 'percent', value: hasPercent ? percent.toFixed() : null };
+  return [...otherPayments, ...payments.slice(-1).map(({ label }) => ({ label, ...balance }))];
 }
 
 /** Returns whether the payments before the last one already sum to more than `total`. */

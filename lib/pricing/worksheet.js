@@ -9,8 +9,6 @@ import {
   sumAmounts,
 } from '../money.js';
 
-export const MAX_MARKUP_PCT = 1000;
-
 function calculateProductCost(line, unitPrice) {
   const quantity = line.quantity ?? (line.unit === 'LS' ? '1' : null);
   return unitPrice && quantity ? multiplyAmount(unitPrice, quantity) : null;
@@ -18,8 +16,7 @@ function calculateProductCost(line, unitPrice) {
 
 function buildLineCost(line, cost) {
   const productCost = calculateProductCost(line, cost?.unitPrice);
-  const typedCost = cost?.amount ?? null;
-  return { id: line.id, text: line.text, productCost, typedCost, cost: typedCost ?? productCost };
+  return { id: line.id, text: line.text, cost: cost?.amount ?? productCost };
 }
 
 // A bid is one amount for all of its sections, so each section carries an equal share.

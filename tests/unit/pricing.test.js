@@ -7,7 +7,7 @@ import fc from 'fast-check';
 
 import { summarizePrice } from '../../lib/document/labels.js';
 import { summarizeAllowances } from '../../lib/pricing/allowances.js';
-import { calculatePayments } from '../../lib/pricing/payments.js';
+import { balancePayments, calculatePayments } from '../../lib/pricing/payments.js';
 import { calculateTotals } from '../../lib/pricing/totals.js';
 import { AMOUNT_ARBITRARY, assertProperty, toCents } from './support/amounts.js';
 import { createDocument, createPricedWorkingCopy } from './support/sampleDocuments.js';
@@ -76,6 +76,11 @@ describe('payments', () => {
   test('a percent that does not describe its amount is not printed', () => {
     const payments = calculatePayments(['30', '30'].map(createPercentPayment), '1000.00');
     assert.deepEqual(listField(payments, 'percent'), ['30', null]);
+  });
+
+  test('balancePayments gives the last payment the remaining percent', () => {
+    const payments = balancePayments(['33.333', '50'].map(createPercentPayment));
+    assert.deepEqual(listField(payments, 'value'), ['33.333', '66.667']);
   });
 
   test('no payment is negative', () => {

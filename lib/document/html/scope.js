@@ -1,9 +1,8 @@
 // The scope of work: groups, their sections and lines, and the job's notes and exclusions.
 
 import { html } from '../../html.js';
-import { formatAllowance } from '../../pricing/allowances.js';
 import { formatPrice } from '../../pricing/totals.js';
-import { SUPPLY_LABELS } from '../labels.js';
+import { listLineMarks } from '../labels.js';
 import { renderHeadedBlocks, renderHeading, renderParagraphs } from './blocks.js';
 
 // A section with at most this many paragraphs moves to the next page whole.
@@ -18,10 +17,8 @@ function renderWithUnbrokenQuantities(text) {
     .map((part, index) => (index % 2 === 1 ? html`<span class="quantity">${part}</span>` : part));
 }
 
-function renderMarks({ supply, allowance }) {
-  return [SUPPLY_LABELS[supply], allowance && `Allowance ${formatAllowance(allowance)}`]
-    .filter(Boolean)
-    .map((mark) => html` <span class="mark">${mark}</span>`);
+function renderMarks(line) {
+  return listLineMarks(line).map((mark) => html` <span class="mark">${mark}</span>`);
 }
 
 function renderLineParagraphs(line) {

@@ -1,0 +1,88 @@
+// The price of the whole job: a lump sum, or the two ends of a ballpark.
+
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card, Row } from '@components/common';
+import { TYPOGRAPHY } from '@constants/theme';
+import { findRangeProblems } from '@lib/document/sendChecks';
+
+import { usePricingActions } from '../PricingContext';
+import { findProblemMessage } from '../pricingProblems';
+import MoneyField from './MoneyField';
+import PriceSuggestion from './PriceSuggestion';
+
+function JobPriceField({ field, pricing, problems, error, ...fieldProps }) {
+  const { saveProposalPrices } = usePricingActions();
+  return (
+    <MoneyField
+      value={pricing[field]}
+      error={findProblemMessage(problems, field) ?? error}
+      onChange={(amount) => saveProposalPrices({ [field]: amount })}
+      {...fieldProps}
+    />
+  );
+}
+
+function BallparkFields({ pricing, problems }) {
+  // The first digits of the high end are below the low end, which is not yet an error.
+  const [isTypingHighEnd, setIsTypingHighEnd] = useState(false);
+  const [rangeProblem] = isTypingHighEnd ? [] : findRangeProblems(pricing);
+  const sharedProps = { pricing, problems, style: styles.rangeField };
+  return (
+    <Row gap="md" align="flex-start">
+      <JobPriceField label="Low" field="ballparkLow" {...sharedProps} />
+      <JobPriceField
+        label="High"
+        field="ballparkHigh"
+        error={rangeProblem?.message}
+        onFocus={() => setIsTypingHighEnd(true)}
+        onBlur={() => setIsTypingHighEnd(false)}
+        {...sharedProps}
+      />
+    </Row>
+  );
+}
+
+function LumpSumFields({ pricing, problems, worksheet }) {
+  const { saveProposalPrices } = usePricingActions();
+  return (
+    <>
+      <JobPriceField
+        label="Lump sum"
+        field="lumpSum"
+        pricing={pricing}
+        problems={problems}
+        inputStyle={styles.lumpSum}
+      />
+      <PriceSuggestion
+        amount={pricing.lumpSum}
+        suggestedPrice={worksheet.suggestedPrice}
+        blankCount={worksheet.blankCount}
+        onAccept={(lumpSum) => saveProposalPrices({ lumpSum })}
+      />
+    </>
+  );
+}
+
+const FIELDS_BY_METHOD = { lump_sum: LumpSumFields, ballpark: BallparkFields };
+
+/** Renders nothing under the other methods. */
+export default function JobPriceCard({ pricing, problems, worksheet }) {
+  const Fields = FIELDS_BY_METHOD[pricing.method];
+  if (!Fields) return null;
+  return (
+    <Card>
+      <Fields pricing={pricing} problems={problems} worksheet={worksheet} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  rangeField: { flex: 1 },
+  lumpSum: {
+    minHeight: 56,
+    fontFamily: TYPOGRAPHY.display.fontFamily,
+    fontSize: TYPOGRAPHY.display.fontSize,
+  },
+});

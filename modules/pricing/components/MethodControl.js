@@ -1,0 +1,42 @@
+// The segmented control that switches the pricing method, and what that method prints.
+
+import { StyleSheet, View } from 'react-native';
+
+import { SegmentedControl, Text } from '@components/common';
+import { SPACING } from '@constants/theme';
+
+import { usePricingActions } from '../PricingContext';
+
+// The labels are short enough for five segments on a 360-point screen.
+const METHOD_OPTIONS = [
+  { value: 'lump_sum', label: 'Lump', hint: 'A lump sum: one price for the whole job.' },
+  {
+    value: 'per_product',
+    label: 'Product',
+    hint: 'A price per product, such as a kitchen or a bath.',
+  },
+  { value: 'per_section', label: 'Section', hint: 'A price per section, trade by trade.' },
+  { value: 'ballpark', label: 'Ballpark', hint: 'A range from low to high, before tax.' },
+  { value: 'none', label: 'No price', hint: 'The scope only, for review.' },
+];
+
+export default function MethodControl({ method }) {
+  const { saveLayout } = usePricingActions();
+  return (
+    <View style={styles.container}>
+      <SegmentedControl
+        label="Pricing method"
+        options={METHOD_OPTIONS}
+        value={method}
+        onChange={(pricingMethod) => saveLayout({ pricingMethod })}
+      />
+      <Text variant="caption" align="center">
+        {METHOD_OPTIONS.find(({ value }) => value === method).hint}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm },
+});

@@ -1,0 +1,128 @@
+// A row of the price list: a heading, a selling price, a line's cost or an awarded bid.
+
+import { dequal } from 'dequal';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Row, Text } from '@components/common';
+import { COLORS, SPACING } from '@constants/theme';
+import { formatMoney } from '@lib/money';
+
+import { usePricingActions } from '../PricingContext';
+import CardSegment from './CardSegment';
+import MoneyField from './MoneyField';
+import PriceSuggestion from './PriceSuggestion';
+
+function RowField(fieldProps) {
+  return (
+    <MoneyField isLabelHidden style={styles.field} inputStyle={styles.input} {...fieldProps} />
+  );
+}
+
+function GroupHeading({ row }) {
+  return (
+    <Text role="heading" aria-level={2} variant="strong" style={[styles.row, styles.shaded]}>
+      {row.name}
+    </Text>
+  );
+}
+
+function SectionHeading({ row }) {
+  return (
+    <Row style={[styles.row, styles.sectionHeading]}>
+      <Text variant="label" style={styles.label}>
+        {row.name}
+      </Text>
+      {row.cost !== null && (
+        <Text variant="label" isTabular>
+          Cost {formatMoney(row.cost)}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+function SellingPrice({ row }) {
+  const { savePrice } = usePricingActions();
+  const { id, kind, name, canFollow } = row;
+  return (
+    <View style={styles.row}>
+      <Row gap="md">
+        <View style={styles.label}>
+          <Text variant={kind === 'group' ? 'header' : 'strong'}>{name}</Text>
+          {canFollow && !row.isTyped && <Text variant="caption">Follows the worksheet</Text>}
+        </View>
+        <RowField
+          label={`Price of ${name}`}
+          placeholder="Price"
+          value={row.amount}
+          error={row.hasProblem ? 'Enter a price.' : undefined}
+          onChange={(amount) => savePrice(id, { kind, amount, isTyped: true })}
+        />
+      </Row>
+      <PriceSuggestion
+        amount={row.amount}
+        suggestedPrice={row.suggestedPrice}
+        blankCount={row.blankCount}
+        onAccept={(amount) => savePrice(id, { kind, amount, isTyped: !canFollow })}
+      />
+    </View>
+  );
+}
+
+function LineCost({ row }) {
+  const { saveLineCost } = usePricingActions();
+  return (
+    <Row gap="md" style={styles.row}>
+      <Text variant="caption" numberOfLines={3} style={styles.label}>
+        {row.text}
+      </Text>
+      <RowField
+        label={`Cost of ${row.text}`}
+        placeholder="Cost"
+        value={row.cost}
+        onChange={(amount) => saveLineCost(row.id, amount)}
+      />
+    </Row>
+  );
+}
+
+function AwardedBid({ row }) {
+  const share = row.cost === row.amount ? '' : `, a share of ${formatMoney(row.amount)}`;
+  return (
+    <Row style={styles.row}>
+      <Icon name="ribbon-outline" size={18} color="success" />
+      <Text variant="caption" style={styles.label}>{`Awarded bid: ${row.label}${share}`}</Text>
+      <Text isTabular>{formatMoney(row.cost)}</Text>
+    </Row>
+  );
+}
+
+const ROW_COMPONENTS = {
+  groupHeading: GroupHeading,
+  sectionHeading: SectionHeading,
+  price: SellingPrice,
+  lineCost: LineCost,
+  bid: AwardedBid,
+};
+
+function PriceListRow({ row }) {
+  const Content = ROW_COMPONENTS[row.type];
+  return (
+    <CardSegment isFirst={row.isFirst} isLast={row.isLast} style={styles.divided}>
+      <Content row={row} />
+    </CardSegment>
+  );
+}
+
+export default memo(PriceListRow, dequal);
+
+const styles = StyleSheet.create({
+  divided: { borderTopWidth: 1 },
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  shaded: { paddingVertical: SPACING.md, backgroundColor: COLORS.surfaceMuted },
+  sectionHeading: { backgroundColor: COLORS.background },
+  label: { flex: 1 },
+  field: { width: '46%', maxWidth: 200 },
+  input: { textAlign: 'right' },
+});

@@ -1,0 +1,70 @@
+// The Price tab: the method, its price fields, tax and the worksheet, in one virtualized list.
+
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner, EmptyState, VirtualList } from '@components/common';
+import { SPACING } from '@constants/theme';
+import { calculateTotals } from '@lib/pricing/totals';
+import { buildWorksheet } from '@lib/pricing/worksheet';
+import { findById } from '@lib/scope/workingCopy';
+
+import { buildPriceRows } from '../priceRows';
+import JobPriceCard from './JobPriceCard';
+import MethodControl from './MethodControl';
+import PriceListRow from './PriceListRow';
+import PriceSettingsCard from './PriceSettingsCard';
+
+const renderRow = ({ item }) => <PriceListRow row={item} />;
+
+export default function PriceTab({ workingCopy, content, problems }) {
+  const { groups, sections, lines, costs, prices } = workingCopy;
+  const { method } = content.pricing;
+  const [isOpenByMethod, setIsOpenByMethod] = useState({ per_product: true });
+  const isWorksheetOpen = Boolean(isOpenByMethod[method]);
+  const worksheet = useMemo(
+    () => buildWorksheet({ groups, sections, lines, costs }),
+    [groups, sections, lines, costs],
+  );
+
+  const header = (
+    <View style={styles.header}>
+      <MethodControl method={method} />
+      {lines.length === 0 && <Banner message="The scope is empty. Go back to add its lines." />}
+      <JobPriceCard pricing={content.pricing} problems={problems} worksheet={worksheet} />
+      {method === 'none' ? (
+        <EmptyState
+          icon="eye-off-outline"
+          title="Prices are hidden"
+          hint="The client sees the scope without any amount. What you entered is kept for when you switch back."
+        />
+      ) : (
+        <PriceSettingsCard
+          totals={calculateTotals(content)}
+          ownTaxRatePct={findById(prices, 'proposal')?.taxRatePct}
+          worksheet={worksheet}
+          isWorksheetOpen={isWorksheetOpen}
+          onWorksheetOpenChange={(isOpen) =>
+            setIsOpenByMethod({ ...isOpenByMethod, [method]: isOpen })
+          }
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <VirtualList
+      data={buildPriceRows({ worksheet, prices, method, isWorksheetOpen, problems })}
+      renderItem={renderRow}
+      ListHeaderComponent={header}
+      // On Android, clipping a focused field that the keyboard covers takes its focus.
+      removeClippedSubviews={false}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.lg },
+  header: { gap: SPACING.md, marginBottom: SPACING.md },
+});

@@ -1,0 +1,67 @@
+// Optional upgrades, each with a price that stays outside the total until the client picks it.
+
+import { View } from 'react-native';
+
+import { IconButton, Row, Text, TextField } from '@components/common';
+import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@lib/limits';
+
+import { usePricingActions } from '../PricingContext';
+import { findProblemMessage } from '../pricingProblems';
+import MoneyField from './MoneyField';
+import OptionCard from './OptionCard';
+import { optionStyles } from './optionStyles';
+
+function UpgradeRow({ upgrade, number, problems }) {
+  const { savePrice, deletePrice } = usePricingActions();
+  const { id } = upgrade;
+  return (
+    <View role="group" aria-label={`Upgrade ${number}`} style={optionStyles.entry}>
+      <Row style={optionStyles.entryHeading}>
+        <Text variant="strong" style={optionStyles.fill}>
+          Upgrade {number}
+        </Text>
+        <IconButton
+          icon="trash-outline"
+          label={`Remove upgrade ${number}`}
+          onPress={() => deletePrice(id, 'Upgrade removed')}
+        />
+      </Row>
+      <TextField
+        label="Name"
+        maxLength={MAX_NAME_LENGTH}
+        value={upgrade.title}
+        error={findProblemMessage(problems, `upgradeTitle:${id}`)}
+        onChange={(title) => savePrice(id, { title })}
+      />
+      <TextField
+        label="Description (optional)"
+        maxLength={MAX_TEXT_LENGTH}
+        value={upgrade.description}
+        onChange={(description) => savePrice(id, { description })}
+      />
+      <MoneyField
+        label="Price"
+        value={upgrade.amount}
+        error={findProblemMessage(problems, `upgradePrice:${id}`)}
+        onChange={(amount) => savePrice(id, { amount })}
+      />
+    </View>
+  );
+}
+
+export default function UpgradesCard({ upgrades, problems }) {
+  const { addUpgrade } = usePricingActions();
+  return (
+    <OptionCard
+      title="Optional upgrades"
+      icon="sparkles-outline"
+      hint="Extras the client can choose, priced outside the total."
+      addLabel="Add an upgrade"
+      onAdd={addUpgrade}
+    >
+      {upgrades.map((upgrade, index) => (
+        <UpgradeRow key={upgrade.id} upgrade={upgrade} number={index + 1} problems={problems} />
+      ))}
+    </OptionCard>
+  );
+}
