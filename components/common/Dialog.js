@@ -1,12 +1,13 @@
 // The app's one dialog anatomy: header, body and buttons. It is open while it is rendered.
 
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SIZES, SPACING } from '@constants/theme';
 
 import Banner from './Banner';
 import { SubmitContext } from './contexts';
+import DialogBody from './DialogBody';
 import DialogFooter from './DialogFooter';
 import DialogFrame from './DialogFrame';
 import Icon from './Icon';
@@ -55,13 +56,7 @@ export default function Dialog({
 
       <SubmitContext value={canSubmit ? primaryAction.onPress : null}>
         {scroll ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <DialogBody>{children}</DialogBody>
         ) : (
           <View style={styles.fixedBody}>{children}</View>
         )}
@@ -100,7 +95,6 @@ const styles = StyleSheet.create({
   },
   headerWithBack: { gap: 0, paddingLeft: SPACING.xs },
   titles: { flex: 1, paddingVertical: SPACING.sm },
-  content: { gap: SPACING.lg, padding: SPACING.lg },
   fixedBody: { flex: 1 },
   error: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
 });

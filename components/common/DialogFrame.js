@@ -61,7 +61,8 @@ export default function DialogFrame({ label, isTall, onRequestClose, children })
           />
         </View>
       </KeyboardAvoidingView>
-      <ToastHost />
+      {/* At the bottom, a toast would cover the fields of a short sheet. */}
+      <ToastHost position={isTall ? 'bottom' : 'top'} />
     </Modal>
   );
 }

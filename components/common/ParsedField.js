@@ -11,7 +11,8 @@ import TextField from './TextField';
 const ERROR_DELAY_MS = 700;
 
 /**
- * `parse(text)` returns the value, or null for invalid text. Blank text saves null.
+ * `parse(text)` returns the value, or null for invalid text. Blank text saves null, and invalid
+ * text restores the value from before the edit and keeps Enter from submitting the form.
  * `invalidMessage` is a string, or a function of the invalid text.
  */
 export default function ParsedField({
@@ -34,23 +35,16 @@ export default function ParsedField({
   const invalidText = draft && !isValidText(draft.text) ? draft.text : null;
   const isPaused = useDebouncedValue(invalidText, ERROR_DELAY_MS) === invalidText;
 
-  function saveValue(nextValue) {
+  function handleChange(text) {
+    const initialValue = draft ? draft.initialValue : value;
+    // Typing "12x" passes through 12. That prefix must not remain as the saved value.
+    const nextValue = text.trim() === '' ? null : (parse(text) ?? initialValue);
+    setDraft({ text, initialValue, isEditing: true });
     if (nextValue !== value) onChange(nextValue);
   }
 
-  function handleChange(text) {
-    setDraft({ text, initialValue: draft ? draft.initialValue : value, isEditing: true });
-    if (isValidText(text)) saveValue(text.trim() === '' ? null : parse(text));
-  }
-
   function handleBlur(event) {
-    if (invalidText === null) {
-      setDraft(null);
-    } else {
-      // Typing "12x" has saved 12. A prefix of invalid text must not remain as the value.
-      saveValue(draft.initialValue);
-      setDraft({ ...draft, isEditing: false });
-    }
+    setDraft(invalidText === null ? null : { ...draft, isEditing: false });
     onBlur?.(event);
   }
 
@@ -69,6 +63,7 @@ export default function ParsedField({
       onBlur={handleBlur}
       inputStyle={[styles.input, inputStyle]}
       {...fieldProps}
+      {...(invalidText !== null && { onSubmitEditing: undefined })}
     />
   );
 }

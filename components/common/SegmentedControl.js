@@ -6,16 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, FONTS, RADII, SIZES } from '@constants/theme';
 import { playSelectionHaptic } from '@utils/haptics';
 
-const FONT_STYLE = { fontFamily: FONTS.medium, fontSize: 13, color: COLORS.secondary };
-const ACTIVE_FONT_STYLE = {
-  ...FONT_STYLE,
-  fontFamily: FONTS.semibold,
-  fontWeight: 'normal',
-  color: COLORS.heading,
-};
+// More segments than this fit a 360-point screen only in the smaller font.
+const MAX_LARGE_FONT_SEGMENT_COUNT = 3;
 
 export default function SegmentedControl({ label, options, value, onChange, disabled, style }) {
   const labels = options.map((option) => option.label);
+  const fontSize = options.length > MAX_LARGE_FONT_SEGMENT_COUNT ? 12 : 14;
+  const font = { fontFamily: FONTS.medium, fontWeight: 'normal', fontSize };
 
   function handleChange({ nativeEvent }) {
     playSelectionHaptic();
@@ -34,8 +31,8 @@ export default function SegmentedControl({ label, options, value, onChange, disa
         enabled={!disabled}
         backgroundColor={COLORS.border}
         tintColor={COLORS.surface}
-        fontStyle={FONT_STYLE}
-        activeFontStyle={ACTIVE_FONT_STYLE}
+        fontStyle={{ ...font, color: COLORS.secondary }}
+        activeFontStyle={{ ...font, color: COLORS.accent }}
         tabStyle={styles.segment}
         style={styles.control}
       />

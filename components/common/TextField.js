@@ -67,7 +67,7 @@ export default function TextField({
           fieldStyles.box,
           trailing && styles.boxWithTrailing,
           Boolean(error) && fieldStyles.invalid,
-          isFocused && fieldStyles.focused,
+          isFocused && (error ? fieldStyles.focusedInvalid : fieldStyles.focused),
           inputProps.readOnly && fieldStyles.readOnly,
         ]}
       >

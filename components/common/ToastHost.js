@@ -41,7 +41,7 @@ function ToastCard({ message, action, isError }) {
 // The library keeps a hidden toast mounted, where screen readers would still reach it.
 const TOAST_CONFIG = { card: ({ isVisible, props }) => isVisible && <ToastCard {...props} /> };
 
-export default function ToastHost() {
+export default function ToastHost({ position = 'bottom' }) {
   const insets = useSafeAreaInsets();
   // A toast shown in a dialog moves to the host below when that dialog closes.
   useEffect(() => presentActiveToast, []);
@@ -50,7 +50,7 @@ export default function ToastHost() {
     <Toast
       type="card"
       config={TOAST_CONFIG}
-      position="bottom"
+      position={position}
       swipeable={false}
       topOffset={insets.top + SIZES.header + SPACING.xs}
       bottomOffset={insets.bottom + FOOTER_AND_TABS_CLEARANCE}

@@ -2,11 +2,26 @@
 
 import { Pressable, StyleSheet } from 'react-native';
 
-export default function Touchable({ role = 'button', disabled, style, ...pressableProps }) {
+export default function Touchable({
+  role = 'button',
+  disabled,
+  onPress,
+  style,
+  ...pressableProps
+}) {
+  // In a browser, Pressable answers the space bar only for buttons, not for checkboxes or tabs.
+  function pressOnSpace(event) {
+    if (event.key !== ' ' || disabled) return;
+    event.preventDefault();
+    onPress(event);
+  }
+
   return (
     <Pressable
       role={role}
       disabled={disabled}
+      onPress={onPress}
+      onKeyDown={role === 'button' ? undefined : pressOnSpace}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressableProps}
     />

@@ -18,5 +18,6 @@ export const fieldStyles = StyleSheet.create({
   },
   focused: { borderColor: COLORS.accent, boxShadow: `inset 0 0 0 1px ${COLORS.accent}` },
   invalid: { borderColor: COLORS.danger, backgroundColor: BANNER_TONES.danger.fill },
+  focusedInvalid: { boxShadow: `inset 0 0 0 1px ${COLORS.danger}` },
   readOnly: { borderColor: COLORS.border, backgroundColor: COLORS.background },
 });

@@ -16,7 +16,7 @@ export function presentActiveToast() {
   Toast.show({ type: 'card', props, position, visibilityTime: remainingMs });
 }
 
-function showToast(props, durationMs, position = 'bottom') {
+function showToast(props, durationMs, position) {
   activeToast = { props, position, expiresAt: Date.now() + durationMs };
   presentActiveToast();
   AccessibilityInfo.announceForAccessibility(props.message);
