@@ -27,7 +27,7 @@ export default function CompanyProfileView({ logoField }) {
     defaultValues: getFormValues(company),
     onSubmit: saveProfile,
   });
-  const { isDirty, dirtyFields } = form.formState;
+  const { isDirty, dirtyFields, errors } = form.formState;
   const leaveGuard = useLeaveGuard(isDirty);
 
   // Only edited fields are written, so that edits made on another device are kept.
@@ -39,6 +39,14 @@ export default function CompanyProfileView({ logoField }) {
     navigateToTab(navigation, ROUTES.SETTINGS);
   }
 
+  // The form is taller than a phone, so its first error is repeated beside the button.
+  const footer = (
+    <>
+      <Banner tone="danger" message={Object.values(errors)[0]?.message} />
+      <Button variant="success" label="Save" onPress={form.submit} />
+    </>
+  );
+
   return (
     <Screen
       title="Company profile"
@@ -46,7 +54,7 @@ export default function CompanyProfileView({ logoField }) {
       scroll
       leaveGuard={leaveGuard}
       onSubmit={isCompanyOwner ? form.submit : null}
-      footer={isCompanyOwner && <Button variant="success" label="Save" onPress={form.submit} />}
+      footer={isCompanyOwner && footer}
     >
       {!isCompanyOwner && (
         <Banner

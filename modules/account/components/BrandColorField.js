@@ -10,17 +10,17 @@ export default function BrandColorField({ label, value, onChange, error, readOnl
   return (
     <FieldFrame label={label} error={error} hint="Used for headings and the cover page.">
       <Row role="radiogroup" aria-label={label} wrap>
-        {BRAND_COLOR_OPTIONS.map((option) => (
+        {BRAND_COLOR_OPTIONS.map(({ value: color, label: colorName }) => (
           <Touchable
-            key={option.value}
+            key={color}
             role="radio"
-            aria-label={option.label}
-            aria-checked={option.value === value}
+            aria-label={colorName}
+            aria-checked={color === value}
             disabled={readOnly}
-            onPress={() => onChange(option.value)}
-            style={[styles.swatch, { backgroundColor: option.value }]}
+            onPress={() => onChange(color)}
+            style={[styles.swatch, { backgroundColor: color }]}
           >
-            {option.value === value && <Icon name="checkmark" color="onDark" />}
+            {color === value && <Icon name="checkmark" color="onDark" />}
           </Touchable>
         ))}
       </Row>

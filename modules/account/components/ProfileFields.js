@@ -1,6 +1,6 @@
 // The name, company and role fields of a new account.
 
-import { ChipGroup, FormField } from '@components/common';
+import { Dropdown, FormField } from '@components/common';
 import { ROLE_TAG_LABELS } from '@lib/schemas/account';
 
 const ROLE_OPTIONS = Object.entries(ROLE_TAG_LABELS).map(([value, label]) => ({ value, label }));
@@ -28,7 +28,7 @@ export default function ProfileFields({ form, onNext }) {
         control={form.control}
         name="roleTag"
         label="Your role"
-        as={ChipGroup}
+        as={Dropdown}
         options={ROLE_OPTIONS}
       />
     </>

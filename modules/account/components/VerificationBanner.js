@@ -1,6 +1,6 @@
 // Tells a user whose address is unconfirmed what they are missing, and offers Resend.
 
-import { Banner, showError, showNotice } from '@components/common';
+import { Banner, showError, showNotice, Text } from '@components/common';
 import { useServices } from '@contexts/ServicesContext';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 
@@ -24,9 +24,13 @@ export default function VerificationBanner({ style }) {
       tone="warning"
       icon="mail-unread-outline"
       title="Confirm your e-mail"
-      message={`Open the link sent to ${user.email} to get invitations and offers.`}
+      message="Invitations and offers wait until you do."
       action={{ label: 'Resend', isBusy: resend.isBusy, onPress: resend.run }}
       style={style}
-    />
+    >
+      <Text variant="caption" color="warning" numberOfLines={1}>
+        {user.email}
+      </Text>
+    </Banner>
   );
 }

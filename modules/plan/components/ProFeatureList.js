@@ -26,7 +26,7 @@ export default function ProFeatureList() {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.md },
+  list: { gap: SPACING.md, marginBottom: SPACING.xs },
   iconTile: { padding: SPACING.sm, borderRadius: RADII.dialog, backgroundColor: COLORS.selected },
   texts: { flex: 1 },
 });

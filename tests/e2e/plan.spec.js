@@ -1,0 +1,70 @@
+// The plan's status, and buying, restoring and renewing Pro.
+
+import { readDocument } from '../../functions/shared/documents.js';
+import { arrangeUser } from '../support/arrange.js';
+import { expect, test } from '../support/fixtures.js';
+import { setStoreAccount } from '../support/localServices.js';
+import { signIn } from '../support/signIn.js';
+
+const LAPSED_PRO = { plan: 'pro', company: { planExpiresAt: Date.UTC(2024, 2, 14, 12) } };
+
+async function openPlan(page, { storeAccount = {}, ...userOptions } = {}) {
+  const user = await arrangeUser(userOptions);
+  await setStoreAccount(user.userId, storeAccount);
+  await signIn(page, user, '/settings/plan');
+  return user;
+}
+
+async function readPlan(user) {
+  return (await readDocument(`companies/${user.companyId}`)).plan;
+}
+
+test('plan: a purchase puts the company on Pro', async ({ page }) => {
+  const user = await openPlan(page);
+
+  await page.getByRole('button', { name: 'Upgrade to Pro' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Pro plan' })).toBeVisible();
+  expect(await readPlan(user)).toBe('pro');
+});
+
+for (const purchaseOutcome of ['failure', 'cancellation']) {
+  test(`plan: a purchase that ends in ${purchaseOutcome} changes nothing`, async ({
+    page,
+    allowConsoleError,
+  }) => {
+    allowConsoleError(/\/purchases/);
+    const user = await openPlan(page, { storeAccount: { purchaseOutcome } });
+
+    await page.getByRole('button', { name: 'Upgrade to Pro' }).click();
+
+    await expect(page.getByText('Your plan hasn’t changed.')).toBeVisible();
+    expect(await readPlan(user)).toBe('free');
+  });
+}
+
+test('plan: Restore purchases brings back the store account’s subscription', async ({ page }) => {
+  await openPlan(page, { storeAccount: { plan: 'pro' } });
+
+  await page.getByRole('button', { name: 'Restore purchases' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Pro plan' })).toBeVisible();
+});
+
+test('plan: a lapsed plan is renewed from the store without a tap', async ({ page }) => {
+  await openPlan(page, { ...LAPSED_PRO, storeAccount: { plan: 'pro' } });
+
+  await expect(page.getByRole('heading', { name: 'Pro plan' })).toBeVisible();
+});
+
+test('plan: the blocked action carries on after an upgrade', async ({ page }) => {
+  await signIn(page, await arrangeUser(), '/team');
+  await page
+    .getByRole('button', { name: /^Invite/ })
+    .first()
+    .click();
+
+  await page.getByRole('button', { name: 'Upgrade to Pro' }).click();
+
+  await expect(page.getByRole('dialog', { name: /^Invite/ })).toBeVisible();
+});
