@@ -1,7 +1,13 @@
 // Runs tests/native once under Jest's iOS preset and once under its Android preset.
 
 // Packages that publish only untranspiled ES modules, matched by the start of their names.
-const TRANSPILED_PACKAGES = ['@?expo', '@?firebase', '@?react-native', '@react-navigation'];
+const TRANSPILED_PACKAGES = [
+  '@exodus',
+  '@?expo',
+  '@?firebase',
+  '@?react-native',
+  '@react-navigation',
+];
 
 function createProject(platform) {
   return {
