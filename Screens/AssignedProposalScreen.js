@@ -1,7 +1,12 @@
 // The AssignedProposal route.
 
-import { AssignedProposalView } from '@modules/team';
+import { useUnreadCount } from '@modules/messages';
+import { AssignedProposalView, useOwnAssignment } from '@modules/team';
 
 export default function AssignedProposalScreen({ route }) {
-  return <AssignedProposalView proposalId={route.params.proposalId} />;
+  const { proposalId } = route.params;
+  const { assignment } = useOwnAssignment(proposalId);
+  // A listener started without an assignment would stay denied after access is granted.
+  const unreadCount = useUnreadCount(assignment ? proposalId : null);
+  return <AssignedProposalView proposalId={proposalId} unreadCount={unreadCount} />;
 }

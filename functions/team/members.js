@@ -1,8 +1,8 @@
 // Changes to the members of a company: making an admin, removing a member, and leaving.
 
 import { loadAccount } from '../shared/access.js';
+import { getDatabase } from '../shared/admin.js';
 import {
-  deleteDocument,
   readCollection,
   readDocument,
   runTransaction,
@@ -40,14 +40,16 @@ export async function endMembership(company, userId) {
   const where = [['ownerId', '==', userId]];
   const [ownCompany] = await readCollection({ path: 'companies', where });
 
-  // The membership ends last, so that a repeat completes an interrupted transfer.
   await transferTeamWork({ userId, company, ownCompanyId: ownCompany.id });
   await runTransaction(async (transaction) => {
     const user = await readDocument(`users/${userId}`, transaction);
+    if (user.companyId !== company.id) return;
     writeStampedDocument(transaction, `users/${userId}`, user, { companyId: ownCompany.id });
-    deleteDocument(transaction, memberPath);
   });
   await refreshOwnerFields(userId);
+  // The membership ends last. A repeat then completes an interrupted departure, and the user's open
+  // app has moved to their own company before its listeners on this one are denied.
+  await getDatabase().doc(memberPath).delete();
 }
 
 export async function removeMember({ userId }, { caller }) {
@@ -56,8 +58,8 @@ export async function removeMember({ userId }, { caller }) {
 }
 
 export async function leaveTeam({ companyId }, { caller }) {
-  const { company } = await loadAccount(caller.userId);
-  if (company.id === companyId) await endMembership(company, caller.userId);
+  const company = await readDocument(`companies/${companyId}`);
+  if (company) await endMembership(company, caller.userId);
 }
 
 /** Teammates and assignees cannot read a user's document, so a new name is copied to them. */

@@ -11,9 +11,9 @@ import {
   MAX_STORAGE_KEY_LENGTH,
   MAX_TEXT_LENGTH,
 } from '../limits.js';
-import { describeAmountError, parseAmount } from '../money.js';
 import { PERMS, PURPOSES } from '../team/assignments.js';
 import { CALENDAR_DATE_SCHEMA, createTextSchema, EMAIL_SCHEMA, ID_SCHEMA } from './fields.js';
+import { AMOUNT_SCHEMA } from './pricing.js';
 
 const removeDuplicates = (values) => [...new Set(values)];
 
@@ -42,15 +42,6 @@ export const ASSIGNMENT_TERMS_ENTRIES = {
   sectionIds: v.nullish(createIdListSchema(MAX_PROPOSAL_LINE_COUNT), []),
 };
 
-export const BID_AMOUNT_SCHEMA = v.pipe(
-  v.string(),
-  v.check(
-    (text) => parseAmount(text) !== null,
-    ({ input }) => describeAmountError(input) ?? 'Enter an amount.',
-  ),
-  v.transform(parseAmount),
-);
-
 export const BID_TEXT_ENTRIES = {
   inclusions: v.nullish(createTextSchema('Inclusions', MAX_TEXT_LENGTH), ''),
   exclusions: v.nullish(createTextSchema('Exclusions', MAX_TEXT_LENGTH), ''),
@@ -72,7 +63,7 @@ const TAKEOFF_QUANTITY_SCHEMA = v.object({
 
 const BID_SCHEMA = v.object({
   ...BID_TEXT_ENTRIES,
-  amount: v.nullish(BID_AMOUNT_SCHEMA, null),
+  amount: v.nullish(AMOUNT_SCHEMA, null),
   quantities: v.nullish(
     v.pipe(v.array(TAKEOFF_QUANTITY_SCHEMA), v.maxLength(MAX_PROPOSAL_LINE_COUNT)),
     [],

@@ -6,12 +6,8 @@ import { MAX_TEXT_LENGTH } from '../limits.js';
 import { describeQuantityError, parseQuantity } from '../scope/quantity.js';
 import { hasRequiredPerms, PURPOSES, REQUIRED_PERMS_MESSAGE } from '../team/assignments.js';
 import { createTextSchema, EMAIL_SCHEMA } from './fields.js';
-import {
-  ASSIGNMENT_TERMS_ENTRIES,
-  BID_AMOUNT_SCHEMA,
-  BID_TEXT_ENTRIES,
-  EMAIL_LIST_SCHEMA,
-} from './team.js';
+import { AMOUNT_SCHEMA } from './pricing.js';
+import { ASSIGNMENT_TERMS_ENTRIES, BID_TEXT_ENTRIES, EMAIL_LIST_SCHEMA } from './team.js';
 
 /** Splits typed or pasted addresses, dropping the display name of each "Name <address>". */
 function splitAddresses(text) {
@@ -44,7 +40,7 @@ function createTermsFormSchema(entries) {
 
 export const ASSIGN_FORM_SCHEMA = createTermsFormSchema({ emails: TYPED_EMAIL_LIST_SCHEMA });
 export const TERMS_FORM_SCHEMA = createTermsFormSchema();
-export const BID_FORM_SCHEMA = v.object({ ...BID_TEXT_ENTRIES, amount: BID_AMOUNT_SCHEMA });
+export const BID_FORM_SCHEMA = v.object({ ...BID_TEXT_ENTRIES, amount: AMOUNT_SCHEMA });
 
 const OPTIONAL_QUANTITY_SCHEMA = v.pipe(
   v.string(),

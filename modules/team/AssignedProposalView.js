@@ -8,6 +8,7 @@ import { ROUTES } from '@constants/routes';
 import { listPermittedKinds } from '@lib/files';
 import { expectsSubmission } from '@lib/team/assignments';
 import { AttachmentsPanel } from '@modules/files';
+import { PriceSummary } from '@modules/pricing';
 import { useWorkingCopy } from '@modules/proposal';
 
 import { useOwnAssignment } from './assignmentHooks';
@@ -16,7 +17,6 @@ import AnswerButton from './components/AnswerButton';
 import AssignedContent from './components/AssignedContent';
 import JobStatus from './components/JobStatus';
 import NoAssignmentScreen from './components/NoAssignmentScreen';
-import PricesCard from './components/PricesCard';
 import RequestCard from './components/RequestCard';
 import SubmissionCard from './components/SubmissionCard';
 import SubmissionDialog from './components/SubmissionDialog';
@@ -72,7 +72,7 @@ function LiveAssignmentScreen({ proposal, assignment, unreadCount }) {
           <AttachmentsPanel opportunityId={proposal.opportunityId} perms={perms} />
         )}
         <QueryState status={status} subject="scope">
-          {perms.includes('pricing') && <PricesCard workingCopy={workingCopy} perms={perms} />}
+          {perms.includes('pricing') && <PriceSummary workingCopy={workingCopy} />}
         </QueryState>
       </AssignedContent>
       {formPurpose === purpose && (

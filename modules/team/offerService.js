@@ -1,5 +1,6 @@
 // Offers. Making one waits in the outbox; answering and withdrawing need a connection.
 
+import { getOpportunityPath } from '@modules/proposal';
 import { callFunction } from '@services/firebase';
 import { defineJob, useJobs } from '@services/sync';
 
@@ -17,7 +18,7 @@ export function offerOpportunity({ id: opportunityId, clientName }, email) {
   return enqueueOffer({
     payload: { opportunityId, email },
     label: `Offer ${clientName} to ${email}`,
-    dependsOn: [`opportunities/${opportunityId}`],
+    dependsOn: [getOpportunityPath(opportunityId)],
   });
 }
 

@@ -3,7 +3,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getDatabase } from '../../functions/shared/admin.js';
 import { readDocument } from '../../functions/shared/documents.js';
 import { handleProposalUpdate } from '../../functions/team/assignmentStore.js';
 import { refreshMessagesEnabled } from '../../functions/team/ownerFields.js';
@@ -17,6 +16,7 @@ import {
 import { arrangeAssignedJob, arrangeJob, readAssignment } from '../support/teamScenarios.js';
 import { assertRefusal, setUpBackend } from './support/backend.js';
 import { createTeamRequests } from './support/teamRequests.js';
+import { createUpdateEvent } from './support/updateEvent.js';
 
 const { call, smtp, push } = setUpBackend();
 const { assignProposal, updateAssignment } = createTeamRequests(call);
@@ -40,10 +40,7 @@ function downgradePlan({ companyId }) {
 }
 
 async function setProposalDeleted(proposal, deleted) {
-  const reference = getDatabase().doc(`proposals/${proposal.id}`);
-  const before = await reference.get();
-  await reference.update({ deleted });
-  await handleProposalUpdate({ data: { before, after: await reference.get() } });
+  await handleProposalUpdate(await createUpdateEvent(`proposals/${proposal.id}`, { deleted }));
 }
 
 test('assigning several people gives each the proposal, the card and a grant', async () => {

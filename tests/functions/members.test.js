@@ -4,10 +4,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { readDocument } from '../../functions/shared/documents.js';
+import { handleUserUpdate } from '../../functions/team/members.js';
 import { arrangeMember, arrangeUser } from '../support/arrange.js';
 import { arrangeTeam } from '../support/teamScenarios.js';
 import { assertRefusal, setUpBackend } from './support/backend.js';
 import { createTeamRequests, createUnknownEmail } from './support/teamRequests.js';
+import { createUpdateEvent } from './support/updateEvent.js';
 
 const { call, smtp } = setUpBackend();
 const { updateTeam } = createTeamRequests(call);
@@ -156,3 +158,12 @@ for (const [action, callerRole] of [
     assert.deepEqual(await readMembership(team.companyId, team.member), expected);
   });
 }
+
+test('a member’s new name is copied to the team’s list', async () => {
+  const { member, companyId } = await arrangeTeam();
+
+  await handleUserUpdate(await createUpdateEvent(`users/${member.userId}`, { name: 'Priya Shah' }));
+
+  const { name } = await readDocument(`companies/${companyId}/members/${member.userId}`);
+  assert.equal(name, 'Priya Shah');
+});

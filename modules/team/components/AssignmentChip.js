@@ -1,8 +1,7 @@
 // The status of an assignment, or how late its submission is.
 
 import { StatusChip } from '@components/common';
-import { useNow } from '@hooks/useNow';
-import { toCalendarDate } from '@lib/dates';
+import { useToday } from '@hooks/useToday';
 import { countDaysLate } from '@lib/team/assignments';
 
 const CHIPS_BY_STATUS = {
@@ -13,7 +12,7 @@ const CHIPS_BY_STATUS = {
 };
 
 export default function AssignmentChip({ assignment }) {
-  const dayCount = countDaysLate(assignment, toCalendarDate(useNow()));
+  const dayCount = countDaysLate(assignment, useToday());
   if (dayCount === 0) return <StatusChip {...CHIPS_BY_STATUS[assignment.status]} />;
   return <StatusChip tone="red" label={`${dayCount} ${dayCount === 1 ? 'day' : 'days'} late`} />;
 }

@@ -1,6 +1,8 @@
 // An assignment as its proposal's owner sees it, with its actions.
 
-import { ListRow, showError, showUndo, Text } from '@components/common';
+import { StyleSheet, View } from 'react-native';
+
+import { ListRow, Row, showError, showUndo, Text } from '@components/common';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { formatShortDate } from '@lib/dates';
 import { formatPerms, PURPOSE_LABELS } from '@lib/team/assignments';
@@ -39,13 +41,21 @@ export default function AssignmentRow({ proposalId, assignment, onEdit }) {
   ];
 
   return (
-    <ListRow
-      title={assigneeName}
-      subtitle={PURPOSE_LABELS[purpose] + (dueAt ? ` · Due ${formatShortDate(dueAt)}` : '')}
-      trailing={<AssignmentChip assignment={assignment} />}
-      actions={<RequestMenu name={assigneeName} actions={actions} />}
-    >
-      <Text variant="caption">{formatPerms(perms)}</Text>
+    <ListRow title={assigneeName} actions={<RequestMenu name={assigneeName} actions={actions} />}>
+      <Row>
+        <View style={styles.terms}>
+          <Text variant="caption">
+            {PURPOSE_LABELS[purpose]}
+            {dueAt && ` · Due ${formatShortDate(dueAt)}`}
+          </Text>
+          <Text variant="caption">{formatPerms(perms)}</Text>
+        </View>
+        <AssignmentChip assignment={assignment} />
+      </Row>
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  terms: { flex: 1, gap: 2 },
+});

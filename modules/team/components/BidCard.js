@@ -42,6 +42,7 @@ export default function BidCard({ entry, onAward, onRemoveAward, style }) {
         {assignment.status !== 'submitted' && <AssignmentChip assignment={assignment} />}
         {isAwarded && <StatusChip tone="green" icon="checkmark" label="Awarded" />}
       </Row>
+      {amount === null && <Text color="secondary">No {assignment.purpose} yet.</Text>}
       {amount !== null && (
         <Row wrap>
           <Text variant="display" isTabular>
@@ -61,9 +62,22 @@ export default function BidCard({ entry, onAward, onRemoveAward, style }) {
           action={{ label: 'Update', onPress: onAward }}
         />
       )}
-      {isAwarded && <Button variant="link" label="Remove award" onPress={onRemoveAward} />}
+      {isAwarded && (
+        <Button
+          variant="secondary"
+          label="Remove award"
+          onPress={onRemoveAward}
+          style={styles.button}
+        />
+      )}
       {!isAwarded && amount !== null && (
-        <Button variant="secondary" icon="ribbon-outline" label="Award" onPress={onAward} />
+        <Button
+          variant="secondary"
+          icon="ribbon-outline"
+          label="Award"
+          onPress={onAward}
+          style={styles.button}
+        />
       )}
     </Card>
   );
@@ -72,4 +86,5 @@ export default function BidCard({ entry, onAward, onRemoveAward, style }) {
 const styles = StyleSheet.create({
   awarded: { borderColor: COLORS.success },
   heading: { flex: 1 },
+  button: { marginTop: 'auto' },
 });

@@ -1,6 +1,6 @@
 // An address that has been invited to the team and has not answered.
 
-import { ListRow, showNotice, StatusChip } from '@components/common';
+import { ListRow, showNotice } from '@components/common';
 import { useAccount } from '@modules/account';
 import { createId } from '@services/sync';
 
@@ -30,7 +30,8 @@ export default function InviteeRow({ email }) {
     <ListRow
       leading={<PersonAvatar name={email} />}
       title={email}
-      trailing={<StatusChip label="Invited" />}
+      subtitle="Invited"
+      numberOfLines={1}
       actions={isAdmin && <RequestMenu name={email} actions={actions} />}
     />
   );

@@ -1,6 +1,6 @@
 // A member of the company, with the actions that an admin has for them.
 
-import { ListRow, StatusChip } from '@components/common';
+import { ListRow, StatusChip, Text } from '@components/common';
 import { ROLE_TAG_LABELS } from '@lib/schemas/account';
 import { useAccount } from '@modules/account';
 
@@ -33,9 +33,13 @@ export default function MemberRow({ member, onRemove }) {
     <ListRow
       leading={<PersonAvatar name={name} />}
       title={isSelf ? `${name} (you)` : name}
-      subtitle={`${ROLE_TAG_LABELS[member.roleTag]} · ${member.email}`}
+      subtitle={ROLE_TAG_LABELS[member.roleTag]}
       trailing={member.admin && <StatusChip tone="blue" label={isOwner ? 'Owner' : 'Admin'} />}
       actions={isAdmin && !isOwner && !isSelf && <RequestMenu name={name} actions={actions} />}
-    />
+    >
+      <Text variant="caption" numberOfLines={1}>
+        {member.email}
+      </Text>
+    </ListRow>
   );
 }

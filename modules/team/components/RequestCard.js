@@ -6,6 +6,7 @@ import { Card, Divider, Row, Text } from '@components/common';
 import { formatLongDate } from '@lib/dates';
 import { describeSections } from '@lib/team/assignedScope';
 import { formatPerms, PURPOSE_PHRASES } from '@lib/team/assignments';
+import { getOpportunityPath } from '@modules/proposal';
 import { useDocument } from '@services/sync';
 
 import AssignmentChip from './AssignmentChip';
@@ -14,7 +15,7 @@ import PersonAvatar from './PersonAvatar';
 
 /** `scope` is the working copy, or null if the scope is not readable or not loaded. */
 export default function RequestCard({ assignment, opportunityId, scope, children }) {
-  const { document: opportunity } = useDocument(`opportunities/${opportunityId}`);
+  const { document: opportunity } = useDocument(getOpportunityPath(opportunityId));
   const { ownerName, companyName, purpose, perms, dueAt, sectionIds } = assignment;
 
   return (

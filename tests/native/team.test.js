@@ -1,0 +1,141 @@
+// The team's screens on a phone: assigning, answering an assignment, revocation and the Team tab.
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildProposal } from '../../dev/seed/proposalBuilder';
+import { buildUser } from '../../dev/seed/userBuilder';
+import { renderApp, setConnection } from './renderApp';
+import { writeServerDocument } from './support/fakeFirestore';
+
+const SCOPE_PATTERN = /semi-custom, painted finish/;
+
+const { user: owner } = buildUser({ name: 'Dana Whitfield' });
+const { user: assignee } = buildUser({ name: 'Tom Okafor' });
+const { proposal, documents } = buildProposal(owner);
+const assignmentPath = `proposals/${proposal.id}/assignments/${assignee.userId}`;
+
+const ASSIGNMENT = {
+  ownerName: owner.name,
+  companyName: 'Sample Remodeling',
+  assigneeId: assignee.userId,
+  assigneeName: assignee.name,
+  purpose: 'bid',
+  perms: ['scope'],
+  status: 'accepted',
+  dueAt: '2099-03-14',
+  sectionIds: [proposal.sectionIds[1]],
+  thread: assignee.userId,
+  bid: null,
+};
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function readStorageText() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+async function renderBids(plan) {
+  const updateAssignment = jest.fn(() => ({}));
+  const path = `/proposals/${proposal.id}/bids`;
+  await renderApp({ path, user: { ...owner, plan }, documents, callables: { updateAssignment } });
+  return updateAssignment;
+}
+
+async function renderAssignment(overrides) {
+  const updateAssignment = jest.fn(() => ({}));
+  await renderApp({
+    path: `/proposals/${proposal.id}/assigned`,
+    user: assignee,
+    documents: { ...documents, [assignmentPath]: { ...ASSIGNMENT, ...overrides } },
+    callables: { updateAssignment },
+  });
+  await screen.findByText(SCOPE_PATTERN);
+  return updateAssignment;
+}
+
+function waitForRequest(callable, expectedInput) {
+  return waitFor(() => expect(callable.mock.lastCall?.[0]).toMatchObject(expectedInput));
+}
+
+test('the Assign sheet sends several addresses and the chosen section', async () => {
+  const updateAssignment = await renderBids('pro');
+  await pressButton('Assign');
+
+  fireEvent.changeText(
+    await screen.findByLabelText('Member e-mail'),
+    'A@example.com b@example.com',
+  );
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Cabinets' }));
+  await pressButton('Send invite');
+
+  await waitForRequest(updateAssignment, {
+    emails: ['a@example.com', 'b@example.com'],
+    perms: ['scope', 'photos', 'files'],
+    sectionIds: [proposal.sectionIds[1]],
+  });
+});
+
+test('Assign opens the upsell on the free plan', async () => {
+  await renderBids('free');
+
+  await pressButton('Assign');
+
+  expect(await screen.findByText('Assigning a proposal is part of Pro.')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Member e-mail')).toBeNull();
+});
+
+test('an assignee sees the due date and their own sections, without prices', async () => {
+  await renderAssignment();
+
+  expect(screen.getByText('March 14, 2099')).toBeOnTheScreen();
+  expect(screen.queryByText(/Kitchen demolition|25,000/)).toBeNull();
+});
+
+test('a bid made without signal waits, and is sent on reconnecting', async () => {
+  const updateAssignment = await renderAssignment();
+  await setConnection(false);
+  await pressButton('Submit bid');
+  fireEvent.changeText(screen.getByLabelText('Amount'), '4,200');
+  await pressButton('Submit');
+  await screen.findAllByText('Waiting for connection');
+  expect(updateAssignment).not.toHaveBeenCalled();
+
+  await setConnection(true);
+
+  await waitForRequest(updateAssignment, { action: 'submit', bid: { amount: '4200.00' } });
+});
+
+test('a take-off names the line whose quantity is not a number', async () => {
+  await renderAssignment({ purpose: 'takeoff' });
+  await pressButton('Submit take-off');
+
+  fireEvent.changeText(screen.getByLabelText(/Quantity of Kitchen cabinets/), 'lots');
+  await pressButton('Submit');
+
+  expect(await screen.findByText(/Check the quantity of Kitchen cabinets/)).toBeOnTheScreen();
+});
+
+test('a revocation clears the screen and the phone’s storage', async () => {
+  await renderAssignment();
+  await waitFor(async () => expect(await readStorageText()).toMatch(SCOPE_PATTERN));
+
+  await act(async () => writeServerDocument(assignmentPath, { status: 'revoked' }));
+
+  expect(screen.queryByText(SCOPE_PATTERN)).toBeNull();
+  await waitFor(async () => expect(await readStorageText()).not.toMatch(SCOPE_PATTERN));
+});
+
+test.each([
+  [true, 1],
+  [false, 0],
+])('with isVerified %s, invites are claimed %i times', async (isVerified, expectedCallCount) => {
+  const claimInvites = jest.fn(() => ({}));
+  await renderApp({ path: '/team', user: { isVerified }, callables: { claimInvites } });
+
+  await screen.findByText('It’s just you so far');
+
+  expect(claimInvites).toHaveBeenCalledTimes(expectedCallCount);
+});
