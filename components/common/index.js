@@ -1,5 +1,6 @@
 // The UI kit. It knows no feature and no Firebase.
 
+export { default as AcceptDeclineButtons } from './AcceptDeclineButtons';
 export { default as ActionMenu } from './ActionMenu';
 export { default as Badge } from './Badge';
 export { default as Banner } from './Banner';
