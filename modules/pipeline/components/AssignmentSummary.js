@@ -9,8 +9,8 @@ import { getProposalPath } from '@modules/proposal';
 import { useDocument } from '@services/sync';
 
 function describeProgress({ bid, dueAt }) {
-  if (bid) return ' · submitted';
-  return dueAt ? ` · due ${formatShortDate(dueAt)}` : '';
+  if (bid) return ' · Submitted';
+  return dueAt ? ` · Due ${formatShortDate(dueAt)}` : '';
 }
 
 export default function AssignmentSummary({ proposalId }) {
@@ -21,9 +21,14 @@ export default function AssignmentSummary({ proposalId }) {
   if (!assignment) return null;
 
   return (
-    <Text variant="caption" color={countDaysLate(assignment, today) > 0 ? 'danger' : 'body'}>
-      {PURPOSE_LABELS[assignment.purpose]} for {assignment.companyName}
-      {describeProgress(assignment)}
-    </Text>
+    <>
+      <Text variant="caption" numberOfLines={1}>
+        For {assignment.companyName}
+      </Text>
+      <Text variant="caption" color={countDaysLate(assignment, today) > 0 ? 'danger' : 'heading'}>
+        {PURPOSE_LABELS[assignment.purpose]}
+        {describeProgress(assignment)}
+      </Text>
+    </>
   );
 }

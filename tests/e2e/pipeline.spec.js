@@ -1,0 +1,178 @@
+// The Pipeline and an opportunity, as their owner uses them.
+
+import { readDocument } from '../../functions/shared/documents.js';
+import { addCalendarDays, getToday } from '../../lib/dates.js';
+import { arrangeOpportunity, arrangeProposal, arrangeUser } from '../support/arrange.js';
+import { arrangeSentJob, readStage } from '../support/closingScenarios.js';
+import { expect, test } from '../support/fixtures.js';
+import { waitForMail } from '../support/inbox.js';
+import { readPdfPages } from '../support/pdfText.js';
+import { signIn } from '../support/signIn.js';
+import { startTapCounter } from '../support/tapCounter.js';
+import { TABLET_VIEWPORT } from '../support/viewports.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+
+/** Arranges 45 opportunities, a day apart: 15 won, and 30 new of which the oldest is Zoë's. */
+async function arrangeLongPipeline() {
+  const user = await arrangeUser();
+  const buildFields = (index) => ({
+    clientName: index === 44 ? 'Zoë Oldest' : `Client ${index}`,
+    stage: index % 3 === 0 ? 'won' : 'new',
+    createdAt: Date.now() - index * DAY_MS,
+  });
+  const indexes = [...Array(45).keys()];
+  await Promise.all(indexes.map((index) => arrangeOpportunity(user, buildFields(index))));
+  return user;
+}
+
+/** Scrolls a virtualized list until it renders `locator`, and fails if it never does. */
+async function expectAfterScrolling(page, locator) {
+  await page.mouse.move(195, 420);
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    await expect(locator).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+}
+
+async function openNewOpportunity(page) {
+  const user = await arrangeUser();
+  const opportunity = await arrangeOpportunity(user);
+  await signIn(page, user, `/opportunities/${opportunity.id}`);
+  return opportunity;
+}
+
+test('acceptance 1: a fresh account sees the empty state with a create button', async ({
+  page,
+}) => {
+  await signIn(page, await arrangeUser());
+
+  await expect(page.getByText('No opportunities yet')).toBeVisible();
+  await getButton(page, 'Create your first opportunity').click();
+
+  await expect(page.getByLabel('Client name')).toBeVisible();
+});
+
+test('acceptance 2: the Kitchen preset prefills demolition, cabinets and countertop', async ({
+  page,
+}) => {
+  await openNewOpportunity(page);
+
+  await getButton(page, 'New proposal').click();
+  await getButton(page, 'Create proposal').click();
+
+  for (const name of ['Demolition', 'Cabinets', 'Countertop']) {
+    await expectAfterScrolling(page, getButton(page, `${name} section actions`));
+  }
+});
+
+test('taps: a kitchen proposal for a new client is sent in at most 15 taps', async ({ page }) => {
+  const user = await arrangeUser();
+  const clientEmail = `client-of-${user.email}`;
+  await signIn(page, user);
+  await expect(page.getByText('No opportunities yet')).toBeVisible();
+  const getTapCount = await startTapCounter(page);
+  const tapAndType = async (name, text) => {
+    await page.getByRole('textbox', { name }).click();
+    await page.keyboard.insertText(text);
+  };
+
+  await getButton(page, 'New opportunity').click();
+  await tapAndType('Client name', 'Robin Sample');
+  await tapAndType('Client e-mail', clientEmail);
+  await page.getByRole('checkbox', { name: 'Kitchen' }).click();
+  await getButton(page, 'Save and start proposal').click();
+  await getButton(page, 'Pricing').click();
+  await tapAndType('Lump sum', '48500');
+  await getButton(page, 'Preview').click();
+  await getButton(page, 'Send').click();
+
+  const mail = await waitForMail(clientEmail);
+  const pdfText = (await readPdfPages(mail.attachments[0].content)).join(' ');
+  expect(pdfText).toMatch(/Robin Sample.*Cabinets.*\$48,500\.00/s);
+  expect(await getTapCount()).toBe(9);
+});
+
+test('pipeline: a client name is required', async ({ page }) => {
+  await signIn(page, await arrangeUser(), '/opportunities/new');
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText('Client name is required.')).toBeVisible();
+});
+
+test('pipeline: stage counts cover every page, and a stage filters the list', async ({ page }) => {
+  await signIn(page, await arrangeLongPipeline());
+  await expect(page.getByRole('checkbox', { name: 'New: 30' })).toBeVisible();
+
+  await page.getByRole('checkbox', { name: 'Won: 15' }).click();
+
+  await expect(page.getByRole('button', { name: /^Client \d+ / })).toHaveCount(15);
+});
+
+test('pipeline: scrolling loads the older pages', async ({ page }) => {
+  await signIn(page, await arrangeLongPipeline());
+
+  await expectAfterScrolling(page, page.getByText('Zoë Oldest'));
+});
+
+test('pipeline: search finds the oldest client', async ({ page }) => {
+  await signIn(page, await arrangeLongPipeline());
+
+  await page.getByRole('searchbox').fill('old zoe');
+
+  await expect(page.getByRole('button', { name: /Kitchen/ })).toHaveText([/Zoë Oldest/]);
+});
+
+test('pipeline: an edit shows after a reload', async ({ page }) => {
+  await openNewOpportunity(page);
+  await getButton(page, 'Opportunity actions').click();
+  await getButton(page, 'Edit details').click();
+
+  await page.getByLabel('Client phone').fill('503-555-0142');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Mark won')).toBeVisible();
+  await page.reload();
+
+  await expect(page.getByRole('link', { name: 'Call 503-555-0142' })).toBeVisible();
+});
+
+test('pipeline: a job marked lost can be reopened', async ({ page }) => {
+  const { user, proposal } = await arrangeSentJob();
+  await signIn(page, user, `/opportunities/${proposal.opportunityId}`);
+  await getButton(page, 'Mark lost').click();
+  await expect.poll(() => readStage(proposal)).toBe('lost');
+
+  await getButton(page, 'Reopen').click();
+
+  await expect.poll(() => readStage(proposal)).toBe('sent');
+});
+
+test('pipeline: deleting takes the proposals along, and Undo restores both', async ({
+  openPage,
+}) => {
+  const user = await arrangeUser();
+  const proposal = await arrangeProposal(user);
+  const page = await openPage(user, '/pipeline', { viewport: TABLET_VIEWPORT });
+  const isProposalDeleted = async () => (await readDocument(`proposals/${proposal.id}`)).deleted;
+  await page.getByRole('button', { name: /Jordan Sample/ }).click();
+  await getButton(page, 'Opportunity actions').click();
+  await getButton(page, 'Delete opportunity').click();
+  await expect.poll(isProposalDeleted).toBe(true);
+
+  await getButton(page, 'Undo').click();
+
+  await expect(page.getByRole('button', { name: /Jordan Sample/ })).toBeVisible();
+  await expect.poll(isProposalDeleted).toBe(false);
+});
+
+test('closing: Pipeline points out a proposal that is about to expire', async ({ page }) => {
+  const { user } = await arrangeSentJob({ validUntil: addCalendarDays(getToday(), 3) });
+  await signIn(page, user);
+
+  await page.getByRole('button', { name: /Jordan Sample Expires in/ }).click();
+
+  await expect(page).toHaveURL(/\/versions\/1$/);
+});

@@ -1,0 +1,64 @@
+// The Pipeline and opportunity screens on a phone and a tablet.
+
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { buildOpportunity } from '../../dev/seed/opportunityBuilder';
+import { buildUser } from '../../dev/seed/userBuilder';
+import { TABLET_VIEWPORT } from '../support/viewports';
+import { renderApp } from './renderApp';
+import { readServerDocument } from './support/fakeFirestore';
+
+const { user } = buildUser();
+const { opportunity, documents } = buildOpportunity(user);
+const opportunityPath = `opportunities/${opportunity.id}`;
+
+test('a row opens its opportunity, whose phone number starts a call', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderApp({ user, documents });
+
+  fireEvent.press(await screen.findByText('Jordan Sample'));
+  fireEvent.press(await screen.findByRole('link', { name: 'Call (503) 555-0199' }));
+
+  expect(openUrl).toHaveBeenCalledWith('tel:5035550199');
+});
+
+test('a tablet shows the opportunity beside the list', async () => {
+  await renderApp({ user, documents, viewport: TABLET_VIEWPORT });
+
+  fireEvent.press(await screen.findByText('Jordan Sample'));
+
+  expect(await screen.findByRole('button', { name: 'Mark won' })).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'New: 1' })).toBeOnTheScreen();
+});
+
+test('saving a new opportunity can start its proposal', async () => {
+  await renderApp({ path: '/opportunities/new' });
+
+  fireEvent.changeText(screen.getByLabelText('Client name'), 'Robin Sample');
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Kitchen' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Save and start proposal' }));
+
+  expect(await screen.findByRole('button', { name: /Pricing/ })).toBeOnTheScreen();
+});
+
+test('an edit reaches the server', async () => {
+  await renderApp({ user, documents, path: `/${opportunityPath}/edit` });
+
+  fireEvent.changeText(await screen.findByLabelText('Client name'), 'Robin Sample');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  await waitFor(() => expect(readServerDocument(opportunityPath).clientName).toBe('Robin Sample'));
+});
+
+test('the status screen shows a referrer who has the job', async () => {
+  const referred = buildOpportunity(buildUser().user, {
+    referrerId: user.userId,
+    ownerName: 'Alex Sample',
+  });
+  const path = `/opportunities/${referred.opportunity.id}/status`;
+
+  await renderApp({ user, documents: referred.documents, path });
+
+  expect(await screen.findByText(/Alex Sample has this job/)).toBeOnTheScreen();
+});
