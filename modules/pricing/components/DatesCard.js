@@ -1,7 +1,7 @@
 // How long the proposal is valid, when the work starts and how long it takes.
 
 import { Card, DateField, TextField } from '@components/common';
-import { getToday } from '@lib/dates';
+import { useToday } from '@hooks/useToday';
 import { MAX_NAME_LENGTH } from '@lib/limits';
 
 import { usePricingActions } from '../PricingContext';
@@ -10,7 +10,7 @@ const EXPIRED_MESSAGE = 'This date has passed, so the client could not accept on
 
 export default function DatesCard({ proposal }) {
   const { saveProposal } = usePricingActions();
-  const today = getToday();
+  const today = useToday();
   const isExpired = Boolean(proposal.validUntil) && proposal.validUntil < today;
   return (
     <Card title="Dates" icon="calendar-outline">

@@ -36,7 +36,7 @@ function PageListCard({ proposal, photoIds }) {
   const { saveLayout } = usePricingActions();
   const pages = arrangePages(proposal, useCustomPages());
   const hints = usePageHints(proposal, photoIds);
-  const openCustomPages = () => navigateToTab(navigation, ROUTES.LIBRARY, { tab: 'pages' });
+  const openCustomPages = () => navigateToTab(navigation, ROUTES.LIBRARY, { tab: 'customPages' });
 
   return (
     <Card

@@ -1,0 +1,219 @@
+// The Pricing & layout screen in the browser.
+
+import AxeBuilder from '@axe-core/playwright';
+
+import { readDocument } from '../../functions/shared/documents.js';
+import {
+  arrangeAssignment,
+  arrangeProposal,
+  arrangeUser,
+  writeDocuments,
+} from '../support/arrange.js';
+import { expect, test } from '../support/fixtures.js';
+import { signIn } from '../support/signIn.js';
+import { TABLET_VIEWPORT } from '../support/viewports.js';
+
+const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const openTab = (page, name) => page.getByRole('tab', { name }).click();
+const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
+const getTotal = (page) => page.getByRole('status', { name: 'Running total' });
+const getLiveLayout = (page) => page.getByRole('region', { name: 'Live layout' });
+
+async function openPricing(page, proposalOptions) {
+  const user = await arrangeUser({ company: { taxRatePct: '8' } });
+  const proposal = await arrangeProposal(user, proposalOptions);
+  await signIn(page, user, `/proposals/${proposal.id}/pricing`);
+  return { user, proposal };
+}
+
+test('acceptance 4: sections of 1,000.00 and 2,500.50 with 8% tax total 3,780.54', async ({
+  page,
+}) => {
+  await openPricing(page);
+
+  await pressButton(page, 'Section');
+  await getField(page, 'Price of Demolition').fill('1,000.00');
+  await getField(page, 'Price of Cabinets').fill('2,500.50');
+
+  await expect(getTotal(page)).toContainText('$3,780.54');
+});
+
+test('pricing: the live layout follows the method, and switching back restores the price', async ({
+  page,
+}) => {
+  await page.setViewportSize(TABLET_VIEWPORT);
+  await openPricing(page);
+  await expect(getLiveLayout(page)).toContainText('$27,000.00');
+
+  await pressButton(page, 'No price');
+  await expect(getLiveLayout(page)).not.toContainText('$');
+
+  await pressButton(page, 'Lump');
+  await expect(getLiveLayout(page)).toContainText('$27,000.00');
+});
+
+test("pricing: a proposal's own tax rate replaces the company's", async ({ page }) => {
+  const { proposal } = await openPricing(page, { prices: { lumpSum: '10000.00' } });
+
+  await pressButton(page, /^Tax/);
+  await getField(page, 'Tax rate for this proposal').fill('8,875');
+
+  await expect(getTotal(page)).toContainText('$10,887.50');
+  await expect
+    .poll(() => readDocument(`proposals/${proposal.id}/prices/proposal`))
+    .toMatchObject({ taxRatePct: '8.875' });
+});
+
+test('pricing: a blocked send highlights only the blank price', async ({ page }) => {
+  await openPricing(page, { pricingMethod: 'per_section' });
+  await getField(page, 'Price of Demolition').fill('0');
+
+  await pressButton(page, 'Preview');
+  await pressButton(page, 'Send');
+
+  await expect(getField(page, 'Price of Cabinets')).toHaveAttribute('aria-invalid', 'true');
+  await expect(getField(page, 'Price of Demolition')).toHaveAttribute('aria-invalid', 'false');
+});
+
+test("pricing: a product's price follows the worksheet until it is overtyped", async ({ page }) => {
+  const { proposal } = await openPricing(page, { pricingMethod: 'per_product' });
+  await getField(page, 'Markup').fill('20');
+  await getField(page, /^Cost of Kitchen demolition/).fill('1000');
+  await getField(page, /^Cost of Kitchen cabinets/).fill('9000');
+  await expect(getField(page, 'Price of Kitchen')).toHaveValue('12,000.00');
+
+  await getField(page, 'Price of Kitchen').fill('12500');
+  await getField(page, 'Markup').fill('30');
+
+  await expect(page.getByRole('button', { name: 'Use $13,000.00' })).toBeVisible();
+  await expect
+    .poll(() => readDocument(`proposals/${proposal.id}/prices/${proposal.groupIds[0]}`))
+    .toMatchObject({ amount: '12500.00' });
+});
+
+test('pricing: an awarded bid is offered as a price, and applied only by a tap', async ({
+  page,
+}) => {
+  const { proposal } = await openPricing(page, { pricingMethod: 'per_section' });
+  const bid = {
+    kind: 'bid',
+    label: 'Sample Hauling',
+    amount: '1800.00',
+    sectionIds: [proposal.sectionIds[0]],
+  };
+  await writeDocuments({ [`proposals/${proposal.id}/costs/bid-sample`]: bid });
+  await expect(page.getByRole('button', { name: 'Use $1,800.00' })).toBeVisible();
+  await expect(getField(page, 'Price of Demolition')).toHaveValue('');
+
+  await pressButton(page, 'Use $1,800.00');
+
+  await expect(getField(page, 'Price of Demolition')).toHaveValue('1,800.00');
+});
+
+test('pricing: a worksheet of 600 lines renders only the fields near the screen', async ({
+  page,
+}) => {
+  const lines = Array.from({ length: 600 }, (_, index) => ({ freeText: `Task ${index + 1}` }));
+  await openPricing(page, { pricingMethod: 'per_product', sections: [{ name: 'Framing', lines }] });
+
+  await getField(page, 'Cost of Task 1').fill('250');
+
+  await expect(page.getByText('599 lines without a cost')).toBeVisible();
+  expect(await page.getByRole('textbox').count()).toBeLessThan(80);
+});
+
+test('pricing: an allowance and an upgrade show in the layout without changing the total', async ({
+  page,
+}) => {
+  await openPricing(page);
+  await openTab(page, 'Options');
+
+  await pressButton(page, 'Add an allowance');
+  await pressButton(page, /^Kitchen cabinets/);
+  await page.getByRole('radio', { name: 'Per LF' }).click();
+  await getField(page, 'Amount').fill('300');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Add an upgrade');
+  await getField(page, 'Name').fill('Pot filler');
+  await getField(page, 'Price').fill('940');
+  await openTab(page, 'Layout');
+
+  await expect(getLiveLayout(page)).toContainText(
+    /Allowances.*\$9,000\.00.*Total\$27,000\.00.*Pot filler\$940\.00/,
+  );
+});
+
+test('pricing: a payment schedule saved as a template can be used again', async ({ page }) => {
+  await openPricing(page);
+  await openTab(page, 'Options');
+  await pressButton(page, 'Add a payment schedule');
+  await pressButton(page, /^50 \/ 50/);
+  await pressButton(page, '$');
+  await getField(page, 'Payment 1 amount').fill('1000');
+  await pressButton(page, 'Payment schedule actions');
+  await pressButton(page, 'Save as a template');
+  await getField(page, 'Template name').fill('Small deposit');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Payment schedule actions');
+  await pressButton(page, 'Remove the schedule');
+
+  await pressButton(page, 'Add a payment schedule');
+  await pressButton(page, /^Small deposit/);
+
+  await expect(page.getByRole('group', { name: 'Payment 2' })).toContainText('$26,000.00');
+});
+
+test('pricing: the last page arrangement is saved as the default', async ({ page }) => {
+  const { user } = await openPricing(page);
+  await openTab(page, 'Pages');
+
+  await page.getByRole('switch', { name: 'Terms' }).click();
+  await pressButton(page, 'Move Intro page up');
+
+  await expect
+    .poll(async () => (await readDocument(`users/${user.userId}/state/pageDefaults`))?.value)
+    .toEqual({
+      pageOrder: [
+        'intro',
+        'cover',
+        'changes',
+        'scope',
+        'photos',
+        'standardInfo',
+        'terms',
+        'signature',
+      ],
+      hiddenPages: ['terms'],
+    });
+});
+
+test('pricing: an assignee with only the pricing permission sees the total', async ({ page }) => {
+  const [owner, assignee] = await Promise.all([arrangeUser({ plan: 'pro' }), arrangeUser()]);
+  const proposal = await arrangeProposal(owner, {
+    pricingMethod: 'per_section',
+    prices: { companyTaxRatePct: '8' },
+    sections: [
+      { name: 'Demolition', price: '1000.00' },
+      { name: 'Cabinets', price: '2500.50' },
+    ],
+  });
+  await arrangeAssignment(owner, proposal, assignee, { perms: ['pricing'], isAccepted: true });
+
+  await signIn(page, assignee, `/proposals/${proposal.id}/assigned`);
+
+  await expect(page.getByText('$3,780.54')).toBeVisible();
+});
+
+test('pricing: no tab has a serious accessibility violation', async ({ page }) => {
+  const payments = Array(2).fill({ label: 'Half', basis: 'percent', value: '50' });
+  await openPricing(page, { pricingMethod: 'per_product', prices: { payments } });
+
+  for (const name of ['Price', 'Options', 'Pages', 'Layout']) {
+    await openTab(page, name);
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    expect(
+      violations.filter(({ impact }) => ['serious', 'critical'].includes(impact)),
+      name,
+    ).toEqual([]);
+  }
+});
