@@ -4,7 +4,7 @@ import { listLines } from '../document/traversal.js';
 import { formatMoney, multiplyAmount, sumAmounts } from '../money.js';
 
 /** Returns null for a per-unit allowance on a line without a quantity. */
-export function calculateAllowanceTotal({ basis, amount, quantity }) {
+function calculateAllowanceTotal({ basis, amount, quantity }) {
   if (basis === 'flat') return amount;
   return quantity === null ? null : multiplyAmount(amount, quantity);
 }

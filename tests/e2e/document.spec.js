@@ -1,9 +1,8 @@
 // The PDF that reaches the client's inbox: its page order, uploaded pages, logo and photos.
 
-import { randomUUID } from 'node:crypto';
-
 import { BYTES_PER_MEGABYTE } from '../../lib/limits.js';
 import { arrangeProposal, arrangeUser, writeDocuments } from '../support/arrange.js';
+import { arrangeAttachment, arrangeFile } from '../support/arrangeFiles.js';
 import { expect, test } from '../support/fixtures.js';
 import { waitForMail } from '../support/inbox.js';
 import { buildLibraryDocuments } from '../support/libraryItems.js';
@@ -17,22 +16,8 @@ import {
   createTextPdf,
 } from '../support/printSamples.js';
 import { signIn } from '../support/signIn.js';
-import { STACK } from '../support/stack.js';
 
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-/** Stores `buffer` in the local Media, and resolves to its FileRef. */
-async function arrangeFile(buffer, mimeType) {
-  const id = randomUUID();
-  const storageKey = `${id}.${mimeType.split('/')[1]}`;
-  const response = await fetch(`${STACK.servicesUrl}/media/${storageKey}`, {
-    method: 'PUT',
-    headers: { 'Content-Type': mimeType },
-    body: buffer,
-  });
-  expect(response.ok).toBe(true);
-  return { id, storageKey, name: storageKey, mimeType, sizeBytes: buffer.length };
-}
 
 function arrangeLibraryItem(user, collection, fields) {
   return writeDocuments(buildLibraryDocuments(user, collection, [fields]));
@@ -55,10 +40,11 @@ test('document: pages print in the chosen order, with an uploaded PDF merged and
 }) => {
   const user = await arrangeUser({ company: { termsText: 'Invoices are due in five days.' } });
   const proposal = await arrangeProposal(user);
-  const file = await arrangeFile(
-    await createTextPdf(['First review', 'Second review']),
-    'application/pdf',
-  );
+  const file = await arrangeFile({
+    name: 'reviews.pdf',
+    mimeType: 'application/pdf',
+    buffer: await createTextPdf(['First review', 'Second review']),
+  });
   await arrangeLibraryItem(user, 'customPages', { kind: 'upload', title: 'Reviews', file });
   await arrangeLibraryItem(user, 'customPages', {
     kind: 'intro',
@@ -92,7 +78,11 @@ test('document: pages print in the chosen order, with an uploaded PDF merged and
 test('document: an uploaded image fills a page of its own', async ({ page }) => {
   const user = await arrangeUser();
   const proposal = await arrangeProposal(user);
-  const file = await arrangeFile(createRedPng(1700, 2200), 'image/png');
+  const file = await arrangeFile({
+    name: 'flyer.png',
+    mimeType: 'image/png',
+    buffer: createRedPng(1700, 2200),
+  });
   await arrangeLibraryItem(user, 'customPages', { kind: 'upload', title: 'Flyer', file });
   await openPages(page, user, proposal);
 
@@ -111,7 +101,11 @@ for (const { width, height } of [
   test(`document: a ${width} x ${height} logo is undistorted inside the header`, async ({
     page,
   }) => {
-    const logo = await arrangeFile(createRedPng(width, height), 'image/png');
+    const logo = await arrangeFile({
+      name: 'logo.png',
+      mimeType: 'image/png',
+      buffer: createRedPng(width, height),
+    });
     const user = await arrangeUser({ company: { logo } });
     const proposal = await arrangeProposal(user);
     await openPages(page, user, proposal);
@@ -148,10 +142,10 @@ test('document: twelve phone-size photos print in under 4 MB', async ({ page }) 
   const user = await arrangeUser();
   const proposal = await arrangeProposal(user);
   for (let index = 0; index < photoCount; index += 1) {
-    const file = await arrangeFile(createNoiseJpeg(index), 'image/jpeg');
-    const attachment = { kind: 'photo', file, uploadedBy: user.userId, createdAt: Date.now() };
-    await writeDocuments({
-      [`opportunities/${proposal.opportunityId}/attachments/${file.id}`]: attachment,
+    await arrangeAttachment(proposal.opportunity, {
+      name: `photo-${index}.jpg`,
+      mimeType: 'image/jpeg',
+      buffer: createNoiseJpeg(index),
     });
   }
   await openPages(page, user, proposal);

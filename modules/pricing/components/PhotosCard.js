@@ -72,7 +72,7 @@ export default function PhotosCard({ proposal, photos, photoIds }) {
           />
         )}
         <View style={styles.pickers}>
-          <Text variant="caption">Add photos to the job, then choose which ones print.</Text>
+          <Text variant="caption">Add job photos, then choose which print.</Text>
           <FilePickerButtons
             accept={['image']}
             isMultiple

@@ -11,7 +11,7 @@ const TODAY = '2027-01-08';
 
 export const EXTRA_PAGE_IDS = DEFAULT_PAGE_ORDER.filter((pageId) => pageId !== 'scope');
 
-export const SAMPLE_COMPANY = {
+const SAMPLE_COMPANY = {
   name: 'Sample & Sons Remodeling',
   taxRatePct: '8',
   phone: '(555) 010-0142',
