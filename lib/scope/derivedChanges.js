@@ -1,11 +1,11 @@
 // Completes an edit with all that follows from it: quantities, line text, clauses and prices.
 
 import { indexById } from '../collections.js';
+import { formatCount } from '../counts.js';
 import { MAX_PROPOSAL_LINE_COUNT } from '../limits.js';
 import { deriveFollowingPrices } from '../pricing/worksheet.js';
 import { applyChanges, invertChanges, isScopeChange, resolveMissingTargets } from './changes.js';
 import { reconcileClauses } from './clauses.js';
-import { formatQuantity } from './quantity.js';
 import { computeMeasuredQuantity } from './room.js';
 import { buildOutline, collectIds } from './workingCopy.js';
 
@@ -76,5 +76,5 @@ export function applyEdit(workingCopy, requestedChanges, rules) {
 export function describeLimitError(previous, next) {
   // Offline edits on two devices can add up to more than the limit, and must remain editable.
   if (next.lines.length <= Math.max(MAX_PROPOSAL_LINE_COUNT, previous.lines.length)) return null;
-  return `A proposal can have at most ${formatQuantity(MAX_PROPOSAL_LINE_COUNT)} lines.`;
+  return `A proposal can have at most ${formatCount(MAX_PROPOSAL_LINE_COUNT, 'line')}.`;
 }

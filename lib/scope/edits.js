@@ -1,6 +1,6 @@
 // The edits of the scope builder, as pure functions from a working copy to changes.
 //
-// `context` is { createId, tradeModules }, with the trade modules in construction order.
+// `context` is { createId, getProduct, tradeModules }. New sections follow the modules' order.
 
 import { MAX_NAME_LENGTH } from '../limits.js';
 import { buildCreation, buildDeletion } from './changes.js';
@@ -70,6 +70,10 @@ export function setLineMeasure(lineId, measure) {
   return [{ collection: 'lines', id: lineId, fields }];
 }
 
+export function buildLineCostCreation(lineId, unitPrice) {
+  return { collection: 'costs', id: lineId, fields: { kind: 'line', unitPrice, amount: null } };
+}
+
 /** Sets or, with null, clears a line's product. Its price goes to `costs`, never to the line. */
 export function setLineProduct({ lines, costs }, lineId, product) {
   const fields = { productId: product?.id ?? null, productName: product?.name ?? '' };
@@ -80,8 +84,7 @@ export function setLineProduct({ lines, costs }, lineId, product) {
   if (findById(costs, lineId)) {
     changes.push({ collection: 'costs', id: lineId, fields: { unitPrice } });
   } else if (unitPrice !== null) {
-    const costFields = { kind: 'line', unitPrice, amount: null };
-    changes.push({ collection: 'costs', id: lineId, fields: costFields });
+    changes.push(buildLineCostCreation(lineId, unitPrice));
   }
   return changes;
 }

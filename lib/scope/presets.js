@@ -1,7 +1,7 @@
 // Expands a preset into a group of a scope, and turns a group back into a preset.
 
 import { buildCreation } from './changes.js';
-import { addGroup, buildLineCreation } from './edits.js';
+import { addGroup, buildLineCostCreation, buildLineCreation } from './edits.js';
 import { buildLineFields, buildOptionFields } from './lineText.js';
 import { buildOutline, findById } from './workingCopy.js';
 
@@ -19,19 +19,25 @@ export function resolvePresetLine(presetLine, module) {
   return fields.itemLabel || fields.freeText ? fields : null;
 }
 
-function expandSection(presetSection, { groupId, sort }, { createId, tradeModules }) {
+// A preset holds no price, so a line with a product takes that product's current one.
+function expandLine(line, position, { createId, getProduct }) {
+  const id = createId();
+  const unitPrice = line.productId && getProduct(line.productId)?.unitPrice;
+  const costChanges = unitPrice ? [buildLineCostCreation(id, unitPrice)] : [];
+  return [buildLineCreation(line, { id, ...position }), ...costChanges];
+}
+
+function expandSection(presetSection, { groupId, sort }, context) {
   const { tradeModuleId } = presetSection;
-  const module = findById(tradeModules, tradeModuleId);
+  const module = findById(context.tradeModules, tradeModuleId);
   const lines = presetSection.lines.map((line) => resolvePresetLine(line, module)).filter(Boolean);
   if (lines.length === 0) return [];
 
-  const sectionId = createId();
+  const sectionId = context.createId();
   const name = presetSection.name ?? module.name;
   return [
     buildCreation('sections', sectionId, { groupId, tradeModuleId, name, sort }),
-    ...lines.map((line, index) =>
-      buildLineCreation(line, { id: createId(), sectionId, sort: index }),
-    ),
+    ...lines.flatMap((line, index) => expandLine(line, { sectionId, sort: index }, context)),
   ];
 }
 

@@ -9,7 +9,7 @@ import {
   findById,
 } from '@lib/scope/workingCopy';
 import { getAccount } from '@modules/account';
-import { getKeywordRules, getTradeModules } from '@modules/library';
+import { getKeywordRules, getProduct, getTradeModules } from '@modules/library';
 import { createId, readCollection, readDocument, saveDocuments } from '@services/sync';
 
 import { createCollectionQuery, getOpportunityPath, getProposalPath } from './proposalPaths';
@@ -21,7 +21,12 @@ const touchTimesByProposalId = new Map();
 
 /** Returns the context that the functions of lib/scope take. */
 export function getEditContext() {
-  return { createId, tradeModules: getTradeModules().allModules, rules: getKeywordRules() };
+  return {
+    createId,
+    getProduct,
+    tradeModules: getTradeModules().allModules,
+    rules: getKeywordRules(),
+  };
 }
 
 export function readWorkingCopy(proposalId) {

@@ -1,6 +1,6 @@
 // Proposals: the working copy, its edits, its versions and the document made from it.
 
-export { editProposal } from './editService';
+export { editProposal, readWorkingCopy } from './editService';
 export { default as ProposalHost } from './ProposalHost';
 export { getOpportunityPath, getProposalPath } from './proposalPaths';
 export {

@@ -2,8 +2,7 @@
 
 import { useMemo } from 'react';
 
-import { useNow } from '@hooks/useNow';
-import { toCalendarDate } from '@lib/dates';
+import { useToday } from '@hooks/useToday';
 import { buildProposalDocument } from '@lib/document/buildDocument';
 import { getDraftState } from '@lib/document/draftState';
 import { listDocumentFiles } from '@lib/document/traversal';
@@ -42,7 +41,7 @@ export function useProposalOpportunity(proposal) {
  */
 export function useProposalDocument(proposalId) {
   const { user: sender, company } = useAccount();
-  const today = toCalendarDate(useNow());
+  const today = useToday();
   const { workingCopy, status: workingCopyStatus } = useWorkingCopy(proposalId);
   const { latestVersion, acceptedVersion, status: versionsStatus } = useVersions(proposalId);
   const {

@@ -5,12 +5,15 @@ import { setClauseRemoved } from '@lib/scope/clauses';
 import * as edits from '@lib/scope/edits';
 import { moveToIndex } from '@lib/scope/ordering';
 import { addPreset } from '@lib/scope/presets';
-import { editProposal } from '@modules/proposal';
+import { editProposal, readWorkingCopy } from '@modules/proposal';
 import { createId } from '@services/sync';
 import { playSelectionHaptic } from '@utils/haptics';
 
-/** Returns the commands for one proposal. Each returns a falsy value if its edit was refused. */
-export function createScopeCommands(proposalId) {
+/**
+ * Returns the commands for one proposal. Each returns a falsy value if its edit was refused.
+ * `collapseGroups(groupIds)` and `expandGroup(groupId)` bring what was added into view.
+ */
+export function createScopeCommands(proposalId, { collapseGroups, expandGroup }) {
   const saveEdit = (edit) => editProposal(proposalId, edit);
   const updateDocument = (collection, id, fields) => saveEdit([{ collection, id, fields }]);
 
@@ -20,6 +23,18 @@ export function createScopeCommands(proposalId) {
     return undo;
   }
 
+  function saveNewGroup(message, edit) {
+    const earlierGroups = readWorkingCopy(proposalId).groups;
+    const undo = saveEdit(edit);
+    if (!undo) return false;
+    collapseGroups(earlierGroups.map(({ id }) => id));
+    showUndo(message, () => {
+      undo();
+      collapseGroups([]);
+    });
+    return true;
+  }
+
   /** Returns the id of the new line. */
   function addLine({ groupId, module, fields }) {
     const lineId = createId();
@@ -27,6 +42,7 @@ export function createScopeCommands(proposalId) {
       edits.addLine(workingCopy, { groupId, module, fields, lineId }, context),
     );
     if (!isSaved) return null;
+    expandGroup(groupId);
     playSelectionHaptic();
     return lineId;
   }
@@ -45,15 +61,15 @@ export function createScopeCommands(proposalId) {
     moveToIndex: (move) => saveEdit((workingCopy) => moveToIndex(workingCopy, move)),
 
     addEmptyGroup: (name) =>
-      saveEdit((workingCopy, context) =>
+      saveNewGroup(`${name} added`, (workingCopy, context) =>
         edits.addGroup(workingCopy, { name, projectType: 'other' }, context),
       ),
     addPreset: (preset) =>
-      saveWithUndo(`${preset.name} added at the end`, (workingCopy, context) =>
+      saveNewGroup(`${preset.name} added`, (workingCopy, context) =>
         addPreset(workingCopy, preset, context),
       ),
     duplicateGroup: ({ id, name }) =>
-      saveWithUndo(`A copy of ${name} was added below it`, (workingCopy, context) =>
+      saveNewGroup(`${name} duplicated`, (workingCopy, context) =>
         edits.duplicateGroup(workingCopy, id, context),
       ),
 

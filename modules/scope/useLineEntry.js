@@ -25,11 +25,16 @@ function useModuleChoices(section) {
   }, [builtInModules, companyModules, section]);
 }
 
-/** Starts on the dropdowns of `section` if one is given, and otherwise on the search box. */
+function getInitialMode(modules, section) {
+  if (!section) return 'search';
+  return findById(modules, section.tradeModuleId).items.length > 0 ? 'browse' : 'custom';
+}
+
+/** `section`, if given, is the one whose trade is chosen at the start. */
 export function useLineEntry({ groups, groupId: initialGroupId, section, lineHistory }) {
   const { commands } = useBuilder();
   const modules = useModuleChoices(section);
-  const [mode, setMode] = useState(section ? 'browse' : 'search');
+  const [mode, setMode] = useState(() => getInitialMode(modules, section));
   const [groupId, setGroupId] = useState(initialGroupId);
   const [moduleId, setModuleId] = useState(section?.tradeModuleId);
   const [query, setQuery] = useState('');

@@ -10,6 +10,7 @@ import {
   deleteLine,
   deleteSubtree,
   duplicateGroup,
+  setLineOption,
   setLineProduct,
   setLineQuantity,
 } from '../../lib/scope/edits.js';
@@ -184,3 +185,13 @@ for (const [previousCount, nextCount, expected] of [
     assert.equal(describeLimitError(previous, next), expected);
   });
 }
+
+test('a typed quantity does not carry over to an option with another unit', () => {
+  const scope = createScope([{ itemId: 'trim', itemLabel: 'Trim', quantity: '40', unit: 'LF' }]);
+  const choice = {
+    item: { id: 'trim', label: 'Trim' },
+    option: { id: 'kit', label: 'kit', unit: 'EA' },
+  };
+  const changes = setLineOption(scope, scope.lines[0], choice);
+  assert.deepEqual(listLineTexts(editScope(scope, changes)), ['Trim – kit']);
+});

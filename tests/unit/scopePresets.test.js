@@ -66,3 +66,12 @@ for (const [names, expected] of [
     assert.equal(buildProposalTitle(names.map((name) => ({ name }))), expected);
   });
 }
+
+test("a saved preset's product starts at its current price", () => {
+  const preset = buildPreset(createScope([{ freeText: 'Faucet', productId: 'brass' }]));
+  const { lines, costs } = expandPreset(preset, {
+    ...CONTEXT,
+    getProduct: () => ({ unitPrice: '95.00' }),
+  });
+  assert.equal(findById(costs, lines[0].id).unitPrice, '95.00');
+});

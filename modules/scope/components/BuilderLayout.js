@@ -22,7 +22,7 @@ export default function BuilderLayout({ workingCopy, sidePane, OpportunityPicker
   const navigation = useNavigation();
   const { opportunity } = useProposalOpportunity(proposal);
   const draftState = useDraftState(proposal.id);
-  const { builder, dialog, collapsedGroupIds } = useBuilderState(proposal.id);
+  const { builder, dialog, collapsedGroupIds, listKey } = useBuilderState(proposal.id);
   const visibleGroupIdRef = useRef(null);
   useSearchWarmup();
 
@@ -53,6 +53,7 @@ export default function BuilderLayout({ workingCopy, sidePane, OpportunityPicker
     <>
       <DraftBanner draftState={draftState} />
       <ScopeList
+        key={listKey}
         groups={groups}
         sections={sections}
         lines={lines}

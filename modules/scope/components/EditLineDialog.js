@@ -4,12 +4,11 @@ import { useState } from 'react';
 
 import { Dialog } from '@components/common';
 import { findById } from '@lib/scope/workingCopy';
-import { useTradeModules } from '@modules/library';
+import { OptionDropdowns, useTradeModules } from '@modules/library';
 
 import { useBuilder } from '../BuilderContext';
 import { useProductStep } from '../useProductStep';
 import LineFields from './LineFields';
-import OptionDropdowns from './OptionDropdowns';
 
 export default function EditLineDialog({ workingCopy, lineId }) {
   const { commands, closeDialog } = useBuilder();

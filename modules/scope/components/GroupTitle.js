@@ -3,11 +3,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@components/common';
+import { formatCount } from '@lib/counts';
 import { formatLength } from '@lib/scope/length';
-
-export function formatLineCount(lineCount) {
-  return lineCount === 1 ? '1 line' : `${lineCount} lines`;
-}
 
 function formatRoomSize(room) {
   if (!room?.lengthFt || !room.widthFt) return '';
@@ -21,7 +18,7 @@ export default function GroupTitle({ group, lineCount, ...nameProps }) {
         {group.name}
       </Text>
       <Text variant="caption">
-        {[formatLineCount(lineCount), formatRoomSize(group.room)].filter(Boolean).join(' · ')}
+        {[formatCount(lineCount, 'line'), formatRoomSize(group.room)].filter(Boolean).join(' · ')}
       </Text>
     </View>
   );

@@ -5,9 +5,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Dropdown, FormField, TopTabs } from '@components/common';
 import { SPACING } from '@constants/theme';
+import { OptionDropdowns } from '@modules/library';
 
 import CatalogSearch from './CatalogSearch';
-import OptionDropdowns from './OptionDropdowns';
 
 const MODE_TABS = [
   { value: 'search', label: 'Search' },

@@ -1,6 +1,6 @@
 // Ties a line's quantity to one of its room's measurements.
 
-import { Checkbox, ChipGroup, Text } from '@components/common';
+import { Checkbox, Dropdown, Text } from '@components/common';
 import { listMeasuresForUnit, MEASURE_LABELS, measureRoom } from '@lib/scope/room';
 
 import { useBuilder } from '../BuilderContext';
@@ -31,9 +31,9 @@ export default function MeasureFields({ line, room }) {
   }));
   return (
     <>
-      <ChipGroup
+      <Dropdown
         label="Quantity from the room"
-        options={[{ value: null, label: 'Off' }, ...options]}
+        options={[{ value: null, label: 'Not used' }, ...options]}
         value={activeMeasure}
         onChange={selectMeasure}
       />

@@ -3,18 +3,19 @@
 import { useState } from 'react';
 
 import { EmptyState, Icon, ListRow, Text } from '@components/common';
+import { formatCount } from '@lib/counts';
+import { searchEntries, toSearchText } from '@lib/library/search';
 import { PROJECT_TYPE_LABELS, PROJECT_TYPES } from '@lib/projectTypes';
 import { usePresets } from '@modules/library';
 
-import { formatLineCount } from './GroupTitle';
 import SearchableList from './SearchableList';
 
-function matchesQuery({ name, description, projectType }, query) {
-  const text = `${name} ${description} ${PROJECT_TYPE_LABELS[projectType]}`.toLowerCase();
-  return query
-    .toLowerCase()
-    .split(/\s+/)
-    .every((word) => text.includes(word));
+function addSearchText(preset) {
+  const { name, description, projectType } = preset;
+  return {
+    ...preset,
+    searchText: toSearchText(`${name} ${description} ${PROJECT_TYPE_LABELS[projectType]}`),
+  };
 }
 
 function PresetRow({ preset, isChecked, onPress }) {
@@ -35,7 +36,7 @@ function PresetRow({ preset, isChecked, onPress }) {
       title={preset.name}
       subtitle={preset.description}
       leading={isCheckbox && checkboxIcon}
-      trailing={<Text variant="caption">{formatLineCount(lineCount)}</Text>}
+      trailing={<Text variant="caption">{formatCount(lineCount, 'line')}</Text>}
       numberOfLines={3}
       isSelected={isChecked}
       hasChevron={false}
@@ -48,7 +49,7 @@ function PresetRow({ preset, isChecked, onPress }) {
 export default function PresetList({ projectTypes = [], selectedIds, onPress }) {
   const presets = usePresets();
   const [query, setQuery] = useState('');
-  const matches = presets.filter((preset) => matchesQuery(preset, query));
+  const matches = searchEntries(presets.map(addSearchText), query);
   const sections = [...new Set([...projectTypes, ...PROJECT_TYPES])].map((projectType) => ({
     title: PROJECT_TYPE_LABELS[projectType],
     data: matches.filter((preset) => preset.projectType === projectType),
