@@ -11,7 +11,7 @@ import { formatMoney } from '../../lib/money.js';
 import { EMAIL_SCHEMA } from '../../lib/schemas/fields.js';
 import { describeAcceptance } from '../../lib/sending/acceptance.js';
 import { buildPdfName, PDF_MIME_TYPE } from '../../lib/sending/proposalMail.js';
-import { getClientAddress } from '../../lib/sending/versionStatus.js';
+import { getSignedCopyAddress } from '../../lib/sending/versionStatus.js';
 import { getMailBrand } from '../sending/proposalMail.js';
 import { getVersionPath, loadVersionContext } from '../sending/versionStore.js';
 import { loadAccount } from '../shared/access.js';
@@ -77,7 +77,7 @@ function mailContractor({ account, proposal, version, document, attachments }) {
 }
 
 async function mailClient({ account, version, document, attachments }) {
-  const address = v.safeParse(EMAIL_SCHEMA, getClientAddress(version, document));
+  const address = v.safeParse(EMAIL_SCHEMA, getSignedCopyAddress(version, document));
   if (!address.success) return;
   const { company, title } = document;
   await consumeMailQuota(account);

@@ -7,19 +7,20 @@ import {
 } from '../../lib/document/labels.js';
 import { hasFixedPrice } from '../../lib/pricing/methods.js';
 import { buildPdfName, PDF_MIME_TYPE } from '../../lib/sending/proposalMail.js';
+import { wasMailed } from '../../lib/sending/versionStatus.js';
 
 export function getMailBrand({ company }) {
   return { name: company.name, color: company.brandColor };
 }
 
 /** Returns the options of sendMail. `sender` is the user to whom replies go. */
-export function buildProposalMail({ version, mail, sender, pdfBytes, isResend }) {
+export function buildProposalMail({ version, mail, sender, pdfBytes }) {
   const document = JSON.parse(version.documentJson);
   const { title, company, client, pricing } = document;
   const kind = getDocumentKind(document);
   const subjectNotes = [
     document.version > 1 && `version ${document.version}`,
-    isResend && 'resent',
+    wasMailed(version) && 'resent',
   ];
   const subjectSuffix = subjectNotes.filter(Boolean).join(', ');
 

@@ -66,12 +66,9 @@ async function deliverVersion(reservation, { input, account, services }) {
       record = { ...record, pdfKey };
     }
     if (mail) {
-      const { isResend } = record;
       await consumeMailQuota(account);
       record = await markMailing(record);
-      await sendMail(
-        buildProposalMail({ version, mail, sender: account.user, pdfBytes, isResend }),
-      );
+      await sendMail(buildProposalMail({ version, mail, sender: account.user, pdfBytes }));
     }
     return { record, state: 'sent' };
   } catch (error) {

@@ -29,7 +29,9 @@ function renderParagraph(text) {
 
 function renderFact({ label, value }) {
   return html`<tr>
-    <td valign="top" style="padding: 5px 16px 5px 0; color: ${COLORS.secondary}">${label}</td>
+    <td valign="top" nowrap style="padding: 5px 16px 5px 0; color: ${COLORS.secondary}">
+      ${label}
+    </td>
     <td align="right" style="padding: 5px 0; font-weight: 600">${value}</td>
   </tr>`;
 }

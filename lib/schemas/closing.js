@@ -4,6 +4,7 @@ import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 
+import { addCalendarDays, getToday } from '../dates.js';
 import { MAX_TEXT_LENGTH } from '../limits.js';
 import { SIGNATURE_LIMITS } from '../sending/signature.js';
 import { CALENDAR_DATE_SCHEMA, createRequiredTextSchema, createTextSchema } from './fields.js';
@@ -43,6 +44,8 @@ export const PAPER_ACCEPTANCE_SCHEMA = v.object({
     v.string('Choose a date.'),
     CALENDAR_DATE_SCHEMA,
     v.check((date) => isValid(parseISO(date)), 'Choose a date.'),
+    // The server's date can be one day behind the device's.
+    v.check((date) => date <= addCalendarDays(getToday(), 1), 'This date is in the future.'),
   ),
 });
 

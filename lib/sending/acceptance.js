@@ -7,7 +7,7 @@ import { formatInstantInZone, formatLongDate, toCalendarDateInZone } from '../da
 
 export const CONSENT_TEXT = 'I accept this proposal and agree to sign it electronically.';
 
-export function isExpired({ validUntil, timeZone }, now) {
+function isExpired({ validUntil, timeZone }, now) {
   return validUntil !== null && validUntil < toCalendarDateInZone(now, timeZone);
 }
 

@@ -12,8 +12,8 @@ export function buildDefaultMessage(document) {
   const { client, company, sender } = document;
   const kind = getDocumentKind(document).toLowerCase();
   const opening =
-    document.version > 1 && kind !== 'change order'
-      ? `Here is your updated ${kind}.`
+    document.version > 1
+      ? `Here is your ${kind}, with the latest changes.`
       : `Thank you for the opportunity. Your ${kind} is attached.`;
   return [
     `Hi ${client.name},`,

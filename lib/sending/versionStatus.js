@@ -62,3 +62,12 @@ export function listVersionEvents(version) {
 export function getClientAddress(version, document) {
   return version.resentTo ?? version.recipient ?? document.client.email;
 }
+
+export function wasMailed({ recipient, resentTo }) {
+  return Boolean(recipient ?? resentTo);
+}
+
+/** Returns '' if the link is withdrawn, because it may have been mailed to the wrong person. */
+export function getSignedCopyAddress(version, document) {
+  return version.linkWithdrawnAt ? '' : getClientAddress(version, document);
+}

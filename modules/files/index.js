@@ -12,4 +12,5 @@ export { clearViewedFiles, readFileBytes } from './localFiles';
 export { loadPrintFiles } from './printFiles';
 export { enqueueUpload, UPLOAD_TIMEOUT_MS, uploadStagedFile } from './uploads';
 export { useAttachments } from './useAttachments';
-export { useFileUri, useOfflineFiles } from './useFileUri';
+export { useOfflineFiles } from './useOfflineFiles';
+export { useFileLoader } from './useFileLoader';

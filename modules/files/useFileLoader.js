@@ -6,8 +6,8 @@ import { useServices } from '@contexts/ServicesContext';
 import { useIsOnline } from '@services/sync';
 
 /**
- * Returns { value, error, retry } for `load(source, services)`, where `source` is a FileRef, an
- * array of them or null. The previous value stays until the next one has loaded.
+ * Returns { value, error, isCurrent, retry } for `load(source, services)`, where `source` is a
+ * FileRef, JSON that names files, or null. The previous value stays until the next one has loaded.
  */
 export function useFileLoader(source, load) {
   const services = useServices();
@@ -33,5 +33,5 @@ export function useFileLoader(source, load) {
   }, [needsLoad, sourceJson, load, services, isOnline]);
 
   const { value = null, error = null } = sourceJson ? result : {};
-  return { value, error, retry: () => setResult({}) };
+  return { value, error, isCurrent, retry: () => setResult({}) };
 }

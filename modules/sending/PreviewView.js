@@ -8,8 +8,7 @@ import { getPreviewScreenProps } from './components/PreviewFrame';
 import VersionView from './VersionView';
 
 export default function PreviewView({ proposalId }) {
-  const { document, contentHash, draftState, workingCopy, status } =
-    useProposalDocument(proposalId);
+  const { document, contentHash, draftState, status } = useProposalDocument(proposalId);
   if (!document) {
     return (
       <Screen {...getPreviewScreenProps(proposalId)}>
@@ -22,7 +21,7 @@ export default function PreviewView({ proposalId }) {
   return (
     <DraftPreview
       key={document.version}
-      proposal={workingCopy.proposal}
+      proposalId={proposalId}
       document={document}
       contentHash={contentHash}
     />

@@ -5,7 +5,7 @@ import { dequal } from 'dequal';
 import { isPdfFile } from '@lib/document/traversal';
 import { buildPdfName, PDF_MIME_TYPE } from '@lib/sending/proposalMail';
 import { loadPrintFiles, readFileBytes } from '@modules/files';
-import { createPdf } from '@services/pdf';
+import { createHtml, createPdf } from '@services/pdf';
 import { shareFile } from '@utils/shareFile';
 
 // The latest { document, promise }, so that a send reuses the PDF of its preview.
@@ -52,6 +52,11 @@ export function toPdfFile(storageKey) {
 export async function loadPdf({ document, storageKey }, services) {
   if (!storageKey) return printDocument(document, services);
   return { bytes: await readFileBytes(toPdfFile(storageKey), services), omittedNames: [] };
+}
+
+export async function loadHtml(document, services) {
+  const { images } = await loadPrintFiles(document, services);
+  return createHtml({ document, images });
 }
 
 export function getCurrentPdfKey(version) {

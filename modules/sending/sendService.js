@@ -12,7 +12,14 @@ import { PDF_TOO_LARGE_MESSAGE } from '@lib/sending/proposalMail';
 import { UPLOAD_TIMEOUT_MS, uploadStagedFile } from '@modules/files';
 import { getOpportunityPath, getProposalPath } from '@modules/proposal';
 import { callFunction } from '@services/firebase';
-import { defineJob, discardJob, RefusalError, updateDocument, useJobs } from '@services/sync';
+import {
+  defineJob,
+  discardJob,
+  readDocument,
+  RefusalError,
+  updateDocument,
+  useJobs,
+} from '@services/sync';
 import { playSuccessHaptic } from '@utils/haptics';
 
 import { describeOmissions, loadPdf } from './pdfService';
@@ -67,7 +74,8 @@ async function runSend(payload, { jobId, services }) {
   const request = { ...(await buildRequest(payload, services)), sendId: jobId };
   await callFunction('sendProposal', request, { timeoutMs: SEND_TIMEOUT_MS });
   playSuccessHaptic();
-  if (payload.mail) showNotice(`E-mailed to ${payload.mail.recipient}.`);
+  const { title, client } = payload.document;
+  showNotice(payload.mail ? `E-mailed to ${client.name}.` : `“${title}” can be shared now.`);
 }
 
 const enqueueSendJob = defineJob({
@@ -96,6 +104,15 @@ export function useSendJob(proposalId) {
   return useJobs(SEND_JOB_TYPE).find((job) => job.payload.proposalId === proposalId) ?? null;
 }
 
-export function saveClientEmail(opportunityId, clientEmail) {
+export function saveClientEmail(proposalId, clientEmail) {
+  const { opportunityId } = readDocument(getProposalPath(proposalId));
   updateDocument(`${getOpportunityPath(opportunityId)}/private/details`, { clientEmail });
+}
+
+/** Sends a `job` whose address was refused to another, and corrects the client's record too. */
+export function correctRecipient(job, mail) {
+  const { proposalId, document, mail: refusedMail } = job.payload;
+  if (['', refusedMail.recipient].includes(document.client.email))
+    saveClientEmail(proposalId, mail.recipient);
+  return replaceSend(job, { mail });
 }

@@ -7,17 +7,16 @@ import { showError } from '@components/common';
 import { ROUTES } from '@constants/routes';
 import { findSendProblems } from '@lib/document/sendChecks';
 import { requirePro, usePlan } from '@modules/plan';
-import { waitForJob } from '@services/sync';
+import { retryJob, waitForJob } from '@services/sync';
 
 import { enqueueSend, saveClientEmail } from './sendService';
 
-export function useDraftSend({ proposal, document, contentHash }) {
+export function useDraftSend({ proposalId, document, contentHash }) {
   const navigation = useNavigation();
   const { remainingSendCount } = usePlan();
   const problems = useMemo(() => findSendProblems(document), [document]);
   // Stays set from the tap until the sent version arrives, so that a second tap queues nothing.
   const isSendingRef = useRef(false);
-  const proposalId = proposal.id;
 
   function openProblems() {
     if (problems.some(({ field }) => field === 'scope'))
@@ -36,9 +35,12 @@ export function useDraftSend({ proposal, document, contentHash }) {
     if (isSendingRef.current) return;
     isSendingRef.current = true;
     const jobId = enqueueSend({ proposalId, document, contentHash, ...fields });
-    if (fields.mail && !document.client.email)
-      saveClientEmail(proposal.opportunityId, fields.mail.recipient);
-    isSendingRef.current = (await waitForJob(jobId)).status === 'done';
+    if (fields.mail && !document.client.email) saveClientEmail(proposalId, fields.mail.recipient);
+    const { status, failure } = await waitForJob(jobId);
+    isSendingRef.current = status === 'done';
+    // The device's copy of the month's count can be behind the server's.
+    if (failure?.reason === 'send-limit' && navigation.isFocused())
+      requirePro('sends', () => retryJob(jobId));
   }
 
   function startSend(fields) {

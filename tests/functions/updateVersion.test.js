@@ -124,3 +124,17 @@ test('a delivery that is retried after one mail failed gives each party one copy
 
   assert.deepEqual([send.user.email, send.recipient].map(countSignedCopies), [1, 1]);
 });
+
+test('the signed copy is not mailed to the recipient of a withdrawn link', async () => {
+  const send = await arrangeSignedSend();
+  await callAction(send, { action: 'withdrawLink' });
+  await runSignedCopyTrigger(send);
+  assert.deepEqual([send.user.email, send.recipient].map(countSignedCopies), [1, 0]);
+});
+
+test('a restored link keeps its address', async () => {
+  const job = await arrangeSentJob();
+  await callAction(job, { action: 'withdrawLink' });
+  await callAction(job, { action: 'restoreLink' });
+  assert.deepEqual(await readVersion(job.proposal), job.version);
+});

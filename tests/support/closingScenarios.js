@@ -22,11 +22,16 @@ const UPGRADE = {
 };
 
 /** The total is 10,800.00, or 11,880.00 with the upgrade "lighting". Takes arrangeProposal's options. */
-export async function arrangeSentJob({ owner, ...options } = {}) {
+export async function arrangePricedJob({ owner, ...options } = {}) {
   const user = owner ?? (await arrangeUser());
   const proposal = await arrangeProposal(user, { prices: PRICES, ...options });
   await writeDocuments({ [`proposals/${proposal.id}/prices/lighting`]: UPGRADE });
-  return { user, proposal, version: await arrangeSentVersion(proposal) };
+  return { user, proposal };
+}
+
+export async function arrangeSentJob(options) {
+  const job = await arrangePricedJob(options);
+  return { ...job, version: await arrangeSentVersion(job.proposal) };
 }
 
 export function readVersion(proposal, versionNumber = 1) {

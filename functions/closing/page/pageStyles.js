@@ -100,6 +100,7 @@ const MEDIA_STYLES = `
 @media (prefers-reduced-motion: no-preference) { html:focus-within { scroll-behavior: smooth; } }
 @media screen and (max-width: 560px) {
   .contact { display: none; }
+  .row .row-note + .amount { min-width: 6rem; }
   .photo-row { grid-template-columns: 1fr 1fr; }
 }
 @media screen and (min-width: 800px) {

@@ -3,11 +3,11 @@
 import { formatLongDate } from '../../../lib/dates.js';
 import { html } from '../../../lib/html.js';
 import { formatMoney } from '../../../lib/money.js';
-import { getClientAddress } from '../../../lib/sending/versionStatus.js';
+import { getSignedCopyAddress } from '../../../lib/sending/versionStatus.js';
 
 function describeAccepted({ version, document }) {
   const { signerName, signature, grandTotal } = version.decision;
-  const address = getClientAddress(version, document);
+  const address = getSignedCopyAddress(version, document);
   const copyNote = signature && address ? ` A signed copy goes to ${address}.` : '';
   return {
     tone: 'success',

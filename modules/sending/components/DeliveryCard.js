@@ -3,7 +3,7 @@
 import { useState } from 'react';
 
 import { Card, ListRow } from '@components/common';
-import { getClientAddress } from '@lib/sending/versionStatus';
+import { getClientAddress, wasMailed } from '@lib/sending/versionStatus';
 
 import { enqueueSend } from '../sendService';
 import ChangesRow from './ChangesRow';
@@ -12,6 +12,7 @@ import MailDialog from './MailDialog';
 export default function DeliveryCard({ context, shareAction, canResend }) {
   const { proposal, version, document } = context;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const resendTitle = wasMailed(version) ? 'Resend by e-mail' : 'Send by e-mail';
   const hasChanges = document.version > 1;
   if (!hasChanges && !canResend && !shareAction) return null;
 
@@ -30,11 +31,7 @@ export default function DeliveryCard({ context, shareAction, canResend }) {
       <Card isList>
         {hasChanges && <ChangesRow proposalId={proposal.id} document={document} />}
         {canResend && (
-          <ListRow
-            icon="mail-outline"
-            title="Resend by e-mail"
-            onPress={() => setIsDialogOpen(true)}
-          />
+          <ListRow icon="mail-outline" title={resendTitle} onPress={() => setIsDialogOpen(true)} />
         )}
         {shareAction && (
           <ListRow
@@ -48,8 +45,8 @@ export default function DeliveryCard({ context, shareAction, canResend }) {
       </Card>
       {isDialogOpen && (
         <MailDialog
-          title="Resend by e-mail"
-          subtitle="A resend isn’t counted as a new send."
+          title={resendTitle}
+          subtitle="This doesn’t count as a new send."
           document={document}
           mail={{ recipient: getClientAddress(version, document) }}
           onSend={resendVersion}

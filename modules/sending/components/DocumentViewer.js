@@ -2,15 +2,14 @@
 
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, createLazyComponent, LoadingState, PdfViewer } from '@components/common';
+import { Banner, LoadingState, PdfViewer } from '@components/common';
 import { COLORS } from '@constants/theme';
+import { useFileLoader } from '@modules/files';
 import { describeError, isConnectionError } from '@services/firebase';
 import { useSyncSummary } from '@services/sync';
 
-import { describeOmissions } from '../pdfService';
-import { usePdf } from '../usePdf';
-
-const HtmlPreview = createLazyComponent(() => import('./HtmlPreview'));
+import { describeOmissions, loadPdf } from '../pdfService';
+import HtmlPreview from './HtmlPreview';
 
 const OFFLINE_MESSAGE = 'This is a quick view. The PDF needs a connection.';
 
@@ -25,7 +24,9 @@ function describeProblem({ pdf, error, isStalled }) {
 /** With a `storageKey` it shows that stored PDF; without one it prints `document`. */
 export default function DocumentViewer({ document, storageKey = null }) {
   const { isStalled } = useSyncSummary();
-  const { pdf, error, retry } = usePdf(document, storageKey);
+  const { value, error, isCurrent, retry } = useFileLoader({ document, storageKey }, loadPdf);
+  // The pages of an earlier document must not stay above the button that sends this one.
+  const pdf = isCurrent ? value : null;
 
   function renderPages() {
     if (pdf) return <PdfViewer bytes={pdf.bytes} label="Proposal PDF" />;

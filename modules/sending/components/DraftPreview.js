@@ -19,12 +19,12 @@ import SendStatusPanel from './SendStatusPanel';
 
 const SEND_BUTTON = { label: 'Send', icon: 'paper-plane-outline' };
 
-export default function DraftPreview({ proposal, document, contentHash }) {
+export default function DraftPreview({ proposalId, document, contentHash }) {
   const isWide = useIsWide();
-  const job = useSendJob(proposal.id);
+  const job = useSendJob(proposalId);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { problems, remainingSendCount, openProblems, runIfSendable, startSend } = useDraftSend({
-    proposal,
+    proposalId,
     document,
     contentHash,
   });
@@ -75,7 +75,7 @@ export default function DraftPreview({ proposal, document, contentHash }) {
 
   return (
     <PreviewFrame
-      proposalId={proposal.id}
+      proposalId={proposalId}
       document={isQueuedDraft ? job.payload.document : document}
       controls={jobControls ?? sendControls}
       leaveGuard={leaveGuard}

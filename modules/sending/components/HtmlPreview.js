@@ -1,26 +1,20 @@
 // A proposal as HTML, shown while its PDF is out of reach.
 
-import { useEffect, useMemo, useState } from 'react';
+import { EmptyState, HtmlViewer, LoadingState } from '@components/common';
+import { useFileLoader } from '@modules/files';
 
-import { HtmlViewer } from '@components/common';
-import { useServices } from '@contexts/ServicesContext';
-import { renderProposalHtml } from '@lib/document/html/proposalHtml';
-import { listDocumentFiles } from '@lib/document/traversal';
-import { loadPrintFiles } from '@modules/files';
+import { loadHtml } from '../pdfService';
 
 export default function HtmlPreview({ document }) {
-  const services = useServices();
-  const [images, setImages] = useState({});
-  const html = useMemo(() => renderProposalHtml(document, { images }), [document, images]);
-
-  useEffect(() => {
-    if (listDocumentFiles(document).length === 0) return undefined;
-    let isCurrent = true;
-    loadPrintFiles(document, services).then((files) => isCurrent && setImages(files.images));
-    return () => {
-      isCurrent = false;
-    };
-  }, [document, services]);
-
-  return <HtmlViewer html={html} label="Proposal preview" />;
+  const { value: html, error, isCurrent, retry } = useFileLoader(document, loadHtml);
+  if (!isCurrent) return <LoadingState />;
+  if (!error) return <HtmlViewer html={html} label="Proposal preview" />;
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title="The preview didn’t load"
+      hint="Check your connection. You can still send the proposal."
+      action={{ label: 'Reload preview', variant: 'secondary', onPress: retry }}
+    />
+  );
 }

@@ -19,7 +19,7 @@ export default function MailFields({ control, autoFocus }) {
         control={control}
         name="message"
         label="Message"
-        hint="The PDF and a private link are added. Replies come to you."
+        hint="Sent with the PDF and a link. Replies come to you."
         multiline
         inputStyle={styles.message}
       />

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { requirePro } from '@modules/plan';
 import { retryJob } from '@services/sync';
 
-import { replaceSend } from '../sendService';
+import { correctRecipient, replaceSend } from '../sendService';
 import JobStatusPanel from './JobStatusPanel';
 import MailDialog from './MailDialog';
 
@@ -53,7 +53,7 @@ export default function SendStatusPanel({ job }) {
     <>
       <JobStatusPanel
         job={job}
-        runningTitle={mail ? `Sending to ${mail.recipient}…` : 'Getting the PDF ready…'}
+        runningTitle={mail ? `Sending to ${document.client.name}…` : 'Getting the PDF ready…'}
         waitingDetail={
           mail
             ? `It goes to ${mail.recipient} as soon as you’re back online.`
@@ -68,7 +68,7 @@ export default function SendStatusPanel({ job }) {
           title="Change address"
           document={document}
           mail={mail}
-          onSend={(correctedMail) => replaceSend(job, { mail: correctedMail })}
+          onSend={(correctedMail) => correctRecipient(job, correctedMail)}
           onClose={() => setIsAddressDialogOpen(false)}
         />
       )}

@@ -3,11 +3,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, createLazyComponent, FieldFrame, Row, Text } from '@components/common';
+import { Button, FieldFrame, Row, Text } from '@components/common';
 import { COLORS, RADII, SPACING } from '@constants/theme';
 import { SIGNATURE_LIMITS } from '@lib/sending/signature';
 
-const SignaturePad = createLazyComponent(() => import('./SignaturePad'));
+import SignaturePad from './SignaturePad';
 
 export const BLANK_SIGNATURE = { kind: 'drawn', path: '' };
 

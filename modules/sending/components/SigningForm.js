@@ -19,6 +19,7 @@ import { useSchemaForm } from '@hooks/useSchemaForm';
 import { summarizePrice } from '@lib/document/labels';
 import { SIGNED_ACCEPTANCE_SCHEMA } from '@lib/schemas/closing';
 import { CONSENT_TEXT, getInitialUpgradeIds } from '@lib/sending/acceptance';
+import { getSignedCopyAddress } from '@lib/sending/versionStatus';
 
 import { enqueueAnswer } from '../versionService';
 import DocumentViewer from './DocumentViewer';
@@ -41,6 +42,7 @@ export default function SigningForm({ context, screenProps }) {
   });
   const [upgradeIds, signerName] = useWatch({ control, name: ['upgradeIds', 'signerName'] });
   const leaveGuard = useLeaveGuard(formState.isDirty);
+  const copyAddress = getSignedCopyAddress(version, document);
   const hasErrors = Object.keys(formState.errors).length > 0;
 
   function signVersion(values) {
@@ -94,6 +96,11 @@ export default function SigningForm({ context, screenProps }) {
         <FormField control={control} name="signature" as={SignatureField} signerName={signerName} />
         <FormField control={control} name="hasConsented" as={Checkbox} label={CONSENT_TEXT} />
       </Card>
+      <Text variant="caption" align="center">
+        {copyAddress
+          ? `A signed copy goes to ${copyAddress}.`
+          : `Ask ${document.company.name} to share the signed copy with you.`}
+      </Text>
       {isReading && (
         <Dialog title={document.title} scroll={false} onClose={() => setIsReading(false)}>
           <DocumentViewer document={document} storageKey={version.pdfKey} />

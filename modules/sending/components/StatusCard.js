@@ -21,7 +21,7 @@ function describeAccepted({ signerName, upgradeIds }, { pricing }) {
   const titles = pricing.upgrades
     .filter(({ id }) => upgradeIds.includes(id))
     .map(({ title }) => title);
-  return `${signerName} said yes${titles.length > 0 ? `, with ${titles.join(', ')}` : ''}.`;
+  return `${signerName} said yes.${titles.length > 0 ? `\nUpgrades: ${titles.join(', ')}` : ''}`;
 }
 
 function describeState({ version, document, findBlocker }) {
