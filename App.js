@@ -9,10 +9,9 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ErrorBoundary, LoadingState, ToastHost } from '@components/common';
+import { ErrorBoundary, KeyboardProvider, LoadingState, ToastHost } from '@components/common';
 import { COLORS } from '@constants/theme';
 import { ServicesContext } from '@contexts/ServicesContext';
 import { SessionWatcher } from '@modules/account';

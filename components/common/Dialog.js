@@ -10,6 +10,7 @@ import { SubmitContext } from './contexts';
 import DialogBody from './DialogBody';
 import DialogFooter from './DialogFooter';
 import DialogFrame from './DialogFrame';
+import HeaderTitle from './HeaderTitle';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -42,14 +43,7 @@ export default function Dialog({
         {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
         {!onBack && icon && <Icon name={icon} color="heading" />}
         <View style={styles.titles}>
-          <Text role="heading" aria-level={2} variant="header" numberOfLines={2}>
-            {title}
-          </Text>
-          {Boolean(subtitle) && (
-            <Text variant="caption" numberOfLines={1}>
-              {subtitle}
-            </Text>
-          )}
+          <HeaderTitle title={title} subtitle={subtitle} aria-level={2} numberOfLines={2} />
         </View>
         <IconButton icon="close" label="Close" onPress={requestClose} />
       </View>

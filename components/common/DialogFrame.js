@@ -1,29 +1,19 @@
 // The modal around a dialog: centred when wide, a sheet on a phone, and clear of the keyboard.
 
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '@constants/theme';
 import { useIsWide } from '@hooks/useIsWide';
 
+import { KeyboardAvoidingView } from './keyboardViews';
+import SlideInView from './SlideInView';
 import ToastHost from './ToastHost';
 
 // The Modal itself is not animated: iOS cannot present anything while one is being dismissed.
-const ENTER_ANIMATION = {
-  animationName: {
-    from: { transform: [{ translateY: 24 }] },
-    to: { transform: [{ translateY: 0 }] },
-  },
-  animationDuration: '140ms',
-  animationTimingFunction: 'ease-out',
-};
-
 export default function DialogFrame({ label, isTall, onRequestClose, children }) {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const isMotionReduced = useReducedMotion();
 
   return (
     <Modal
@@ -42,17 +32,16 @@ export default function DialogFrame({ label, isTall, onRequestClose, children })
         <View
           style={[styles.area, isWide && styles.wideArea, { paddingTop: insets.top + SPACING.xl }]}
         >
-          <Animated.View
+          <SlideInView
             onAccessibilityEscape={onRequestClose}
             style={[
               styles.panel,
               isWide ? styles.widePanel : { paddingBottom: insets.bottom },
               isTall && styles.tallPanel,
-              !isMotionReduced && ENTER_ANIMATION,
             ]}
           >
             {children}
-          </Animated.View>
+          </SlideInView>
           <Pressable
             accessible={false}
             tabIndex={-1}

@@ -1,11 +1,11 @@
 // A ScrollView that keeps the focused field clear of the keyboard and the Screen's footer.
 
 import { use } from 'react';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SIZES } from '@constants/theme';
 
 import { FooterHeightContext } from './contexts';
+import { KeyboardAwareScrollView } from './keyboardViews';
 
 export default function KeyboardScrollView(scrollViewProps) {
   const footerHeight = use(FooterHeightContext);

@@ -3,13 +3,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, SPACING } from '@constants/theme';
 
 import BlueprintBackdrop from './BlueprintBackdrop';
 import { FooterHeightContext, ScreenSlotsContext, SubmitContext } from './contexts';
+import { KeyboardStickyView } from './keyboardViews';
 import { layoutStyles } from './layoutStyles';
 import LeaveGuardDialog from './LeaveGuardDialog';
 import ScreenHeader from './ScreenHeader';

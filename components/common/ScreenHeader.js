@@ -8,8 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, SIZES, SPACING } from '@constants/theme';
 
 import { ScreenSlotsContext } from './contexts';
+import HeaderTitle from './HeaderTitle';
 import IconButton from './IconButton';
-import Text from './Text';
 
 function BackButton({ backTo }) {
   const navigation = useNavigation();
@@ -33,19 +33,12 @@ export default function ScreenHeader({ title, subtitle, hasBack, backTo, actions
     <View style={[styles.header, { paddingTop: insets.top }]}>
       {hasBack && <BackButton backTo={backTo} />}
       <View style={[styles.titles, !hasBack && styles.leadingTitles]}>
-        <Text
-          role="heading"
+        <HeaderTitle
+          title={title}
+          subtitle={subtitle}
           aria-level={1}
           variant={hasBack ? 'header' : 'title'}
-          numberOfLines={1}
-        >
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="caption" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        )}
+        />
       </View>
       {indicator}
       {actions}

@@ -47,4 +47,5 @@ export { default as TwoPane } from './TwoPane';
 export { default as VirtualList } from './VirtualList';
 export { ScreenSlotsContext, SubmitContext } from './contexts';
 export { createLazyComponent } from './createLazyComponent';
+export { KeyboardProvider } from './keyboardViews';
 export { hideToast, showError, showNotice, showPushNotice, showUndo } from './toasts';
