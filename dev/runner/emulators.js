@@ -1,7 +1,8 @@
 // Starts the Firebase emulators on a stack's ports.
 
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, existsSync } from 'node:fs';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -9,6 +10,7 @@ import { createInterface } from 'node:readline';
 import { FIREBASE_CONFIG } from '../stackConfig.js';
 import { ROOT_DIRECTORY } from './paths.js';
 
+const PROJECT_ARG = `--project=${FIREBASE_CONFIG.projectId}`;
 const READY_MESSAGE = 'All emulators ready';
 const LOG_TAIL_LENGTH = 2000;
 
@@ -44,11 +46,21 @@ async function isolateCli(workingDirectory, { ports }) {
     METADATA_SERVER_DETECTION: 'none',
     NO_UPDATE_NOTIFIER: '1',
     npm_config_offline: 'true',
-    // The export on exit finds its emulators through a file in TMPDIR named after the project.
+    // An export finds its emulators through a file in TMPDIR named after the project.
     TMPDIR: workingDirectory,
     VSCODE_WEBHOOK_PORT: String(ports.services),
     XDG_CONFIG_HOME: workingDirectory,
   };
+}
+
+async function exportData(exportDirectory, cliOptions) {
+  const args = ['emulators:export', exportDirectory, '--force', PROJECT_ARG];
+  const [exitCode] = await once(
+    spawn('firebase', args, { ...cliOptions, stdio: 'ignore' }),
+    'exit',
+  );
+  if (exitCode !== 0)
+    console.error(`The export to ${exportDirectory} exited with code ${exitCode}.`);
 }
 
 /**
@@ -61,17 +73,19 @@ export async function startEmulators(supervisor, { stack, names, logPath, export
     'emulators:start',
     `--config=${await writeFirebaseConfig(supervisor, stack)}`,
     `--only=${names.join(',')}`,
-    `--project=${FIREBASE_CONFIG.projectId}`,
-    ...(exportDirectory ? [`--import=${exportDirectory}`, '--export-on-exit'] : []),
+    PROJECT_ARG,
+    ...(exportDirectory && existsSync(exportDirectory) ? [`--import=${exportDirectory}`] : []),
   ];
   await mkdir(path.dirname(logPath), { recursive: true });
-  const { child, exitCode } = supervisor.startProcess('firebase', args, {
+  const cliOptions = {
     cwd: workingDirectory,
     env: { ...(await isolateCli(workingDirectory, stack)), ...env },
-    stdio: ['ignore', 'pipe', 'pipe'],
-    // A second signal makes the CLI skip its export and leave Java running, so the terminal's
-    // Ctrl-C must not reach it.
+    // A second signal makes the CLI leave Java running, so the terminal's Ctrl-C must not reach it.
     detached: true,
+  };
+  const { child, exitCode } = supervisor.startProcess('firebase', args, {
+    ...cliOptions,
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
 
   const log = createWriteStream(logPath);
@@ -85,5 +99,7 @@ export async function startEmulators(supervisor, { stack, names, logPath, export
   const output = createInterface({ input: child.stdout });
   output.on('line', (line) => line.includes(READY_MESSAGE) && output.emit('ready'));
   await once(output, 'ready', { signal: supervisor.signal });
+  // --export-on-exit would also run after an interrupted start, and save only part of the data.
+  if (exportDirectory) supervisor.addCleanup(() => exportData(exportDirectory, cliOptions));
   return output;
 }
