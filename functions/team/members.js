@@ -33,7 +33,7 @@ export function setAdmin({ userId, admin }, { caller }) {
 }
 
 /** Passes the team's work to the owner of `company`, and returns `userId` to their own company. */
-export async function endMembership(company, userId) {
+async function endMembership(company, userId) {
   requireNonOwner(company, userId);
   const memberPath = getMemberPath(company.id, userId);
   if (!(await readDocument(memberPath))) return;

@@ -10,7 +10,7 @@ import { AMOUNT_SCHEMA } from './pricing.js';
 import { ASSIGNMENT_TERMS_ENTRIES, BID_TEXT_ENTRIES, EMAIL_LIST_SCHEMA } from './team.js';
 
 /** Splits typed or pasted addresses, dropping the display name of each "Name <address>". */
-function splitAddresses(text) {
+export function splitAddresses(text) {
   const entries = text.replace(/"[^"]*"(?=\s*<)/g, '').split(/[,;\n>]/);
   return entries.flatMap((entry) => {
     const words = entry.split(/[\s<]+/).filter(Boolean);

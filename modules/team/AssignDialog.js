@@ -9,6 +9,7 @@ import { useWorkingCopy } from '@modules/proposal';
 
 import { assignProposal } from './assignmentService';
 import AssigneeField from './components/AssigneeField';
+import ReplacementBanner from './components/ReplacementBanner';
 import TermsFields from './components/TermsFields';
 
 const MAX_RECENT_EMAIL_COUNT = 50;
@@ -60,6 +61,7 @@ export default function AssignDialog({ proposalId, onClose }) {
         label="Purpose"
         options={PURPOSE_OPTIONS}
       />
+      <ReplacementBanner control={control} proposalId={proposalId} />
       <TermsFields control={control} workingCopy={workingCopy} />
     </Dialog>
   );

@@ -4,12 +4,13 @@ import { useEffect } from 'react';
 
 import { useAccount } from '@modules/account';
 
-import { loadAccessRecords, reportAccessRecordError, useAccessRecords } from './accessRecords';
+import {
+  initializeAccessRecords,
+  reportAccessRecordError,
+  useAccessRecords,
+} from './accessRecords';
 import AccessWatcher from './components/AccessWatcher';
 import { useInviteClaim } from './inviteClaim';
-
-// Each cached assignment costs two listeners.
-const MAX_CACHED_ASSIGNMENT_COUNT = 20;
 
 export default function TeamHost() {
   const { userId, isVerified } = useAccount();
@@ -17,15 +18,10 @@ export default function TeamHost() {
   useInviteClaim(isVerified);
 
   useEffect(() => {
-    loadAccessRecords(userId).catch(reportAccessRecordError);
+    initializeAccessRecords(userId).catch(reportAccessRecordError);
   }, [userId]);
 
-  return records.map((record, index) => (
-    <AccessWatcher
-      key={record.proposalId}
-      userId={userId}
-      record={record}
-      isEvicted={index >= MAX_CACHED_ASSIGNMENT_COUNT}
-    />
+  return records.map((record) => (
+    <AccessWatcher key={record.proposalId} userId={userId} record={record} />
   ));
 }

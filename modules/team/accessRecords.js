@@ -11,6 +11,8 @@ import { clearViewedFiles } from '@modules/files';
 import { getOpportunityPath, getProposalPath } from '@modules/proposal';
 import { loadDocument, purgeDocuments } from '@services/sync';
 
+// Each record costs two listeners for the whole session.
+const MAX_RETAINED_RECORD_COUNT = 25;
 const NO_RECORDS = [];
 
 // { [userId]: records }
@@ -20,12 +22,11 @@ const useRecordStore = create(() => ({}));
 const getKeyPrefix = (userId) => `miterline:${userId}:access:`;
 const getKey = (userId, { proposalId }) => getKeyPrefix(userId) + proposalId;
 
-/** Returns the records of `userId`, newest first. */
 export function useAccessRecords(userId) {
   return useRecordStore((recordsByUserId) => recordsByUserId[userId] ?? NO_RECORDS);
 }
 
-export async function loadAccessRecords(userId) {
+async function loadAccessRecords(userId) {
   const allKeys = await AsyncStorage.getAllKeys();
   const keys = allKeys.filter((key) => key.startsWith(getKeyPrefix(userId)));
   const entries = await AsyncStorage.multiGet(keys);
@@ -33,6 +34,14 @@ export async function loadAccessRecords(userId) {
   const records = entries.map(([, json]) => JSON.parse(json)).filter(Boolean);
   records.sort((left, right) => right.openedAt - left.openedAt);
   useRecordStore.setState({ [userId]: records });
+  return records;
+}
+
+/** Loads the records, and evicts the least recently opened assignments beyond the limit. */
+export async function initializeAccessRecords(userId) {
+  const records = await loadAccessRecords(userId);
+  const evictedRecords = records.slice(MAX_RETAINED_RECORD_COUNT);
+  await Promise.all(evictedRecords.map((record) => purgeAccess(userId, record)));
 }
 
 async function saveRecord(userId, record) {
@@ -40,10 +49,10 @@ async function saveRecord(userId, record) {
   await loadAccessRecords(userId);
 }
 
-/** An existing record is kept, because it says under which permissions data was cached. */
+/** An existing record keeps its `perms` and `thread`: they say what may already be cached. */
 export async function addAccessRecord(userId, record) {
-  if (await AsyncStorage.getItem(getKey(userId, record))) return;
-  await saveRecord(userId, { ...record, openedAt: Date.now() });
+  const storedRecord = JSON.parse(await AsyncStorage.getItem(getKey(userId, record)));
+  await saveRecord(userId, { ...record, ...storedRecord, openedAt: Date.now() });
 }
 
 /** Purges what `record` allowed and the assignment no longer does, then updates the record. */

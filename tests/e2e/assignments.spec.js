@@ -4,27 +4,16 @@ import { randomUUID } from 'node:crypto';
 
 import { readDocument } from '../../functions/shared/documents.js';
 import { arrangeProposal, writeDocuments } from '../support/arrange.js';
+import { arrangeAttachment } from '../support/arrangeFiles.js';
 import { readStorageText, recordTraffic } from '../support/browserData.js';
 import { expect, test } from '../support/fixtures.js';
 import { listMails, waitForMail } from '../support/inbox.js';
 import { createRedPng } from '../support/printSamples.js';
 import { signIn } from '../support/signIn.js';
-import { STACK } from '../support/stack.js';
 import { arrangeAssignedJob, arrangeJob } from '../support/teamScenarios.js';
 
 const SCOPE_TEXT = 'semi-custom, painted finish';
 const SCOPE_OR_CLIENT_PATTERN = new RegExp(`${SCOPE_TEXT}|Jordan Sample`);
-
-async function arrangePhoto(request, { opportunityId, ownerId }) {
-  const id = randomUUID();
-  const data = await createRedPng(80, 60);
-  const mimeType = 'image/png';
-  const file = { id, storageKey: `${id}.png`, name: 'sink.png', mimeType, sizeBytes: data.length };
-  const headers = { 'Content-Type': mimeType };
-  await request.put(`${STACK.servicesUrl}/media/${file.storageKey}`, { data, headers });
-  const attachment = { kind: 'photo', file, uploadedBy: ownerId, createdAt: Date.now() };
-  await writeDocuments({ [`opportunities/${opportunityId}/attachments/${id}`]: attachment });
-}
 
 async function sendInvite(page, email, purpose) {
   await page.getByRole('button', { name: 'Assign', exact: true }).click();
@@ -41,7 +30,6 @@ async function chooseAssignmentAction(page, label) {
 test('acceptance 8: an estimator without the pricing permission sees scope and photos, and receives no price', async ({
   page,
   openPage,
-  request,
 }) => {
   const { owner, assignee: estimator } = await arrangeJob();
   const proposal = await arrangeProposal(owner, { prices: { lumpSum: '48213.57' } });
@@ -51,7 +39,12 @@ test('acceptance 8: an estimator without the pricing permission sees scope and p
     [`${path}/costs/${proposal.lineIds[0]}`]: { kind: 'line', amount: '5128.39' },
   });
   const amountPattern = /48,?213\.57|7,?319\.46|5,?128\.39/;
-  await arrangePhoto(request, proposal);
+  const buffer = createRedPng(80, 60);
+  await arrangeAttachment(proposal.opportunity, {
+    name: 'sink.png',
+    mimeType: 'image/png',
+    buffer,
+  });
   const ownerPage = await openPage(owner, `/${path}/bids`);
   await sendInvite(ownerPage, estimator.email, 'Estimate');
   await expect(ownerPage.getByText('No estimate yet')).toBeVisible();

@@ -78,6 +78,19 @@ test('the Assign sheet sends several addresses and the chosen section', async ()
   });
 });
 
+test('the Assign sheet warns before a new purpose deletes a bid', async () => {
+  await renderBids('pro');
+  const bid = { amount: '4200.00', sectionIds: [], submittedAt: 0 };
+  const assignment = { ...ASSIGNMENT, assigneeEmail: assignee.email, status: 'submitted', bid };
+  await act(async () => writeServerDocument(assignmentPath, assignment));
+  await pressButton('Assign');
+
+  fireEvent.changeText(await screen.findByLabelText('Member e-mail'), assignee.email);
+  fireEvent.press(screen.getByRole('radio', { name: 'Consult' }));
+
+  expect(await screen.findByText('Tom Okafor has submitted a bid')).toBeOnTheScreen();
+});
+
 test('Assign opens the upsell on the free plan', async () => {
   await renderBids('free');
 

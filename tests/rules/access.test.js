@@ -68,6 +68,9 @@ const DOCUMENT_ACCESS = [
   ['invites/invite', NOBODY, NOBODY, NOBODY],
   ['sends/send', NOBODY, NOBODY, NOBODY],
   ['links/link', NOBODY, NOBODY, NOBODY],
+  ['receipts/receipt', NOBODY, NOBODY, NOBODY],
+  ['users/owner/rateLimits/mail', NOBODY, NOBODY, NOBODY],
+  ['proposals/draft/signedCopies/1', NOBODY, NOBODY, NOBODY],
   ['unlisted/document', NOBODY, NOBODY, NOBODY],
 ];
 
@@ -130,6 +133,9 @@ const QUERY_ACCESS = [
   ['invites', NOBODY, ['email', '==', 'unverified@example.com']],
   ['sends', NOBODY, BY_OWNER],
   ['links', NOBODY, BY_OWNER],
+  ['receipts', NOBODY, BY_COMPANY],
+  ['users/owner/rateLimits', NOBODY],
+  ['proposals/draft/signedCopies', NOBODY],
   ['unlisted', NOBODY, BY_OWNER],
 ];
 

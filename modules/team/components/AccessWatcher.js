@@ -5,19 +5,17 @@ import { useEffect } from 'react';
 import { purgeAccess, reconcileAccess, reportAccessRecordError } from '../accessRecords';
 import { useLiveAssignment } from '../assignmentHooks';
 
-export default function AccessWatcher({ userId, record, isEvicted }) {
+export default function AccessWatcher({ userId, record }) {
   const { assignment, status } = useLiveAssignment(record.proposalId);
-  const hasEnded = isEvicted || status === 'denied' || (status === 'ready' && !assignment);
-  const liveAssignment = hasEnded ? null : assignment;
+  const hasEnded = status === 'denied' || (status === 'ready' && !assignment);
 
   useEffect(() => {
     if (hasEnded) purgeAccess(userId, record).catch(reportAccessRecordError);
   }, [hasEnded, record, userId]);
 
   useEffect(() => {
-    if (!liveAssignment) return;
-    reconcileAccess(userId, record, liveAssignment).catch(reportAccessRecordError);
-  }, [liveAssignment, record, userId]);
+    if (assignment) reconcileAccess(userId, record, assignment).catch(reportAccessRecordError);
+  }, [assignment, record, userId]);
 
   return null;
 }

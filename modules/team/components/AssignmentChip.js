@@ -2,6 +2,7 @@
 
 import { StatusChip } from '@components/common';
 import { useToday } from '@hooks/useToday';
+import { formatCount } from '@lib/counts';
 import { countDaysLate } from '@lib/team/assignments';
 
 const CHIPS_BY_STATUS = {
@@ -14,5 +15,5 @@ const CHIPS_BY_STATUS = {
 export default function AssignmentChip({ assignment }) {
   const dayCount = countDaysLate(assignment, useToday());
   if (dayCount === 0) return <StatusChip {...CHIPS_BY_STATUS[assignment.status]} />;
-  return <StatusChip tone="red" label={`${dayCount} ${dayCount === 1 ? 'day' : 'days'} late`} />;
+  return <StatusChip tone="red" label={`${formatCount(dayCount, 'day')} late`} />;
 }

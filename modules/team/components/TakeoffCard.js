@@ -1,6 +1,7 @@
 // An assignee's take-off, which the owner applies to the scope in one tap.
 
 import { Button, Card, showUndo, Text } from '@components/common';
+import { formatCount } from '@lib/counts';
 import { formatShortDate } from '@lib/dates';
 import { applyTakeoff, compareTakeoff } from '@lib/team/takeoffs';
 import { editProposal } from '@modules/proposal';
@@ -12,7 +13,7 @@ export default function TakeoffCard({ assignment, workingCopy }) {
   const { assigneeName, bid, dueAt } = assignment;
   const rows = compareTakeoff(bid?.quantities ?? [], workingCopy.lines);
   const changes = applyTakeoff(rows);
-  const changeCountText = `${changes.length} ${changes.length === 1 ? 'quantity' : 'quantities'}`;
+  const changeCountText = formatCount(changes.length, 'quantity', 'quantities');
 
   function applyQuantities() {
     showUndo(`Applied ${changeCountText}`, editProposal(workingCopy.proposal.id, changes));

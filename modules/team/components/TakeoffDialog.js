@@ -3,7 +3,7 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Dialog, Divider, FormField, Row, Text } from '@components/common';
+import { Dialog, Divider, EmptyState, FormField, Row, Text } from '@components/common';
 import { SPACING } from '@constants/theme';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { TAKEOFF_FORM_SCHEMA } from '@lib/schemas/teamForms';
@@ -72,6 +72,13 @@ export default function TakeoffDialog({ assignment, workingCopy, previousBid, on
         keyExtractor={({ lineId }) => lineId}
         keyboardShouldPersistTaps="handled"
         ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <EmptyState
+            icon="list-outline"
+            title="No lines to measure"
+            hint={`Ask ${assignment.ownerName} to add them to the scope.`}
+          />
+        }
         renderItem={({ item, index }) => <QuantityRow control={control} row={item} index={index} />}
       />
     </Dialog>

@@ -88,6 +88,9 @@ export const CLIENT_FIELDS = {
   'invites/invite': { ownerId: 'owner', email: 'unverified@example.com' },
   'sends/send': { ownerId: 'owner' },
   'links/link': { ownerId: 'owner' },
+  'receipts/receipt': { companyId: 'acme' },
+  'users/owner/rateLimits/mail': { count: 30 },
+  'proposals/draft/signedCopies/1': { version: 1 },
   'unlisted/document': { ownerId: 'owner' },
 };
 
