@@ -9,6 +9,7 @@ import { STACK } from './stack.js';
 const DISCONNECTION_PATTERNS = [
   /net::ERR_(INTERNET_DISCONNECTED|FAILED)\b/,
   /Could not reach Cloud Firestore backend/,
+  /\/images\/cleardot\.gif/,
 ];
 
 // The Auth emulator's own pages, which e-mailed links open, have no icon.
