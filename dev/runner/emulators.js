@@ -79,7 +79,7 @@ export async function startEmulators(supervisor, { stack, names, logPath, export
   await mkdir(path.dirname(logPath), { recursive: true });
   const cliOptions = {
     cwd: workingDirectory,
-    env: { ...(await isolateCli(workingDirectory, stack)), ...env },
+    env: { ...process.env, ...(await isolateCli(workingDirectory, stack)), ...env },
     // A second signal makes the CLI leave Java running, so the terminal's Ctrl-C must not reach it.
     detached: true,
   };
