@@ -14,6 +14,7 @@ main { max-width: 48rem; margin: 0 auto; padding: 1.25rem 1.25rem 2.5rem; }
 .hero h1 { margin-top: 0.25rem; color: inherit; }
 .hero a { display: inline-flex; align-items: center; min-height: 44px; margin: 0.4rem 0 -0.7rem; color: inherit; text-underline-offset: 3px; outline-color: currentColor; }
 .facts { margin: 0; border-radius: 0 0 12px 12px; }
+.fact-grid { flex: 3; grid-template-columns: 1fr 1fr; }
 .block { margin-top: 2.5rem; }
 .intro .heading { margin-bottom: 0.8rem; }
 .photo { overflow: hidden; border-radius: 6px; }

@@ -50,6 +50,9 @@ body { padding: 0 1px; }
   .new-sheet { margin-top: 3rem; padding-top: 3rem; border-top: 1px dashed var(--rule); }
 }
 @media screen and (max-width: 560px) {
+  .cover { height: auto; }
+  .cover-panel { flex: none; min-height: 18rem; }
+  .cover-picture { flex: auto; }
   .cover-text h1 { font-size: 2rem; }
   .cover-facts { grid-template-columns: 1fr; gap: 1rem; }
   .letter { margin: 2rem 0 0; }
