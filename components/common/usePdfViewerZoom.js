@@ -33,16 +33,19 @@ export function usePdfViewerZoom(scrollerRef) {
     const options = { passive: true, signal: controller.signal };
     let previousDistance = null;
 
-    function trackPinch(event) {
+    function handleTouchMove(event) {
       const distance = measurePinchDistance(event);
-      if (event.type === 'touchmove' && distance && previousDistance) {
-        multiplyZoom(distance / previousDistance);
-      }
+      if (distance && previousDistance) multiplyZoom(distance / previousDistance);
       previousDistance = distance;
     }
 
-    scrollerRef.current.addEventListener('touchstart', trackPinch, options);
-    scrollerRef.current.addEventListener('touchmove', trackPinch, options);
+    function handleTouchStart(event) {
+      previousDistance = measurePinchDistance(event);
+      // A page that re-renders during the pinch detaches the target, whose events then stop bubbling.
+      event.target.addEventListener('touchmove', handleTouchMove, options);
+    }
+
+    scrollerRef.current.addEventListener('touchstart', handleTouchStart, options);
     return () => controller.abort();
   }, [scrollerRef, multiplyZoom]);
 

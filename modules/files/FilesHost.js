@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { useAccount } from '@modules/account';
 
 import { clearViewedFiles, removeUnusedFiles } from './localFiles';
-import { useOfflineFiles } from './useFileUri';
+import { useOfflineFiles } from './useOfflineFiles';
 
 export default function FilesHost() {
   const { company } = useAccount();

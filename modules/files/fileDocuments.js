@@ -22,6 +22,8 @@ import { checkFileReference, enqueueUpload, findStorageKey } from './uploads';
 // Longer than an Undo offer stays on screen.
 const UNDO_PERIOD_MS = 10_000;
 
+const removalTimersByFileId = new Map();
+
 async function removeUnusedMedia(target, { jobId, services }) {
   const { file } = target;
   const userId = getSyncUserId();
@@ -44,14 +46,19 @@ const enqueueRemovalJob = defineJob({ type: 'removeMedia', run: removeUnusedMedi
 /** Queues the removal after the undo period. It does nothing if the file is in use again by then. */
 function scheduleMediaRemoval({ file, path, field }) {
   const userId = getSyncUserId();
-  setTimeout(() => {
+  function enqueueRemoval() {
+    removalTimersByFileId.delete(file.id);
     if (userId !== getSyncUserId()) return;
     enqueueRemovalJob({
       payload: { file, path, field },
       label: `Remove ${file.name}`,
       dependsOn: [getRootPath(path)],
     });
-  }, UNDO_PERIOD_MS);
+  }
+
+  // A file that is deleted again after an Undo gets a full new undo period.
+  clearTimeout(removalTimersByFileId.get(file.id));
+  removalTimersByFileId.set(file.id, setTimeout(enqueueRemoval, UNDO_PERIOD_MS));
 }
 
 /** Stores `file`, which may be null, in place of `previousFile`, and uploads it if it is staged. */

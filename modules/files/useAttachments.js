@@ -15,12 +15,15 @@ function createQuery(opportunityId, perms) {
   return kinds.length > 0 ? { path, where: [['kind', 'in', kinds]] } : null;
 }
 
+// `createdAt` is the time of the sync, so it would shuffle files that were added offline or
+// together. Its stamp is the time at which each was added.
+function compareNewestFirst(left, right) {
+  return right.stamps.createdAt.localeCompare(left.stamps.createdAt, 'en');
+}
+
 /** An assignee passes their `perms`, because the rules refuse a query for other kinds. */
 export function useAttachments(opportunityId, perms) {
   const { documents, status } = useCollection(createQuery(opportunityId, perms));
-  const attachments = useMemo(
-    () => [...documents].sort((left, right) => right.createdAt - left.createdAt),
-    [documents],
-  );
+  const attachments = useMemo(() => [...documents].sort(compareNewestFirst), [documents]);
   return { attachments, status };
 }

@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { showPushNotice } from '@components/common';
 import { useServices } from '@contexts/ServicesContext';
-import { registerSignOutTask, useAccount } from '@modules/account';
+import { registerSignOutTask, setPendingPath, useAccount } from '@modules/account';
 import { subscribeToNotifications } from '@services/notifications';
 
 import { registerDevice, unregisterDevice } from './pushRegistration';
@@ -15,9 +15,6 @@ export default function PushHost() {
   const { userId } = useAccount();
   const linkTo = useLinkTo();
 
-  const openPush = useEffectEvent(({ path }) => {
-    if (path) linkTo(path);
-  });
   const showPush = useEffectEvent(({ title, body, path }) => {
     const action = path ? { label: 'Open', onPress: () => linkTo(path) } : null;
     showPushNotice([title, body].filter(Boolean).join('\n'), action);
@@ -32,7 +29,8 @@ export default function PushHost() {
       services.push.onReceive((payload) => showPush(payload)),
       subscribeToNotifications({
         onReceive: (payload) => showPush(payload),
-        onTap: (payload) => openPush(payload),
+        // The tap that started the app is reported before the navigator is ready.
+        onTap: ({ path }) => setPendingPath(path),
       }),
       registerSignOutTask(unregisterDevice),
     ];

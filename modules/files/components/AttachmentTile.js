@@ -17,6 +17,7 @@ function AttachmentTile({ attachment: { kind, file }, onOpen }) {
     <Touchable
       aria-label={`${kindLabel}: ${file.name}${file.storageKey ? '' : ', not uploaded yet'}`}
       onPress={() => onOpen(file.id)}
+      style={styles.tile}
     >
       <FileThumbnail file={file} hasName style={styles.thumbnail} />
       {TAGGED_KINDS.includes(kind) && (
@@ -38,6 +39,7 @@ function AttachmentTile({ attachment: { kind, file }, onOpen }) {
 export default memo(AttachmentTile);
 
 const styles = StyleSheet.create({
+  tile: { borderRadius: RADII.dialog },
   thumbnail: { aspectRatio: 1 },
   tag: {
     position: 'absolute',

@@ -9,7 +9,8 @@ import { COLORS, RADII, SPACING } from '@constants/theme';
 import { getFileCategory } from '@lib/files';
 import { useIsOnline } from '@services/sync';
 
-import { useFileUri } from '../useFileUri';
+import { resolveFileUri } from '../localFiles';
+import { useFileLoader } from '../useFileLoader';
 
 const CATEGORY_ICONS = {
   image: 'image-outline',
@@ -21,7 +22,7 @@ const CATEGORY_ICONS = {
 /** With `hasName`, a file that has no picture shows its name. */
 export default function FileThumbnail({ file, hasName, contentFit = 'cover', style }) {
   const category = getFileCategory(file);
-  const uri = useFileUri(category === 'image' ? file : null);
+  const { value: uri } = useFileLoader(category === 'image' ? file : null, resolveFileUri);
   // An image that failed to load is requested again when the connection changes.
   const requestKey = `${uri} ${useIsOnline()}`;
   const [failedRequestKey, setFailedRequestKey] = useState(null);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner, Icon, ProgressBar, Row, Text } from '@components/common';
 import { SPACING } from '@constants/theme';
+import { formatCount } from '@lib/counts';
 import { retryJob, useJobs, useSyncSummary } from '@services/sync';
 
 import { UPLOAD_JOB_TYPE } from '../uploads';
@@ -12,7 +13,7 @@ function UploadProgress({ jobs }) {
   const { isStalled } = useSyncSummary();
   const progress = jobs.find(({ status }) => status === 'running')?.progress ?? 0;
   const fileCount = new Set(jobs.map(({ payload }) => payload.file.id)).size;
-  const subject = fileCount === 1 ? '1 file' : `${fileCount} files`;
+  const subject = formatCount(fileCount, 'file');
 
   if (isStalled && progress === 0) {
     return (

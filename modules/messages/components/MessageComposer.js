@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { IconButton, Row } from '@components/common';
 import { SIZES, SPACING } from '@constants/theme';
+import { formatCount } from '@lib/counts';
 import { MAX_TEXT_LENGTH } from '@lib/limits';
 import { FilePickerButtons, FileSummary } from '@modules/files';
 
@@ -13,7 +14,7 @@ import { EMPTY_DRAFT, useMessageDraft } from '../useMessageDraft';
 import ComposerBar from './ComposerBar';
 import MessageField from './MessageField';
 
-const LENGTH_ERROR = `A message can be up to ${MAX_TEXT_LENGTH.toLocaleString('en-US')} characters.`;
+const LENGTH_ERROR = `A message can be up to ${formatCount(MAX_TEXT_LENGTH, 'character')}.`;
 
 export default function MessageComposer({ proposalId, thread, onSend }) {
   const [{ text, files }, updateDraft] = useMessageDraft(proposalId, thread.id);

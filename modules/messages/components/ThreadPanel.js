@@ -23,7 +23,7 @@ const getThreadIcon = ({ isPrivate }) => (isPrivate ? 'lock-closed-outline' : 'p
 
 function ThreadList({ threads, selectedId, onSelect }) {
   return (
-    <ScrollView role="navigation" aria-label="Threads">
+    <ScrollView role="navigation" aria-label="Threads" style={styles.list}>
       {threads.map((thread) => (
         <ListRow
           key={thread.id}
@@ -76,6 +76,7 @@ export default function ThreadPanel({ threads, threadId, onSelectThread, ...chat
 }
 
 const styles = StyleSheet.create({
+  list: { backgroundColor: COLORS.surface },
   readers: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,

@@ -1,0 +1,208 @@
+// Files on a phone: the camera, permissions, uploads, the viewers and deleting.
+
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+import { Image, Linking } from 'react-native';
+
+import { UNAVAILABLE_MEDIA } from '@services/media';
+import { RefusalError } from '@services/sync';
+
+import { buildOpportunity } from '../../dev/seed/opportunityBuilder';
+import { buildUser } from '../../dev/seed/userBuilder';
+import { renderApp, setConnection } from './renderApp';
+import { listServerDocuments } from './support/fakeFirestore';
+
+jest.mock('expo-document-picker');
+jest.mock('expo-image-picker');
+
+const AFTER_UNDO_PERIOD_MS = 15_000;
+
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  // jest-expo's mock of the native image loader has an outdated signature.
+  jest.spyOn(Image, 'getSize').mockImplementation((uri, onSuccess) => onSuccess(4032, 3024));
+  jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation();
+});
+
+const findButton = (name) => screen.findByRole('button', { name });
+const pressButton = async (name) => fireEvent.press(await findButton(name));
+const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+function createPickerResult(name, mimeType) {
+  const file = new File(Paths.cache, name);
+  file.write('sample bytes');
+  return { assets: [{ uri: file.uri, name, fileName: name, mimeType }] };
+}
+
+async function openOpportunity({ isInUse = false, services } = {}) {
+  const { user } = buildUser();
+  const { opportunity, documents } = buildOpportunity(user);
+  const path = `opportunities/${opportunity.id}`;
+  const callables = { checkMediaUse: () => ({ isInUse }) };
+  const app = await renderApp({ path: `/${path}`, user, documents, callables, services });
+  return {
+    media: app.services.media,
+    listAttachments: () => listServerDocuments(`${path}/attachments`),
+  };
+}
+
+function takePhoto() {
+  ImagePicker.launchCameraAsync.mockResolvedValue(createPickerResult('Sink.jpg', 'image/jpeg'));
+  return pressButton('Camera');
+}
+
+function pickPlan() {
+  getDocumentAsync.mockResolvedValue(createPickerResult('Plan.pdf', 'application/pdf'));
+  return pressButton('Files');
+}
+
+async function deletePhoto() {
+  await pressButton('Photo: Sink.jpg');
+  await pressButton('Delete');
+}
+
+async function takeAndDeletePhoto() {
+  await takePhoto();
+  await deletePhoto();
+}
+
+test('a photo from the camera is uploaded and attached', async () => {
+  const { listAttachments } = await openOpportunity();
+
+  await takePhoto();
+
+  const expectedFile = { name: 'Sink.jpg', sizeBytes: 12, storageKey: expect.any(String) };
+  await waitFor(() =>
+    expect(listAttachments()).toMatchObject([{ kind: 'photo', file: expectedFile }]),
+  );
+});
+
+test('a photo taken offline waits, and uploads once on reconnection', async () => {
+  const { media } = await openOpportunity();
+  await findButton('Camera');
+  await setConnection(false);
+  await takePhoto();
+  await screen.findByText('1 file waiting for connection');
+
+  await setConnection(true);
+
+  await findButton('Photo: Sink.jpg');
+  expect(media.upload).toHaveBeenCalledTimes(1);
+});
+
+test('an upload shows its progress', async () => {
+  const { media } = await openOpportunity();
+  media.upload.mockImplementationOnce(
+    (file, kind, { onProgress }) => new Promise(() => onProgress(0.4)),
+  );
+
+  await takePhoto();
+
+  expect(await screen.findByRole('progressbar', { value: { now: 40 } })).toBeOnTheScreen();
+});
+
+test('an upload that hangs is retried', async () => {
+  const { media } = await openOpportunity();
+  media.upload.mockReturnValueOnce(new Promise(() => {}));
+  await takePhoto();
+  await screen.findByText('Uploading 1 file');
+
+  await advanceTime(60_000);
+
+  expect(await findButton('Photo: Sink.jpg')).toBeOnTheScreen();
+});
+
+test('a refused upload shows its reason and can be retried', async () => {
+  const { media } = await openOpportunity();
+  media.upload.mockRejectedValueOnce(new RefusalError('The file store is full.'));
+  await takePhoto();
+  await screen.findByText('Sink.jpg didn’t upload');
+
+  await pressButton('Retry');
+
+  expect(await findButton('Photo: Sink.jpg')).toBeOnTheScreen();
+});
+
+test('a denied camera permission shows a link to Settings', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  await openOpportunity();
+  await pressButton('Camera');
+
+  await pressButton('Open Settings');
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('picking a file still works after the photo permission is denied', async () => {
+  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+  await openOpportunity();
+  await pressButton('Photos');
+  await screen.findByText('Photo access is off');
+
+  await pickPlan();
+
+  expect(await findButton('Plan: Plan.pdf')).toBeOnTheScreen();
+});
+
+test('the WebView of the PDF viewer can read the bytes of a plan', async () => {
+  await openOpportunity();
+  await pickPlan();
+
+  await pressButton('Plan: Plan.pdf');
+
+  const webView = await waitFor(() => screen.UNSAFE_getByType('DomWebView'));
+  expect(atob(await webView.props.readChunk(0))).toBe('sample bytes');
+});
+
+test('deleting removes the media only after the undo period', async () => {
+  const { media } = await openOpportunity();
+  await takeAndDeletePhoto();
+  await advanceTime(AFTER_UNDO_PERIOD_MS / 2);
+  expect(media.remove).not.toHaveBeenCalled();
+
+  await advanceTime(AFTER_UNDO_PERIOD_MS / 2);
+
+  expect(media.remove).toHaveBeenCalledWith(await media.upload.mock.results[0].value);
+});
+
+test('Undo restores a deleted photo and keeps its media', async () => {
+  const { media, listAttachments } = await openOpportunity();
+  await takeAndDeletePhoto();
+
+  await pressButton('Undo');
+  await advanceTime(AFTER_UNDO_PERIOD_MS);
+
+  expect(listAttachments()).toMatchObject([{ deleted: false }]);
+  expect(media.remove).not.toHaveBeenCalled();
+});
+
+test('deleting again after an Undo restarts the undo period', async () => {
+  const { media } = await openOpportunity();
+  await takeAndDeletePhoto();
+  await pressButton('Undo');
+  await advanceTime(AFTER_UNDO_PERIOD_MS / 2);
+
+  await deletePhoto();
+  await advanceTime(AFTER_UNDO_PERIOD_MS / 2);
+
+  expect(media.remove).not.toHaveBeenCalled();
+});
+
+test('media that a sent version uses is kept when its attachment is deleted', async () => {
+  const { media, listAttachments } = await openOpportunity({ isInUse: true });
+
+  await takeAndDeletePhoto();
+  await advanceTime(AFTER_UNDO_PERIOD_MS);
+
+  expect(listAttachments()).toMatchObject([{ deleted: true }]);
+  expect(media.remove).not.toHaveBeenCalled();
+});
+
+test('a build without Media says that files cannot be added', async () => {
+  await openOpportunity({ services: { media: UNAVAILABLE_MEDIA } });
+
+  expect(await screen.findByText(/Adding photos and files isn’t available/)).toBeOnTheScreen();
+});

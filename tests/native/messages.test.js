@@ -1,0 +1,114 @@
+// The Messages screen and notifications on a phone.
+
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
+import { TEST_ID } from 'react-native-gifted-chat';
+
+import { signOutUser } from '@modules/account';
+
+import { buildProposal } from '../../dev/seed/proposalBuilder';
+import { buildUser } from '../../dev/seed/userBuilder';
+import { buildMessages } from '../support/messageSamples';
+import { renderApp } from './renderApp';
+import { listServerDocuments } from './support/fakeFirestore';
+
+const ESTIMATOR = { userId: 'estimator', name: 'Eve Sample' };
+
+function buildJob() {
+  const { user } = buildUser();
+  const { proposal, documents } = buildProposal(user, { assigneeIds: [ESTIMATOR.userId] });
+  const assignment = {
+    assigneeId: ESTIMATOR.userId,
+    assigneeName: ESTIMATOR.name,
+    thread: 'team',
+    status: 'accepted',
+    assignedAt: 1,
+  };
+  return {
+    user: { ...user, plan: 'pro' },
+    messagesPath: `proposals/${proposal.id}/messages`,
+    documents: {
+      ...documents,
+      [`proposals/${proposal.id}/assignments/${ESTIMATOR.userId}`]: assignment,
+      ...buildMessages(proposal, ESTIMATOR, 'team', ['Is the wall load-bearing?']),
+    },
+  };
+}
+
+function buildNotification({ messagesPath }) {
+  const data = { path: `/${messagesPath}?thread=team` };
+  return { request: { content: { title: 'Eve Sample', body: 'A question', data } } };
+}
+
+// gifted-chat renders nothing until it has been measured.
+async function layOutChat() {
+  const layout = { x: 0, y: 0, width: 390, height: 700 };
+  fireEvent(await screen.findByTestId(TEST_ID.WRAPPER), 'layout', { nativeEvent: { layout } });
+}
+
+function listPushTokens({ userId }) {
+  const states = listServerDocuments(`users/${userId}/state`);
+  return states.filter(({ id }) => id.startsWith('push-')).map(({ value }) => value);
+}
+
+test('a typed message is sent to the open thread', async () => {
+  const job = buildJob();
+  await renderApp({ ...job, path: `/${job.messagesPath}` });
+  await layOutChat();
+
+  fireEvent.changeText(screen.getByLabelText('Message'), ' It is not. ');
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+
+  const expected = { authorId: job.user.userId, thread: 'team', body: 'It is not.' };
+  await waitFor(() =>
+    expect(listServerDocuments(job.messagesPath)).toContainEqual(expect.objectContaining(expected)),
+  );
+});
+
+test('a tap on a notification opens its thread', async () => {
+  const job = buildJob();
+  await renderApp(job);
+  const [handleResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+
+  act(() => handleResponse({ notification: buildNotification(job) }));
+
+  await layOutChat();
+  expect(await screen.findByText('Is the wall load-bearing?')).toBeOnTheScreen();
+});
+
+test('the notification tap that starts the app opens its thread', async () => {
+  const job = buildJob();
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({
+    notification: buildNotification(job),
+  });
+
+  await renderApp(job);
+
+  await layOutChat();
+  expect(await screen.findByText('Is the wall load-bearing?')).toBeOnTheScreen();
+});
+
+test('a notification that arrives in the foreground shows as a notice', async () => {
+  const job = buildJob();
+  await renderApp(job);
+  const [handleNotification] = Notifications.addNotificationReceivedListener.mock.lastCall;
+
+  act(() => handleNotification(buildNotification(job)));
+
+  expect(await screen.findByText('Eve Sample A question')).toBeOnTheScreen();
+});
+
+test('signing in stores the token from Push.register', async () => {
+  const { user } = await renderApp();
+
+  await waitFor(() => expect(listPushTokens(user)).toEqual(['push-token']));
+});
+
+test('signing out clears the push token', async () => {
+  const { user } = await renderApp();
+  await waitFor(() => expect(listPushTokens(user)).toHaveLength(1));
+
+  await act(() => signOutUser());
+
+  expect(listPushTokens(user)).toEqual([null]);
+});
