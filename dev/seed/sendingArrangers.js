@@ -12,7 +12,7 @@ import { buildProposalDocument } from '../../lib/document/buildDocument.js';
 import { hashWorkingCopy } from '../../lib/document/draftState.js';
 import { assembleScope, CONTENT_COLLECTIONS } from '../../lib/scope/workingCopy.js';
 
-async function loadWorkingCopy(proposalPath) {
+export async function loadWorkingCopy(proposalPath) {
   const workingCopy = { proposal: await readDocument(proposalPath) };
   for (const name of CONTENT_COLLECTIONS) {
     const documents = await readCollection({ path: `${proposalPath}/${name}` });

@@ -43,14 +43,19 @@ function storeSessionRecord(record) {
   });
 }
 
-/** Opens the app at `path` as `user`. The session lasts for the page's browser context. */
-export async function signIn(page, user, path = '/pipeline') {
+/** Signs `user` in for the life of the browser `context`. */
+export async function storeSession(context, user) {
   // Storage can be written only from a document of the app's origin. A separate page keeps that
-  // document out of the history of `page`.
-  const blankPage = await page.context().newPage();
+  // document out of the history of the context's other pages.
+  const blankPage = await context.newPage();
   await blankPage.route(BLANK_PAGE_URL, (route) => route.fulfill({ contentType: 'text/html' }));
   await blankPage.goto(BLANK_PAGE_URL);
   await blankPage.evaluate(storeSessionRecord, await createSessionRecord(user));
   await blankPage.close();
+}
+
+/** Opens the app at `path` as `user`. The session lasts for the page's browser context. */
+export async function signIn(page, user, path = '/pipeline') {
+  await storeSession(page.context(), user);
   await page.goto(path);
 }
