@@ -13,6 +13,7 @@ import {
   EMAIL_LINK_ROUTE,
   SIGNED_OUT_ROUTES,
 } from './routeTable';
+import ScreenDataProvider from './ScreenDataProvider';
 import ShellLayout from './ShellLayout';
 import TabNavigator from './TabNavigator';
 
@@ -33,7 +34,11 @@ function renderScreenBoundary({ navigation, children }) {
   const backButton = navigation.canGoBack() && (
     <Button variant="link" label="Go back" onPress={navigation.goBack} />
   );
-  return <ErrorBoundary fallbackAction={backButton}>{children}</ErrorBoundary>;
+  return (
+    <ErrorBoundary fallbackAction={backButton}>
+      <ScreenDataProvider navigation={navigation}>{children}</ScreenDataProvider>
+    </ErrorBoundary>
+  );
 }
 
 export default function RootStack({ status }) {

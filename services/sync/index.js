@@ -7,6 +7,7 @@ export { getRootPath } from './paths';
 export { mergeStatuses } from './queries';
 export { createSerialQueue } from './serialQueue';
 export {
+  SyncStoreContext,
   useCollection,
   useCollections,
   useDocument,

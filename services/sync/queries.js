@@ -8,6 +8,7 @@ import { splitDocumentPath } from './paths.js';
 // Firestore's range filters match only values of the operand's type.
 const OPERATORS = {
   '==': (value, operand) => value === operand,
+  '!=': (value, operand) => value !== undefined && value !== null && value !== operand,
   '<': (value, operand) => typeof value === typeof operand && value < operand,
   '>': (value, operand) => typeof value === typeof operand && value > operand,
   '>=': (value, operand) => typeof value === typeof operand && value >= operand,

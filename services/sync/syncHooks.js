@@ -1,6 +1,6 @@
 // React hooks over the sync store. A null path or query reads nothing and has the status "ready".
 
-import { useEffect, useMemo } from 'react';
+import { createContext, use, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -10,21 +10,24 @@ import { selectDocument, selectDocuments } from './syncStore';
 
 const NO_DOCUMENTS = [];
 
+/** A provider can supply a view of the store that notifies its components less often. */
+export const SyncStoreContext = createContext(syncStore);
+
+function useSyncStore(selector) {
+  return useStore(use(SyncStoreContext), selector);
+}
+
 function useQueryStatus(query) {
   const queryKey = query ? serializeQuery(query) : null;
   useEffect(() => (queryKey ? subscribeToQuery(JSON.parse(queryKey)) : undefined), [queryKey]);
-  return useStore(syncStore, ({ statuses }) =>
-    queryKey ? (statuses[queryKey] ?? 'loading') : 'ready',
-  );
+  return useSyncStore(({ statuses }) => (queryKey ? (statuses[queryKey] ?? 'loading') : 'ready'));
 }
 
 export function useDocument(path) {
   const status = useQueryStatus(path ? createDocumentQuery(path) : null);
   // Before the document has loaded, the store holds only the fields of its unsynced edits.
   const isReadable = Boolean(path) && status === 'ready';
-  const document = useStore(syncStore, (state) =>
-    isReadable ? selectDocument(state, path) : null,
-  );
+  const document = useSyncStore((state) => (isReadable ? selectDocument(state, path) : null));
   return useMemo(() => ({ document, status }), [document, status]);
 }
 
@@ -32,8 +35,7 @@ export function useDocument(path) {
 export function useCollection(query) {
   const status = useQueryStatus(query);
   const isReadable = Boolean(query) && status !== 'denied';
-  const documents = useStore(
-    syncStore,
+  const documents = useSyncStore(
     useShallow((state) => (isReadable ? selectDocuments(state, query) : NO_DOCUMENTS)),
   );
   return useMemo(() => ({ documents, status }), [documents, status]);
@@ -43,10 +45,7 @@ export function useCollection(query) {
 export function useStoredDocuments(query) {
   const selectMatches = ({ collections }) =>
     Object.values(collections[query.path] ?? {}).filter((stored) => matchesQuery(stored, query));
-  return useStore(
-    syncStore,
-    useShallow((state) => (query ? selectMatches(state) : NO_DOCUMENTS)),
-  );
+  return useSyncStore(useShallow((state) => (query ? selectMatches(state) : NO_DOCUMENTS)));
 }
 
 /** Returns the documents on the device that any of a variable number of `queries` selects. */
@@ -56,32 +55,31 @@ export function useCollections(queries) {
     const unsubscribes = JSON.parse(queriesKey).map((query) => subscribeToQuery(query));
     return () => unsubscribes.forEach((unsubscribe) => unsubscribe?.());
   }, [queriesKey]);
-  return useStore(
-    syncStore,
+  return useSyncStore(
     useShallow((state) => queries.flatMap((query) => selectDocuments(state, query))),
   );
 }
 
 /** Returns true while the document at `path`, or one under it, has unsynced edits. */
 export function useIsPending(path) {
-  return useStore(syncStore, () => hasUnsyncedEdits(path));
+  return useSyncStore(() => hasUnsyncedEdits(path));
 }
 
 /** Returns the queued jobs of `type`, or all of them, oldest first. */
 export function useJobs(type) {
-  const jobs = useStore(syncStore, (state) => state.jobs);
+  const jobs = useSyncStore((state) => state.jobs);
   return useMemo(() => (type ? jobs.filter((job) => job.type === type) : jobs), [jobs, type]);
 }
 
 /** Returns [{ rootPath, documentCount, failure }] for the top-level documents with edits queued. */
 export function useEditGroups() {
-  return useStore(syncStore, (state) => state.editGroups);
+  return useSyncStore((state) => state.editGroups);
 }
 
 export function useSyncSummary() {
-  return useStore(syncStore, (state) => state.summary);
+  return useSyncStore((state) => state.summary);
 }
 
 export function useIsOnline() {
-  return useStore(syncStore, (state) => state.isOnline);
+  return useSyncStore((state) => state.isOnline);
 }
