@@ -1,6 +1,9 @@
 // Counts of things, in words.
 
+// toLocaleString() builds a new formatter on every call, which is slow on Hermes.
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
+
 /** Formats (1200, 'product') as "1,200 products". */
 export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${NUMBER_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
 }

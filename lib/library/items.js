@@ -5,6 +5,8 @@
 import { BUILT_IN_MODULES, BUILT_IN_PRESETS, BUILT_IN_RULES } from '../catalog/index.js';
 import { isStarterCopy, STARTER_INFO } from './starterInfo.js';
 
+const TITLE_COLLATOR = new Intl.Collator('en-US');
+
 const setOrigin = (items, origin) => items.map((item) => ({ ...item, origin }));
 
 export const BUILT_IN_ITEMS = {
@@ -28,7 +30,7 @@ export function getItemTitle(item) {
 
 function compareItems(left, right) {
   const sortDifference = (left.sort ?? 0) - (right.sort ?? 0);
-  return sortDifference || getItemTitle(left).localeCompare(getItemTitle(right));
+  return sortDifference || TITLE_COLLATOR.compare(getItemTitle(left), getItemTitle(right));
 }
 
 /** Returns the user's items, then their teammates', then the built-in ones. */

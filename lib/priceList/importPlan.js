@@ -34,12 +34,19 @@ function matchProducts(importedProducts, products) {
     }
   }
 
+  const importedByName = groupByField(
+    importedProducts.map(({ name }) => ({ name: toSearchText(name) })),
+    'name',
+  );
+  const isUniqueName = (candidates) =>
+    candidates.length === 1 && importedByName.get(candidates[0].name).length === 1;
+
   matchByField('sku', () => true);
   matchByField('name', (product, imported) => !product.sku && !imported.sku);
-  // Two different SKUs are two products, and a name that several products have identifies none.
+  // Two different SKUs are two products, and a repeated name does not identify a SKU.
   matchByField(
     'name',
-    (product, imported, candidates) => !product.sku || (!imported.sku && candidates.length === 1),
+    (product, imported, candidates) => !product.sku || (!imported.sku && isUniqueName(candidates)),
   );
   return matches;
 }

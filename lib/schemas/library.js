@@ -2,7 +2,7 @@
 
 import * as v from 'valibot';
 
-import { PAGE_KIND_LABELS, RULE_KIND_LABELS } from '../library/labels.js';
+import { RULE_KIND_LABELS } from '../library/labels.js';
 import { MAX_BODY_LENGTH, MAX_TEXT_LENGTH } from '../limits.js';
 import { describeAmountError, parseAmount } from '../money.js';
 import { PROJECT_TYPES } from '../projectTypes.js';
@@ -62,22 +62,21 @@ export const STANDARD_INFO_SCHEMA = v.object({
   enabled: v.boolean(),
 });
 
-export const CUSTOM_PAGE_SCHEMA = v.pipe(
-  v.object({
-    kind: v.picklist(Object.keys(PAGE_KIND_LABELS)),
+function createPageSchema(kind, entries) {
+  return v.object({
+    kind: v.literal(kind),
     title: createRequiredTextSchema('Title'),
     body: createTextSchema('Text', MAX_BODY_LENGTH),
     file: v.nullable(v.looseObject({})),
-  }),
-  v.forward(
-    v.check(({ kind, file }) => kind !== 'upload' || file !== null, 'Add a PDF or an image.'),
-    ['file'],
-  ),
-  v.forward(
-    v.check(({ kind, body }) => kind !== 'intro' || body !== '', 'Text is required.'),
-    ['body'],
-  ),
-);
+    ...entries,
+  });
+}
+
+export const CUSTOM_PAGE_SCHEMA = v.variant('kind', [
+  createPageSchema('upload', { file: v.looseObject({}, 'Add a PDF or an image.') }),
+  createPageSchema('cover'),
+  createPageSchema('intro', { body: createRequiredTextSchema('Text', MAX_BODY_LENGTH) }),
+]);
 
 export const PRESET_LINE_SCHEMA = v.pipe(
   v.object({

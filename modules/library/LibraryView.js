@@ -65,6 +65,7 @@ export default function LibraryView({ tabId, onTabChange }) {
     <Button
       label={`New ${tab.noun}`}
       icon="add"
+      variant={itemId ? 'secondary' : 'primary'}
       isCompact={isWide}
       onPress={() => openItem({ id: NEW_ITEM_ID })}
     />

@@ -3,14 +3,12 @@
 import { getFileCategory } from '@lib/files';
 import { getItemPath } from '@lib/library/items';
 import { deleteDocumentWithFile, enqueueUpload, readFileBytes, saveFile } from '@modules/files';
+import { inspectPdf } from '@services/pdf';
 import { createId } from '@services/sync';
-import { preloadModule } from '@utils/preloadModule';
 
 import { createItem, updateItem } from '../libraryService';
 
 const COLLECTION = 'customPages';
-
-const loadPdfInspector = preloadModule(() => import('@lib/pdf/inspectPdf'));
 
 function createFileTarget(pageId, file) {
   return { file, kind: 'page', path: getItemPath(COLLECTION, pageId), field: 'file' };
@@ -19,7 +17,6 @@ function createFileTarget(pageId, file) {
 /** Resolves to the reason why the staged `file` cannot be printed, or to null. */
 export async function findPageFileProblem(file, services) {
   if (getFileCategory(file) !== 'pdf') return null;
-  const { inspectPdf } = await loadPdfInspector();
   const { problem } = await inspectPdf(await readFileBytes(file, services));
   return problem;
 }

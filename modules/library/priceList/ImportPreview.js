@@ -69,7 +69,7 @@ export default function ImportPreview({ preview }) {
   const rows = preview[category.value];
   const tabs = CATEGORIES.map(({ value, label }) => ({
     value,
-    label: `${label} ${preview[value].length.toLocaleString('en-US')}`,
+    label: `${label} (${preview[value].length.toLocaleString('en-US')})`,
   }));
 
   return (

@@ -1,17 +1,9 @@
 // Edits one item of a trade module: its label, and its options with their units.
 
 import { useFieldArray } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import {
-  Button,
-  Dialog,
-  Dropdown,
-  FieldFrame,
-  FormField,
-  IconButton,
-  Row,
-} from '@components/common';
+import { Button, Dialog, Dropdown, FormField, Row } from '@components/common';
 import { SPACING } from '@constants/theme';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { UNITS } from '@lib/catalog';
@@ -26,32 +18,35 @@ export function createModuleItem() {
   return { id: createId(), label: '', options: [createOption(UNITS[0])] };
 }
 
-function OptionRow({ control, index, onRemove }) {
-  const fieldProps = { control, isLabelHidden: true };
+function OptionFields({ control, index, onRemove }) {
   return (
-    <Row align="flex-start">
+    <View style={styles.option}>
       <FormField
-        {...fieldProps}
+        control={control}
         name={`options.${index}.label`}
         label={`Option ${index + 1}`}
         autoCapitalize="none"
-        style={styles.optionLabel}
       />
-      <FormField
-        {...fieldProps}
-        as={Dropdown}
-        name={`options.${index}.unit`}
-        label={`Unit ${index + 1}`}
-        options={UNIT_OPTIONS}
-        style={styles.optionUnit}
-      />
-      <IconButton
-        icon="close"
-        label={`Remove option ${index + 1}`}
-        disabled={!onRemove}
-        onPress={onRemove}
-      />
-    </Row>
+      <Row align="flex-start" justify="space-between">
+        <FormField
+          as={Dropdown}
+          control={control}
+          name={`options.${index}.unit`}
+          label={`Unit ${index + 1}`}
+          isLabelHidden
+          options={UNIT_OPTIONS}
+          style={styles.unit}
+        />
+        {onRemove && (
+          <Button
+            label="Remove"
+            aria-label={`Remove option ${index + 1}`}
+            variant="link"
+            onPress={onRemove}
+          />
+        )}
+      </Row>
+    </View>
   );
 }
 
@@ -79,23 +74,20 @@ export default function ModuleItemDialog({ item, onSave, onClose }) {
         label="Item"
         hint="A scope line reads “Item – option”."
       />
-      <FieldFrame label="Options" style={styles.options}>
-        {fields.map((field, index) => (
-          <OptionRow
-            key={field.id}
-            control={control}
-            index={index}
-            onRemove={fields.length > 1 ? () => remove(index) : null}
-          />
-        ))}
-        <Button label="Add option" icon="add" variant="secondary" onPress={addOption} />
-      </FieldFrame>
+      {fields.map((field, index) => (
+        <OptionFields
+          key={field.id}
+          control={control}
+          index={index}
+          onRemove={fields.length > 1 ? () => remove(index) : null}
+        />
+      ))}
+      <Button label="Add option" icon="add" variant="secondary" onPress={addOption} />
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { gap: SPACING.sm },
-  optionLabel: { flex: 1 },
-  optionUnit: { minWidth: 100 },
+  option: { gap: SPACING.sm },
+  unit: { minWidth: 140 },
 });
