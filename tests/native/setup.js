@@ -52,6 +52,15 @@ jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(() => ({})), VideoView:
 jest.mock('expo/dom/internal', () => ({ WebView: 'DomWebView' }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
+// This library takes a global Buffer to mean that TextDecoder is Node's. A phone has no Buffer.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer: nodeBuffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const actualModule = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = nodeBuffer;
+  return actualModule;
+});
+
 // Sync updates its store from timers, outside act(). React Navigation reads the deprecated API.
 const IGNORED_LOG_PATTERN = /act\(\.\.\.\)|InteractionManager has been deprecated/;
 
