@@ -7,6 +7,7 @@ export { default as ProductImportView } from './ProductImportView';
 export { default as ProductPicker } from './ProductPicker';
 export { getKeywordRules, getPresets, getTradeModules, savePreset } from './libraryService';
 export { getProduct } from './products/productService';
+export { useProductDownload } from './products/useProductSync';
 export { default as OptionDropdowns } from './tradeModules/OptionDropdowns';
 export {
   useCustomPages,

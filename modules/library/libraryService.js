@@ -14,10 +14,14 @@ const moduleGroupsByList = new WeakMap();
 
 /** Items that a user made before joining a team keep their earlier `companyId`. */
 export function createItemQueries(collection, { userId, user }) {
-  const createQuery = (filter) => ({ path: collection, where: [filter, ['deleted', '==', false]] });
+  const createQuery = (...filters) => ({
+    path: collection,
+    where: [...filters, ['deleted', '==', false]],
+  });
   return {
     ownQuery: createQuery(['ownerId', '==', userId]),
-    companyQuery: createQuery(['companyId', '==', user.companyId]),
+    // Without the second filter, each of the user's own items would be read twice.
+    companyQuery: createQuery(['companyId', '==', user.companyId], ['ownerId', '!=', userId]),
   };
 }
 

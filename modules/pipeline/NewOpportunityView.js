@@ -11,6 +11,7 @@ import { useLeaveGuard } from '@hooks/useLeaveGuard';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { OPPORTUNITY_SCHEMA } from '@lib/schemas/opportunity';
 import { useAccount } from '@modules/account';
+import { useProductDownload } from '@modules/library';
 import { createProposal, getDefaultPresets } from '@modules/proposal';
 import { offerOpportunity } from '@modules/team';
 
@@ -32,6 +33,8 @@ const BLANK_VALUES = {
 export default function NewOpportunityView({ isOffer }) {
   const navigation = useNavigation();
   const { user } = useAccount();
+  // A preset's lines take their products' current prices.
+  useProductDownload();
   // The screen stays pressable while it animates away, and a second tap must not save a second copy.
   const [isSaved, setIsSaved] = useState(false);
   const form = useSchemaForm({

@@ -91,8 +91,14 @@ export function createProductCache({ userId, origin, where, cacheKey }, onChange
   runInOrder(readFile);
 
   return {
-    /** Fetches the server's changes, unless the list has those up to the instant `updatedAt`. */
-    refreshThrough: (updatedAt) => runInOrder(() => updatedAt > cursor && fetchChanges()),
+    /**
+     * Fetches the server's changes, unless the list has those up to the instant `updatedAt`.
+     * A list that is not on the device yet is fetched only with `isDownloadRequested`.
+     */
+    refreshThrough(updatedAt, { isDownloadRequested }) {
+      const shouldFetch = () => updatedAt > cursor && (cursor > 0 || isDownloadRequested);
+      return runInOrder(() => shouldFetch() && fetchChanges());
+    },
     /** Runs `task(fetchChanges)`. Other refreshes wait until it has settled. */
     runExclusively: (task) => runInOrder(() => task(fetchChanges)),
     close() {

@@ -9,6 +9,7 @@ const CLOSED_LIST = { cache: null, products: [], isLoading: false };
 export const productStore = createStore(() => ({
   own: CLOSED_LIST,
   team: CLOSED_LIST,
+  isDownloadRequested: false,
   // { title, progress } while a bulk change runs.
   task: null,
 }));

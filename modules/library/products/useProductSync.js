@@ -46,6 +46,7 @@ function useListSync(source) {
 
   const cache = useStore(productStore, (state) => source && state[source.origin].cache);
   const documents = useStoredDocuments(source && { path: 'products', where: source.where });
+  const isDownloadRequested = useStore(productStore, (state) => state.isDownloadRequested);
   const isOnline = useIsOnline();
   const [retryCount, setRetryCount] = useState(0);
 
@@ -53,16 +54,27 @@ function useListSync(source) {
     if (!cache || !isOnline) return undefined;
     let retryTimer;
     const newestUpdatedAt = Math.max(0, ...documents.map(({ updatedAt }) => updatedAt));
-    cache.refreshThrough(newestUpdatedAt).catch((error) => {
+    cache.refreshThrough(newestUpdatedAt, { isDownloadRequested }).catch((error) => {
       console.warn(`Product refresh failed and is retried in ${RETRY_DELAY_MS} ms:`, error);
       retryTimer = setTimeout(() => setRetryCount(retryCount + 1), RETRY_DELAY_MS);
     });
     return () => clearTimeout(retryTimer);
-  }, [cache, documents, isOnline, retryCount]);
+  }, [cache, documents, isDownloadRequested, isOnline, retryCount]);
 }
 
 export function useProductSync() {
   const { ownSource, teamSource } = useProductSources();
   useListSync(ownSource);
   useListSync(teamSource);
+  useEffect(() => () => productStore.setState({ isDownloadRequested: false }), []);
+}
+
+/**
+ * Downloads the lists if the device has no copy. That costs one read for each product, so only
+ * the screens that lead to a use of products ask for it.
+ */
+export function useProductDownload() {
+  useEffect(() => {
+    productStore.setState({ isDownloadRequested: true });
+  }, []);
 }

@@ -8,13 +8,14 @@ import { useAccount } from '@modules/account';
 import { mergeStatuses, useStoredDocuments } from '@services/sync';
 
 import { productStore } from './productStore';
-import { useChangeListener, useProductSources } from './useProductSync';
+import { useChangeListener, useProductDownload, useProductSources } from './useProductSync';
 
 /** Returns { items, status }. Whatever the status, `items` has the products on the device. */
 export function useProducts() {
   const { userId, user } = useAccount();
   const { companyId } = user;
-  const { own, team } = useStore(productStore);
+  useProductDownload();
+  const { own, team, isDownloadRequested } = useStore(productStore);
   const documents = useStoredDocuments({ path: 'products' });
 
   const items = useMemo(() => {
@@ -24,5 +25,6 @@ export function useProducts() {
 
   const { ownSource, teamSource } = useProductSources();
   const status = mergeStatuses([useChangeListener(ownSource), useChangeListener(teamSource)]);
-  return { items, status: own.isLoading || team.isLoading ? 'loading' : status };
+  const isLoading = !isDownloadRequested || own.isLoading || team.isLoading;
+  return { items, status: isLoading ? 'loading' : status };
 }
