@@ -24,7 +24,7 @@ function listBlankGroups(projectTypes, presets) {
 
 /**
  * Returns a working copy, without its proposal, that has a group for each of `presets` and an
- * empty one for each other project type. `context` is { createId, tradeModules, rules }.
+ * empty one for each other project type. `context` is that of edits.js, with the keyword `rules`.
  */
 export function buildInitialScope({ presets, projectTypes = [] }, context) {
   let workingCopy = EMPTY_WORKING_COPY;
@@ -48,12 +48,12 @@ export function listContentDocuments(proposalPath, workingCopy) {
   );
 }
 
-/** Returns a title such as "Kitchen and Bathroom proposal". */
+/** Returns a title such as "Kitchen and Bathroom project". */
 export function buildProposalTitle(groups) {
   const names = groups.map(({ name }) => name).filter((name) => name !== GENERAL_GROUP.name);
-  if (names.length === 0 || names.length > MAX_TITLE_GROUP_COUNT) return 'Remodeling proposal';
+  if (names.length === 0 || names.length > MAX_TITLE_GROUP_COUNT) return 'Remodeling project';
   const subject = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
-  return `${subject} proposal`.slice(0, MAX_NAME_LENGTH);
+  return `${subject} project`.slice(0, MAX_NAME_LENGTH);
 }
 
 /** Returns a number such as "270108-3F9A". It needs no counter, so it can be made offline. */

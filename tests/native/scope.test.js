@@ -20,7 +20,7 @@ test('without a connection, a searched line is added with its section and exclus
   await setConnection(false);
 
   await pressControl('button', 'Add line');
-  fireEvent.changeText(screen.getByLabelText('Search all trades'), 'backsplash');
+  fireEvent.changeText(await screen.findByLabelText('Search all trades'), 'backsplash');
   await userEvent.press(screen.getByText('Tile and Stone – backsplash'));
   await pressControl('button', 'Done');
 

@@ -52,7 +52,7 @@ export default function AddLineDialog({ workingCopy, groupId, section, lineHisto
   const customAction = { label: 'Add custom line', onPress: entry.customForm.submit };
   return (
     <Dialog
-      title={`Add to ${entry.group.name}`}
+      title="Add lines"
       icon="add-circle-outline"
       scroll={false}
       isDirty={entry.customForm.formState.isDirty}

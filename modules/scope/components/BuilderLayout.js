@@ -11,20 +11,20 @@ import { useDraftState, useProposalOpportunity } from '@modules/proposal';
 
 import { BuilderContext } from '../BuilderContext';
 import { useBuilderState } from '../useBuilderState';
-import { useSearchWarmup } from '../useSearchWarmup';
+import { useIndexWarmup } from '../useIndexWarmup';
 import BuilderDialogs from './BuilderDialogs';
 import DraftBanner, { describeDraftState } from './DraftBanner';
 import ProposalMenu from './ProposalMenu';
 import ScopeList from './ScopeList';
 
 export default function BuilderLayout({ workingCopy, sidePane, OpportunityPicker }) {
-  const { proposal, groups, sections, lines, clauses } = workingCopy;
+  const { proposal, groups } = workingCopy;
   const navigation = useNavigation();
   const { opportunity } = useProposalOpportunity(proposal);
   const draftState = useDraftState(proposal.id);
   const { builder, dialog, collapsedGroupIds, listKey } = useBuilderState(proposal.id);
   const visibleGroupIdRef = useRef(null);
-  useSearchWarmup();
+  useIndexWarmup(proposal.id);
 
   function startAddingLine() {
     const group = findById(groups, visibleGroupIdRef.current) ?? groups[0];
@@ -54,10 +54,7 @@ export default function BuilderLayout({ workingCopy, sidePane, OpportunityPicker
       <DraftBanner draftState={draftState} />
       <ScopeList
         key={listKey}
-        groups={groups}
-        sections={sections}
-        lines={lines}
-        clauses={clauses}
+        workingCopy={workingCopy}
         collapsedGroupIds={collapsedGroupIds}
         visibleGroupIdRef={visibleGroupIdRef}
       />

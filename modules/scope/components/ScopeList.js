@@ -1,6 +1,6 @@
 // The whole editable scope as one virtualized list of memoized rows.
 
-import { memo, useCallback, useMemo } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo } from 'react';
 
 import { Button, EmptyState, VirtualList } from '@components/common';
 
@@ -26,8 +26,14 @@ function renderRow({ item: { type, key, ...rowProps } }) {
   return <RowComponent {...rowProps} />;
 }
 
-/** Keeps `visibleGroupIdRef` at the id of the group in the middle of the viewport. */
-function ScopeList({ groups, sections, lines, clauses, collapsedGroupIds, visibleGroupIdRef }) {
+const RowList = memo(function RowList({
+  groups,
+  sections,
+  lines,
+  clauses,
+  collapsedGroupIds,
+  visibleGroupIdRef,
+}) {
   const { openDialog } = useBuilder();
   const rows = useMemo(
     () => buildScopeRows({ groups, sections, lines, clauses }, collapsedGroupIds),
@@ -64,6 +70,13 @@ function ScopeList({ groups, sections, lines, clauses, collapsedGroupIds, visibl
       }
     />
   );
-}
+});
 
-export default memo(ScopeList);
+/** Keeps `visibleGroupIdRef` at the id of the group in the middle of the viewport. */
+export default function ScopeList({ workingCopy, ...listProps }) {
+  // The rows render at low priority, so a tap or keystroke in a dialog never waits for them.
+  const { groups, sections, lines, clauses } = useDeferredValue(workingCopy);
+  return (
+    <RowList groups={groups} sections={sections} lines={lines} clauses={clauses} {...listProps} />
+  );
+}
