@@ -5,6 +5,7 @@ import { env } from 'node:process';
 import { after, before } from 'node:test';
 
 import { createFunctions } from '../../../functions/createFunctions.js';
+import { enforceIndexes } from './indexEnforcement.js';
 import { createMemoryMedia, createPushRecorder } from './services.js';
 import { createSmtpServer } from './smtpServer.js';
 
@@ -31,6 +32,7 @@ export function createCaller(services) {
 export function setUpBackend(serviceOverrides = {}) {
   assert.ok(env.FIRESTORE_EMULATOR_HOST, 'FIRESTORE_EMULATOR_HOST is not set.');
   assert.ok(env.FIREBASE_AUTH_EMULATOR_HOST, 'FIREBASE_AUTH_EMULATOR_HOST is not set.');
+  enforceIndexes();
   const smtp = createSmtpServer();
   const services = { push: createPushRecorder(), media: createMemoryMedia(), ...serviceOverrides };
 

@@ -2,6 +2,8 @@
 
 import { compareInQueryOrder, createDocumentQuery, matchesQuery } from '@services/sync/queries';
 
+import { describeMissingIndex } from '../../support/queryIndexes';
+
 const documentsByPath = new Map();
 const listeners = new Set();
 
@@ -26,7 +28,14 @@ function createSnapshot(path) {
   };
 }
 
+// The app would retry after a thrown error, but a logged one fails the test.
+function reportMissingIndex(target) {
+  const message = describeMissingIndex(target);
+  if (message) console.error(message);
+}
+
 function runQuery(target) {
+  reportMissingIndex(target);
   return [...documentsByPath]
     .map(([path, data]) => ({ location: createDocumentQuery(path), data }))
     .filter(({ location }) => location.path === target.path)
@@ -70,6 +79,8 @@ const writeTarget = ({ path }, fields) => writeServerDocument(path, fields);
 export const firestoreModule = {
   getFirestore: () => ({}),
   serverTimestamp: () => Date.now(),
+  disableNetwork: async () => {},
+  enableNetwork: async () => {},
 
   collection: (database, ...segments) => ({ path: segments.join('/'), where: [] }),
   doc(database, ...segments) {
