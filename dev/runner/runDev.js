@@ -6,7 +6,6 @@ import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { seedOnFirstRun } from '../seed/index.js';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins.js';
 import { createStackConfig, LOOPBACK_HOST } from '../stackConfig.js';
 import { startMetro } from './appServers.js';
@@ -19,6 +18,7 @@ import { runSupervised } from './supervisor.js';
 
 const DATA_DIRECTORY = path.join(DEV_DIRECTORY, '.data');
 const LOG_PATH = path.join(DATA_DIRECTORY, 'emulators.log');
+const SEED_PATH = path.join(DEV_DIRECTORY, 'seed', 'runSeed.js');
 const MIN_PORT = 1024;
 const MAX_PORT = 65000;
 
@@ -42,6 +42,15 @@ function findLanHost() {
     .find(({ family, internal }) => family === 'IPv4' && !internal);
   if (!lanInterface) throw new Error('--lan needs a network interface with an IPv4 address.');
   return lanInterface.address;
+}
+
+async function runSeed(supervisor, stack) {
+  const { exitCode } = supervisor.startProcess(process.execPath, [SEED_PATH], {
+    env: { ...getAdminEnvironment(stack), ...getFunctionsEnvironment(stack) },
+    stdio: 'inherit',
+  });
+  const code = await exitCode;
+  if (code !== 0) throw new Error(`The seed exited with code ${code}.`);
 }
 
 function printSummary(stack) {
@@ -76,8 +85,7 @@ await runSupervised(async (supervisor) => {
     logPath: LOG_PATH,
     exportDirectory: path.join(DATA_DIRECTORY, 'emulators'),
   });
-  Object.assign(process.env, getAdminEnvironment(stack), getFunctionsEnvironment(stack));
-  await seedOnFirstRun();
+  await runSeed(supervisor, stack);
   watchFunctionsSource(supervisor);
   await startMetro(supervisor, { stack, expoArgs: options.clear ? ['--clear'] : [] });
   printSummary(stack);

@@ -12,6 +12,10 @@ import { buildProposalDocument } from '../../lib/document/buildDocument.js';
 import { hashWorkingCopy } from '../../lib/document/draftState.js';
 import { assembleScope, CONTENT_COLLECTIONS } from '../../lib/scope/workingCopy.js';
 
+export function loadLibraryItems(collection, ownerId) {
+  return readCollection({ path: collection, where: [['ownerId', '==', ownerId]] });
+}
+
 export async function loadWorkingCopy(proposalPath) {
   const workingCopy = { proposal: await readDocument(proposalPath) };
   for (const name of CONTENT_COLLECTIONS) {
@@ -36,6 +40,7 @@ export async function captureDraft({ id, ownerId, opportunityId }) {
     attachments: await readCollection({ path: `opportunities/${opportunityId}/attachments` }),
     company,
     sender: user,
+    standardInfo: await loadLibraryItems('standardInfo', ownerId),
     previousVersion: versions[0],
     acceptedVersion: versions.find((version) => version.status === 'accepted'),
     today: getToday(),
