@@ -5,14 +5,12 @@ import { readCollection, readDocument } from '../../functions/shared/documents.j
 import { arrangeUser } from '../support/arrange.js';
 import { expect, test } from '../support/fixtures.js';
 import { listMails, waitForMail } from '../support/inbox.js';
+import { getButton, getField, getHeading, openTab, pressButton } from '../support/locators.js';
 import { pickFiles } from '../support/pickFiles.js';
 import { createRedPng } from '../support/printSamples.js';
 import { signIn } from '../support/signIn.js';
 import { STACK } from '../support/stack.js';
 
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
-const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
-const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 const readCompany = (user) => readDocument(`companies/${user.companyId}`);
 
 async function waitForLink({ email }, subjectPattern) {
@@ -22,13 +20,13 @@ async function waitForLink({ email }, subjectPattern) {
 async function submitSignIn(page, { email, password }) {
   await getField(page, 'E-mail').fill(email);
   await getField(page, 'Password').fill(password);
-  await getButton(page, 'Sign in').click();
+  await pressButton(page, 'Sign in');
 }
 
 async function requestSignInLink(page, user, path = '/') {
   await page.goto(path);
   await getField(page, 'E-mail').fill(user.email);
-  await getButton(page, 'E-mail me a link').click();
+  await pressButton(page, 'E-mail me a link');
   await expect(getHeading(page, 'Check your inbox')).toBeVisible();
   return waitForLink(user, /^Sign in/);
 }
@@ -46,14 +44,14 @@ async function fillSignUp(page) {
 async function renameCompany(page, name) {
   await page.getByRole('button', { name: /^Company profile/ }).click();
   await getField(page, 'Company name').fill(name);
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 }
 
 test('account: signing up with a password opens the pipeline', async ({ page }) => {
   const { email } = await fillSignUp(page);
-  await getButton(page, 'Your role: Contractor').click();
+  await pressButton(page, 'Your role: Contractor');
   await page.getByRole('radio', { name: 'Lead provider' }).click();
-  await getButton(page, 'Create account').click();
+  await pressButton(page, 'Create account');
 
   await expect(getHeading(page, 'Pipeline')).toBeVisible();
   const users = await readCollection({ path: 'users', where: [['email', '==', email]] });
@@ -63,7 +61,7 @@ test('account: signing up with a password opens the pipeline', async ({ page }) 
 test('account: the banner goes once the address is confirmed elsewhere', async ({ page }) => {
   const user = await arrangeUser({ isVerified: false });
   await signIn(page, user, '/settings');
-  await getButton(page, 'Resend').click();
+  await pressButton(page, 'Resend');
   const tokenRefresh = page.waitForResponse(/securetoken/);
 
   await fetch(await waitForLink(user, /^Verify/), { redirect: 'manual' });
@@ -75,19 +73,19 @@ test('account: the banner goes once the address is confirmed elsewhere', async (
 test('account: signing up by link keeps the typed profile', async ({ page }) => {
   const user = await fillSignUp(page);
   await page.getByRole('switch', { name: 'Use an e-mail link instead' }).check();
-  await getButton(page, 'Create account').click();
+  await pressButton(page, 'Create account');
   await expect(getHeading(page, 'Check your inbox')).toBeVisible();
 
   await page.goto(await waitForLink(user, /^Sign in/));
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await expect(getHeading(page, 'Sample Tile')).toBeVisible();
 });
 
 test('account: a sign-up interrupted before its profile resumes on reload', async ({ page }) => {
   await page.route(/createAccount/, (route) => route.abort());
   await fillSignUp(page);
-  await getButton(page, 'Create account').click();
+  await pressButton(page, 'Create account');
   await expect(page.getByRole('alert')).toContainText('can’t be reached');
 
   await page.unrouteAll();
@@ -104,7 +102,7 @@ test('account: a link opened on another device leads to the page first asked for
   const otherPage = await openPage(null, await requestSignInLink(page, user, '/settings/plan'));
 
   await getField(otherPage, 'E-mail').fill(user.email);
-  await getButton(otherPage, 'Sign in').click();
+  await pressButton(otherPage, 'Sign in');
 
   await expect(getHeading(otherPage, 'Free plan')).toBeVisible();
 });
@@ -118,15 +116,15 @@ test('account: a pasted link works once, and then a new one is offered', async (
   const user = await arrangeUser();
   const link = await requestSignInLink(page, user);
   await getField(page, 'Paste your link').fill(` <${link}> `);
-  await getButton(page, 'Sign in').click();
+  await pressButton(page, 'Sign in');
   await expect(getHeading(page, 'Pipeline')).toBeVisible();
 
   const otherPage = await openPage(null, `/sign-in-link${new URL(link).search}`);
   await getField(otherPage, 'E-mail').fill(user.email);
-  await getButton(otherPage, 'Sign in').click();
+  await pressButton(otherPage, 'Sign in');
   await expect(otherPage.getByRole('alert')).toContainText('expired or was already used');
 
-  await getButton(otherPage, 'Send a new link').click();
+  await pressButton(otherPage, 'Send a new link');
   await expect.poll(() => listMails(user.email)).toHaveLength(2);
 });
 
@@ -141,14 +139,14 @@ test('account: a forgotten password can be reset', async ({
   await submitSignIn(page, user);
   await expect(page.getByRole('alert')).toContainText('Wrong e-mail or password.');
 
-  await getButton(page, 'Forgot password?').click();
-  await getButton(page, 'Send reset link').click();
+  await pressButton(page, 'Forgot password?');
+  await pressButton(page, 'Send reset link');
   const resetPage = await openPage(null, await waitForLink(user, /^Reset/));
   await resetPage.getByLabel('New password').fill(user.password);
-  await getButton(resetPage, 'Save').click();
+  await pressButton(resetPage, 'Save');
   await expect(getButton(resetPage, 'Save')).toBeHidden();
 
-  await getButton(page, 'Back to sign in').click();
+  await pressButton(page, 'Back to sign in');
   await submitSignIn(page, user);
   await expect(getHeading(page, 'Pipeline')).toBeVisible();
 });
@@ -158,7 +156,7 @@ test('account: a deep link survives signing in, and Back leads to its parent', a
   await submitSignIn(page, await arrangeUser());
   await expect(page).toHaveTitle('Company profile · Miterline');
 
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await expect(page).toHaveURL('/settings');
 });
@@ -186,7 +184,7 @@ test('account: unsynced work is counted at sign-out and sent at the next sign-in
   await context.setOffline(true);
   await renameCompany(page, 'Renamed Offline');
 
-  await getButton(page, 'Sign out').click();
+  await pressButton(page, 'Sign out');
   await expect(page.getByRole('dialog')).toContainText(/\d changes? ha(s|ve)n’t synced/);
   await getButton(page.getByRole('dialog'), 'Sign out').click();
   await expect(getHeading(page, 'Sign in')).toBeVisible();
@@ -202,10 +200,10 @@ test('account: the next user gets nothing of the one who signed out', async ({ p
   await signIn(page, firstUser, '/settings');
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('First Sample'));
 
-  await getButton(page, 'Sign out').click();
+  await pressButton(page, 'Sign out');
   await submitSignIn(page, secondUser);
   await expect(getHeading(page, 'Pipeline')).toBeVisible();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
 
   await expect(getHeading(page, 'Second Sample')).toBeVisible();
   const storedText = await page.evaluate(() => JSON.stringify(localStorage));
@@ -225,7 +223,7 @@ test('account: the company profile and its logo reach the server', async ({ page
   ]);
   await expect(page.getByRole('img', { name: 'Company logo' })).toBeVisible();
 
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 
   await expect
     .poll(() => readCompany(user))

@@ -8,6 +8,7 @@ import { arrangeAttachment } from '../support/arrangeFiles.js';
 import { readStorageText, recordTraffic } from '../support/browserData.js';
 import { expect, test } from '../support/fixtures.js';
 import { listMails, waitForMail } from '../support/inbox.js';
+import { pressButton } from '../support/locators.js';
 import { createRedPng } from '../support/printSamples.js';
 import { signIn } from '../support/signIn.js';
 import { arrangeAssignedJob, arrangeJob } from '../support/teamScenarios.js';
@@ -16,7 +17,7 @@ const SCOPE_TEXT = 'semi-custom, painted finish';
 const SCOPE_OR_CLIENT_PATTERN = new RegExp(`${SCOPE_TEXT}|Jordan Sample`);
 
 async function sendInvite(page, email, purpose) {
-  await page.getByRole('button', { name: 'Assign', exact: true }).click();
+  await pressButton(page, 'Assign');
   await page.getByLabel('Member e-mail').fill(email);
   await page.getByRole('radio', { name: purpose }).click();
   await page.getByRole('button', { name: 'Send invite' }).click();
@@ -91,8 +92,8 @@ test('team: an unknown address signs up through its invite and lands on the assi
 
   await page.goto((await waitForMail(email)).links[0]);
   await page.getByLabel('E-mail').fill(email);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-  await page.getByLabel('Your name').fill('Gail Novak');
+  await pressButton(page, 'Sign in');
+  await page.getByLabel('Your name').fill('Gail Sample');
   await page.getByLabel('Company name').fill('Sample Pipe and Drain');
   await page.getByRole('button', { name: 'Continue' }).click();
 
@@ -145,7 +146,7 @@ test('team: removing the pricing permission clears the prices and keeps the scop
 
   await chooseAssignmentAction(ownerPage, 'Change permissions');
   await ownerPage.getByRole('checkbox', { name: 'Pricing' }).click();
-  await ownerPage.getByRole('button', { name: 'Save', exact: true }).click();
+  await pressButton(ownerPage, 'Save');
 
   await expect(page.getByText('$25,000.00')).toBeHidden();
   await expect.poll(() => readStorageText(page)).not.toContain('25000.00');

@@ -6,6 +6,7 @@ import { arrangeAttachment, arrangeFile } from '../support/arrangeFiles.js';
 import { expect, test } from '../support/fixtures.js';
 import { waitForMail } from '../support/inbox.js';
 import { buildLibraryDocuments } from '../support/libraryItems.js';
+import { openTab, pressButton } from '../support/locators.js';
 import { findColorBounds } from '../support/pdfPixels.js';
 import { readPdfPages } from '../support/pdfText.js';
 import { pickFiles } from '../support/pickFiles.js';
@@ -17,15 +18,13 @@ import {
 } from '../support/printSamples.js';
 import { signIn } from '../support/signIn.js';
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
 function arrangeLibraryItem(user, collection, fields) {
   return writeDocuments(buildLibraryDocuments(user, collection, [fields]));
 }
 
 async function openPages(page, user, proposal) {
   await signIn(page, user, `/proposals/${proposal.id}/pricing`);
-  await page.getByRole('tab', { name: 'Pages' }).click();
+  await openTab(page, 'Pages');
 }
 
 async function sendPdf(page, proposal) {

@@ -9,9 +9,9 @@ import {
   openLibrary,
   readLibraryItems,
 } from '../support/libraryPage.js';
+import { getButton, openTab, pressButton } from '../support/locators.js';
 import { pickFiles } from '../support/pickFiles.js';
 import { createTextPdf } from '../support/printSamples.js';
-import { pressButton } from '../support/scopeBuilder.js';
 import { signIn } from '../support/signIn.js';
 import { arrangeTeam } from '../support/teamScenarios.js';
 import { PHONE_VIEWPORT, TABLET_VIEWPORT } from '../support/viewports.js';
@@ -55,7 +55,7 @@ test('library: a teammate’s rule is read-only and not in force', async ({ page
   await getRow(page, /^sauna/).click();
 
   await expect(page.getByText('It isn’t added to your proposals.')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeHidden();
+  await expect(getButton(page, 'Save')).toBeHidden();
 });
 
 test('library: a new trade module supplies the lines of a new preset', async ({ page }) => {
@@ -68,7 +68,7 @@ test('library: a new trade module supplies the lines of a new preset', async ({ 
   await pressButton(page, 'Done');
   await pressButton(page, 'Save');
 
-  await page.getByRole('tab', { name: 'Presets' }).click();
+  await openTab(page, 'Presets');
   await pressButton(page, 'New preset');
   await fillFields(page, { Name: 'Home sauna' });
   await chooseOption(page, 'Project type', 'Basement');

@@ -13,8 +13,9 @@ import {
   openLibrary,
   readLibraryItems,
 } from '../support/libraryPage.js';
+import { pressButton } from '../support/locators.js';
 import { pickFiles } from '../support/pickFiles.js';
-import { getScope, openBuilder, pressButton } from '../support/scopeBuilder.js';
+import { getScope, openBuilder } from '../support/scopeBuilder.js';
 import { signIn } from '../support/signIn.js';
 import { arrangeTeam } from '../support/teamScenarios.js';
 import { createWorkbook } from '../support/workbooks.js';

@@ -2,10 +2,10 @@
 
 import { arrangeOpportunity, arrangeProposal, arrangeUser } from '../support/arrange.js';
 import { expect, test } from '../support/fixtures.js';
+import { openTab, pressButton } from '../support/locators.js';
 import { signIn } from '../support/signIn.js';
 import { arrangeAssignedJob, arrangeTeam } from '../support/teamScenarios.js';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getCurrentStage = (page) => page.getByRole('status', { name: 'Current stage' });
 
 /** Signs a lead provider in on `page` and offers a kitchen. Resolves to the contractor. */
@@ -19,7 +19,7 @@ async function offerKitchen(page) {
   await page.getByLabel('Client name').fill('Robin Sample');
   await page.getByLabel('Client e-mail').fill(`client-of-${provider.email}`);
   await page.getByRole('checkbox', { name: 'Kitchen' }).click();
-  await getButton(page, 'Send offer').click();
+  await pressButton(page, 'Send offer');
   await expect(getCurrentStage(page)).toHaveText('Offered');
   return contractor;
 }
@@ -30,16 +30,16 @@ test('acceptance 9: the provider sees an accepted offer become new, then sent', 
 }) => {
   const contractorPage = await openPage(await offerKitchen(page), '/pipeline');
 
-  await getButton(contractorPage, 'Accept').click();
+  await pressButton(contractorPage, 'Accept');
   await expect(getCurrentStage(page)).toHaveText('New');
 
   await contractorPage.getByRole('button', { name: /Robin Sample.*New/ }).click();
-  await getButton(contractorPage, 'New proposal').click();
-  await getButton(contractorPage, 'Create proposal').click();
-  await getButton(contractorPage, 'Pricing').click();
+  await pressButton(contractorPage, 'New proposal');
+  await pressButton(contractorPage, 'Create proposal');
+  await pressButton(contractorPage, 'Pricing');
   await contractorPage.getByRole('textbox', { name: 'Lump sum' }).fill('48500');
-  await getButton(contractorPage, 'Preview').click();
-  await getButton(contractorPage, 'Send').click();
+  await pressButton(contractorPage, 'Preview');
+  await pressButton(contractorPage, 'Send');
 
   await expect(getCurrentStage(page)).toHaveText('Sent');
   const history = page.getByRole('group', { name: 'Stage history' });
@@ -49,13 +49,13 @@ test('acceptance 9: the provider sees an accepted offer become new, then sent', 
 test('team: a declined offer can be made again to someone else', async ({ page, openPage }) => {
   const contractorPage = await openPage(await offerKitchen(page), '/pipeline');
   const { email } = await arrangeUser();
-  await getButton(contractorPage, 'Decline').click();
+  await pressButton(contractorPage, 'Decline');
   await expect(contractorPage.getByText('Offer from Lee Sample')).toBeHidden();
   await expect(getCurrentStage(page)).toHaveText('Declined');
 
-  await getButton(page, 'Offer again').click();
+  await pressButton(page, 'Offer again');
   await page.getByRole('dialog').getByLabel('Contractor’s e-mail').fill(email);
-  await getButton(page, 'Send offer').click();
+  await pressButton(page, 'Send offer');
 
   await expect(page.getByText(`Waiting for an answer from ${email}.`)).toBeVisible();
 });
@@ -64,7 +64,7 @@ test('team: a withdrawn offer leaves the contractor’s Pipeline', async ({ page
   const contractorPage = await openPage(await offerKitchen(page), '/pipeline');
   await expect(contractorPage.getByText('Offer from Lee Sample')).toBeVisible();
 
-  await getButton(page, 'Withdraw offer').click();
+  await pressButton(page, 'Withdraw offer');
 
   await expect(contractorPage.getByText('Offer from Lee Sample')).toBeHidden();
 });
@@ -73,7 +73,7 @@ test('team: Assigned to me opens the assigned proposal', async ({ page }) => {
   const { assignee, proposal } = await arrangeAssignedJob({ dueAt: '2099-03-14' });
   await signIn(page, assignee);
 
-  await page.getByRole('tab', { name: 'Assigned to me' }).click();
+  await openTab(page, 'Assigned to me');
   await page.getByRole('button', { name: /Bid · Due Mar 14, 2099/ }).click();
 
   await expect(page).toHaveURL(`/proposals/${proposal.id}/assigned`);
@@ -84,7 +84,7 @@ test('team: an admin sees a teammate’s card, but not the client’s contact', 
   const { clientEmail } = await arrangeOpportunity(member);
   await signIn(page, owner);
 
-  await page.getByRole('tab', { name: 'Company' }).click();
+  await openTab(page, 'Company');
   await page.getByRole('button', { name: /Jordan Sample/ }).click();
 
   await expect(page.getByText(`Handled by ${member.name}`)).toBeVisible();
@@ -98,7 +98,7 @@ test('team: Messages asks which of several proposals', async ({ page }) => {
   await signIn(page, user, `/opportunities/${opportunity.id}`);
   await expect(page.getByText('Pantry')).toBeVisible();
 
-  await getButton(page, 'Messages').click();
+  await pressButton(page, 'Messages');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /Pantry/ })
@@ -111,8 +111,8 @@ test('team: Assign offers to create a proposal when there is none', async ({ pag
   const user = await arrangeUser({ plan: 'pro' });
   await signIn(page, user, `/opportunities/${(await arrangeOpportunity(user)).id}`);
 
-  await getButton(page, 'Assign a member').click();
-  await getButton(page, 'Create a proposal').click();
+  await pressButton(page, 'Assign a member');
+  await pressButton(page, 'Create a proposal');
 
   await expect(page.getByRole('dialog', { name: 'New proposal' })).toBeVisible();
 });

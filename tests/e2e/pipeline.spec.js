@@ -6,6 +6,7 @@ import { arrangeOpportunity, arrangeProposal, arrangeUser } from '../support/arr
 import { arrangeSentJob, readStage } from '../support/closingScenarios.js';
 import { expect, test } from '../support/fixtures.js';
 import { waitForMail } from '../support/inbox.js';
+import { getButton, pressButton } from '../support/locators.js';
 import { readPdfPages } from '../support/pdfText.js';
 import { signIn } from '../support/signIn.js';
 import { startTapCounter } from '../support/tapCounter.js';
@@ -13,13 +14,11 @@ import { TABLET_VIEWPORT } from '../support/viewports.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-
 /** Arranges 45 opportunities, a day apart: 15 won, and 30 new of which the oldest is Zoë's. */
 async function arrangeLongPipeline() {
   const user = await arrangeUser();
   const buildFields = (index) => ({
-    clientName: index === 44 ? 'Zoë Oldest' : `Client ${index}`,
+    clientName: index === 44 ? 'Zoë Sample' : `Client ${index}`,
     stage: index % 3 === 0 ? 'won' : 'new',
     createdAt: Date.now() - index * DAY_MS,
   });
@@ -50,7 +49,7 @@ test('acceptance 1: a fresh account sees the empty state with a create button', 
   await signIn(page, await arrangeUser());
 
   await expect(page.getByText('No opportunities yet')).toBeVisible();
-  await getButton(page, 'Create your first opportunity').click();
+  await pressButton(page, 'Create your first opportunity');
 
   await expect(page.getByLabel('Client name')).toBeVisible();
 });
@@ -60,8 +59,8 @@ test('acceptance 2: the Kitchen preset prefills demolition, cabinets and counter
 }) => {
   await openNewOpportunity(page);
 
-  await getButton(page, 'New proposal').click();
-  await getButton(page, 'Create proposal').click();
+  await pressButton(page, 'New proposal');
+  await pressButton(page, 'Create proposal');
 
   for (const name of ['Demolition', 'Cabinets', 'Countertop']) {
     await expectAfterScrolling(page, getButton(page, `${name} section actions`));
@@ -79,15 +78,15 @@ test('taps: a kitchen proposal for a new client is sent in at most 15 taps', asy
     await page.keyboard.insertText(text);
   };
 
-  await getButton(page, 'New opportunity').click();
+  await pressButton(page, 'New opportunity');
   await tapAndType('Client name', 'Robin Sample');
   await tapAndType('Client e-mail', clientEmail);
   await page.getByRole('checkbox', { name: 'Kitchen' }).click();
-  await getButton(page, 'Save and start proposal').click();
-  await getButton(page, 'Pricing').click();
+  await pressButton(page, 'Save and start proposal');
+  await pressButton(page, 'Pricing');
   await tapAndType('Lump sum', '48500');
-  await getButton(page, 'Preview').click();
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Preview');
+  await pressButton(page, 'Send');
 
   const mail = await waitForMail(clientEmail);
   const pdfText = (await readPdfPages(mail.attachments[0].content)).join(' ');
@@ -98,7 +97,7 @@ test('taps: a kitchen proposal for a new client is sent in at most 15 taps', asy
 test('pipeline: a client name is required', async ({ page }) => {
   await signIn(page, await arrangeUser(), '/opportunities/new');
 
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
 
   await expect(page.getByText('Client name is required.')).toBeVisible();
 });
@@ -115,24 +114,24 @@ test('pipeline: stage counts cover every page, and a stage filters the list', as
 test('pipeline: scrolling loads the older pages', async ({ page }) => {
   await signIn(page, await arrangeLongPipeline());
 
-  await expectAfterScrolling(page, page.getByText('Zoë Oldest'));
+  await expectAfterScrolling(page, page.getByText('Zoë Sample'));
 });
 
 test('pipeline: search finds the oldest client', async ({ page }) => {
   await signIn(page, await arrangeLongPipeline());
 
-  await page.getByRole('searchbox').fill('old zoe');
+  await page.getByRole('searchbox').fill('sam zoe');
 
-  await expect(page.getByRole('button', { name: /Kitchen/ })).toHaveText([/Zoë Oldest/]);
+  await expect(page.getByRole('button', { name: /Kitchen/ })).toHaveText([/Zoë Sample/]);
 });
 
 test('pipeline: an edit shows after a reload', async ({ page }) => {
   await openNewOpportunity(page);
-  await getButton(page, 'Opportunity actions').click();
-  await getButton(page, 'Edit details').click();
+  await pressButton(page, 'Opportunity actions');
+  await pressButton(page, 'Edit details');
 
   await page.getByLabel('Client phone').fill('503-555-0142');
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await expect(getButton(page, 'Mark won')).toBeVisible();
   await page.reload();
 
@@ -142,10 +141,10 @@ test('pipeline: an edit shows after a reload', async ({ page }) => {
 test('pipeline: a job marked lost can be reopened', async ({ page }) => {
   const { user, proposal } = await arrangeSentJob();
   await signIn(page, user, `/opportunities/${proposal.opportunityId}`);
-  await getButton(page, 'Mark lost').click();
+  await pressButton(page, 'Mark lost');
   await expect.poll(() => readStage(proposal)).toBe('lost');
 
-  await getButton(page, 'Reopen').click();
+  await pressButton(page, 'Reopen');
 
   await expect.poll(() => readStage(proposal)).toBe('sent');
 });
@@ -158,11 +157,11 @@ test('pipeline: deleting takes the proposals along, and Undo restores both', asy
   const page = await openPage(user, '/pipeline', { viewport: TABLET_VIEWPORT });
   const isProposalDeleted = async () => (await readDocument(`proposals/${proposal.id}`)).deleted;
   await page.getByRole('button', { name: /Jordan Sample/ }).click();
-  await getButton(page, 'Opportunity actions').click();
-  await getButton(page, 'Delete opportunity').click();
+  await pressButton(page, 'Opportunity actions');
+  await pressButton(page, 'Delete opportunity');
   await expect.poll(isProposalDeleted).toBe(true);
 
-  await getButton(page, 'Undo').click();
+  await pressButton(page, 'Undo');
 
   await expect(page.getByRole('button', { name: /Jordan Sample/ })).toBeVisible();
   await expect.poll(isProposalDeleted).toBe(false);

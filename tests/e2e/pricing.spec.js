@@ -10,12 +10,10 @@ import {
   writeDocuments,
 } from '../support/arrange.js';
 import { expect, test } from '../support/fixtures.js';
+import { getField, openTab, pressButton } from '../support/locators.js';
 import { signIn } from '../support/signIn.js';
 import { TABLET_VIEWPORT } from '../support/viewports.js';
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
-const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
 const getTotal = (page) => page.getByRole('status', { name: 'Running total' });
 const getLiveLayout = (page) => page.getByRole('region', { name: 'Live layout' });
 

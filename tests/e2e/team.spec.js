@@ -2,6 +2,7 @@
 
 import { arrangeUser } from '../support/arrange.js';
 import { expect, test } from '../support/fixtures.js';
+import { pressButton } from '../support/locators.js';
 import { signIn } from '../support/signIn.js';
 import { arrangeTeam } from '../support/teamScenarios.js';
 
@@ -10,8 +11,8 @@ test('team: an invitee accepts, and on leaving returns to their own company', as
   openPage,
 }) => {
   const [owner, invitee] = await Promise.all([
-    arrangeUser({ name: 'Dana Whitfield', plan: 'pro' }),
-    arrangeUser({ name: 'Priya Raman', company: { name: 'Sample Take-Offs' } }),
+    arrangeUser({ name: 'Dana Sample', plan: 'pro' }),
+    arrangeUser({ name: 'Priya Sample', company: { name: 'Sample Take-Offs' } }),
   ]);
   const ownerPage = await openPage(owner, '/team');
   await signIn(page, invitee, '/team');
@@ -20,13 +21,13 @@ test('team: an invitee accepts, and on leaving returns to their own company', as
   await ownerPage.getByRole('button', { name: 'Send invitation' }).click();
 
   await page.getByRole('button', { name: 'Accept' }).click();
-  await expect(ownerPage.getByText('Priya Raman')).toBeVisible();
+  await expect(ownerPage.getByText('Priya Sample')).toBeVisible();
 
   await page.getByRole('button', { name: 'Leave team' }).click();
-  await page.getByRole('button', { name: 'Leave', exact: true }).click();
+  await pressButton(page, 'Leave');
   await expect(page.getByText('Sample Take-Offs')).toBeVisible();
   await expect(page.getByText('It’s just you so far')).toBeVisible();
-  await expect(ownerPage.getByText('Priya Raman')).toBeHidden();
+  await expect(ownerPage.getByText('Priya Sample')).toBeHidden();
 });
 
 test('team: a member’s open app follows being made admin and being removed', async ({
@@ -36,9 +37,9 @@ test('team: a member’s open app follows being made admin and being removed', a
   const { owner, member } = await arrangeTeam();
   const ownerPage = await openPage(owner, '/team');
   await signIn(page, member, '/team');
-  await expect(page.getByText('Dana Whitfield')).toBeVisible();
+  await expect(page.getByText('Dana Sample')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Invite a teammate' })).toBeHidden();
-  const actionsButton = ownerPage.getByRole('button', { name: 'Actions for Priya Raman' });
+  const actionsButton = ownerPage.getByRole('button', { name: 'Actions for Priya Sample' });
 
   await actionsButton.click();
   await ownerPage.getByRole('button', { name: 'Make admin' }).click();
@@ -46,7 +47,7 @@ test('team: a member’s open app follows being made admin and being removed', a
 
   await actionsButton.click();
   await ownerPage.getByRole('button', { name: 'Remove from team' }).click();
-  await ownerPage.getByRole('button', { name: 'Remove', exact: true }).click();
+  await pressButton(ownerPage, 'Remove');
   await expect(page.getByText('Sample Take-Offs')).toBeVisible();
-  await expect(page.getByText('Dana Whitfield')).toBeHidden();
+  await expect(page.getByText('Dana Sample')).toBeHidden();
 });

@@ -55,7 +55,7 @@ test('assigning several people gives each the proposal, the card and a grant', a
 
 test('a bidder’s mail, push and assignment say nothing of a rival', async () => {
   const { owner, assignee, proposal } = await arrangeJob();
-  const rival = await arrangeUser({ name: 'Gail Novak' });
+  const rival = await arrangeUser({ name: 'Gail Sample' });
   await arrangeAssignment(owner, proposal, rival, { bid: { amount: '987.65' } });
 
   await assignProposal(owner, proposal, [rival, assignee]);
@@ -64,7 +64,7 @@ test('a bidder’s mail, push and assignment say nothing of a rival', async () =
   const [payload] = push.listPayloads(assignee.userId);
   const received = [headerLines, text, html, payload, await readAssignment(proposal, assignee)];
   assert.equal(payload.path, `/proposals/${proposal.id}/assigned`);
-  assert.doesNotMatch(JSON.stringify(received), new RegExp(`${rival.email}|Novak|987\\.65`));
+  assert.doesNotMatch(JSON.stringify(received), new RegExp(`${rival.email}|Gail|987\\.65`));
 });
 
 test('a bidder has a private thread, and anyone else the team’s', async () => {

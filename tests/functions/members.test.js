@@ -162,8 +162,10 @@ for (const [action, callerRole] of [
 test('a member’s new name is copied to the team’s list', async () => {
   const { member, companyId } = await arrangeTeam();
 
-  await handleUserUpdate(await createUpdateEvent(`users/${member.userId}`, { name: 'Priya Shah' }));
+  await handleUserUpdate(
+    await createUpdateEvent(`users/${member.userId}`, { name: 'Priya Example' }),
+  );
 
   const { name } = await readDocument(`companies/${companyId}/members/${member.userId}`);
-  assert.equal(name, 'Priya Shah');
+  assert.equal(name, 'Priya Example');
 });

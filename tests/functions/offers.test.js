@@ -13,8 +13,8 @@ const { updateOffer } = createTeamRequests(call);
 
 async function arrangeLead() {
   const [referrer, contractor] = await Promise.all([
-    arrangeUser({ name: 'Lena Brooks' }),
-    arrangeUser({ name: 'Dana Whitfield' }),
+    arrangeUser({ name: 'Lena Sample' }),
+    arrangeUser({ name: 'Dana Sample' }),
   ]);
   const { id: opportunityId } = await arrangeOpportunity(referrer, { notes: 'Side gate' });
   const path = `opportunities/${opportunityId}`;
@@ -48,7 +48,7 @@ test('a repeated offer mails and pushes once', async () => {
   await updateOffer(referrer, 'offer', input);
 
   const subjects = smtp.listMails(contractor.email).map(({ subject }) => subject);
-  assert.deepEqual(subjects, ['Lena Brooks offered you a job']);
+  assert.deepEqual(subjects, ['Lena Sample offered you a job']);
   assert.equal(push.listPayloads(contractor.userId).length, 1);
 });
 
@@ -75,8 +75,8 @@ test('an offer that is repeated after its acceptance changes nothing', async () 
 });
 
 for (const [action, expectedStage, expectedTitle] of [
-  ['accept', 'new', 'Dana Whitfield accepted your offer'],
-  ['decline', 'declined', 'Dana Whitfield declined your offer'],
+  ['accept', 'new', 'Dana Sample accepted your offer'],
+  ['decline', 'declined', 'Dana Sample declined your offer'],
 ]) {
   test(`a repeated ${action} is recorded and pushed once`, async () => {
     const { referrer, contractor, opportunityId, path } = await arrangeOffer();

@@ -25,7 +25,7 @@ test('accepting tells the owner the assignee’s name', async () => {
   await updateAssignment(assignee, 'accept', target);
 
   const { status, assigneeName } = await readAssignment(proposal, assignee);
-  assert.deepEqual([status, assigneeName], ['accepted', 'Tom Okafor']);
+  assert.deepEqual([status, assigneeName], ['accepted', 'Tom Sample']);
 });
 
 test('a repeated acceptance does not undo a submission', async () => {
@@ -78,7 +78,7 @@ test('a repeated submission pushes to the owner once, and never to a rival', asy
   await submitBid(job, BID, { requestId: 'request' });
 
   const titles = push.listPayloads(job.owner.userId).map(({ title }) => title);
-  assert.deepEqual(titles, ['Tom Okafor submitted a bid']);
+  assert.deepEqual(titles, ['Tom Sample submitted a bid']);
   assert.deepEqual(push.listPayloads(rival.userId), []);
 });
 

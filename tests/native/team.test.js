@@ -10,8 +10,8 @@ import { writeServerDocument } from './support/fakeFirestore';
 
 const SCOPE_PATTERN = /semi-custom, painted finish/;
 
-const { user: owner } = buildUser({ name: 'Dana Whitfield' });
-const { user: assignee } = buildUser({ name: 'Tom Okafor' });
+const { user: owner } = buildUser({ name: 'Dana Sample' });
+const { user: assignee } = buildUser({ name: 'Tom Sample' });
 const { proposal, documents } = buildProposal(owner);
 const assignmentPath = `proposals/${proposal.id}/assignments/${assignee.userId}`;
 
@@ -88,7 +88,7 @@ test('the Assign sheet warns before a new purpose deletes a bid', async () => {
   fireEvent.changeText(await screen.findByLabelText('Member e-mail'), assignee.email);
   fireEvent.press(screen.getByRole('radio', { name: 'Consult' }));
 
-  expect(await screen.findByText('Tom Okafor has submitted a bid')).toBeOnTheScreen();
+  expect(await screen.findByText('Tom Sample has submitted a bid')).toBeOnTheScreen();
 });
 
 test('Assign opens the upsell on the free plan', async () => {

@@ -1,15 +1,5 @@
-// Builds sample library documents.
+// Sample library documents.
 
-import { randomUUID } from 'node:crypto';
+export { buildLibraryDocuments } from '../../dev/seed/libraryBuilder.js';
 
 export const SAMPLE_PRODUCT = { name: 'Bar faucet', sku: 'BF-1', unit: 'EA', unitPrice: '129.00' };
-
-/** Returns { [path]: fields } with one document of `user` for each entry of `items`. */
-export function buildLibraryDocuments({ userId, companyId }, collection, items) {
-  return Object.fromEntries(
-    items.map(({ id = randomUUID(), ...fields }) => [
-      `${collection}/${id}`,
-      { ownerId: userId, companyId, updatedAt: Date.now(), ...fields },
-    ]),
-  );
-}

@@ -3,6 +3,7 @@
 import { readCollection } from '../../functions/shared/documents.js';
 import { arrangeUser, writeDocuments } from './arrange.js';
 import { buildLibraryDocuments } from './libraryItems.js';
+import { getField } from './locators.js';
 import { signIn } from './signIn.js';
 
 export function arrangeLibraryItems(user, collection, items) {
@@ -32,7 +33,7 @@ export const getRow = (page, name) => page.getByRole('button', { name });
 
 export async function fillFields(parent, valuesByLabel) {
   for (const [name, value] of Object.entries(valuesByLabel)) {
-    await parent.getByRole('textbox', { name, exact: true }).fill(value);
+    await getField(parent, name).fill(value);
   }
 }
 

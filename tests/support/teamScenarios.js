@@ -13,8 +13,8 @@ import {
 
 export async function arrangeJob() {
   const [owner, assignee] = await Promise.all([
-    arrangeUser({ name: 'Dana Whitfield', plan: 'pro' }),
-    arrangeUser({ name: 'Tom Okafor' }),
+    arrangeUser({ name: 'Dana Sample', plan: 'pro' }),
+    arrangeUser({ name: 'Tom Sample' }),
   ]);
   const proposal = await arrangeProposal(owner);
   const target = { proposalId: proposal.id, assignmentId: assignee.userId };
@@ -35,8 +35,8 @@ export function readAssignment(proposal, { userId }) {
 /** Takes the options of arrangeMember. `memberBeforeJoining` has the member's own `companyId`. */
 export async function arrangeTeam(options) {
   const [owner, memberBeforeJoining] = await Promise.all([
-    arrangeUser({ name: 'Dana Whitfield', plan: 'pro' }),
-    arrangeUser({ name: 'Priya Raman', company: { name: 'Sample Take-Offs' } }),
+    arrangeUser({ name: 'Dana Sample', plan: 'pro' }),
+    arrangeUser({ name: 'Priya Sample', company: { name: 'Sample Take-Offs' } }),
   ]);
   const member = await arrangeMember(owner, memberBeforeJoining, options);
   return { owner, member, memberBeforeJoining, companyId: owner.companyId };

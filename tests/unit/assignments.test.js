@@ -55,7 +55,7 @@ for (const text of [
   'tom@example.com, gail@example.com, ',
   ' TOM@example.com gail@example.com;tom@example.com',
   'mailto:tom@example.com\r\ngail@example.com',
-  '"Okafor, Tom" <tom@example.com>; Gail Novak <gail@example.com>',
+  '"Sample, Tom" <tom@example.com>; Gail Sample <gail@example.com>',
   'tom@example.com Gail <gail@example.com>',
 ]) {
   test(`${JSON.stringify(text)} gives two addresses`, () => {

@@ -19,7 +19,7 @@ const getNoon = (month, day, year = 2027) => new Date(year, month - 1, day, 12).
 
 describe('client search', () => {
   const searchTokens = buildSearchTokens({
-    clientName: 'Siobhán O’Brien-Nguyễn 王小明',
+    clientName: 'Siobhán O’Sample-Mẫu 示例',
     address: '4120 Rhododendronstrasse, Apt. 2',
   });
   const isMatch = (text) => matchesSearchTokens({ searchTokens }, parseSearchTokens(text));
@@ -27,18 +27,18 @@ describe('client search', () => {
   for (const text of [
     'sio',
     ' SIOBHAN ',
-    "o'brien",
-    'obri',
-    'brien',
-    'nguyen sio',
-    '王',
+    "o'sample",
+    'osam',
+    'sample',
+    'mau sio',
+    '示',
     '4120',
     'rhododendronstrasse',
   ]) {
     test(`finds the client by "${text}"`, () => assert.equal(isMatch(text), true));
   }
 
-  test('needs every word to match', () => assert.equal(isMatch('siobhan smith'), false));
+  test('needs every word to match', () => assert.equal(isMatch('siobhan example'), false));
 });
 
 describe('follow-ups', () => {

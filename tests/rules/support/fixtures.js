@@ -32,14 +32,14 @@ const LIBRARY_FIELDS = { ownerId: 'owner', companyId: 'acme', updatedAt: PAST_IN
 const PRODUCT = { ...LIBRARY_FIELDS, name: 'Faucet', sku: 'F-1', unit: 'EA', unitPrice: '99.50' };
 const ATTACHMENT = { file: FILE, uploadedBy: 'owner', createdAt: PAST_INSTANT };
 const CONTACT = { clientEmail: 'dana@example.com', clientPhone: '555-0100', notes: 'Side gate' };
-const MESSAGE = { authorId: 'owner', authorName: 'Olive', body: 'Hello', attachment: null };
+const MESSAGE = { authorId: 'owner', authorName: 'Olive Sample', body: 'Hello', attachment: null };
 
 /** For each path, the fields that a client would send to create the document. */
 export const CLIENT_FIELDS = {
-  'users/owner': { name: 'Olive' },
+  'users/owner': { name: 'Olive Sample' },
   'users/owner/state/recentLines': { value: [] },
   'users/owner/invitations/other': { companyName: 'Other Builders' },
-  'companies/acme': { name: 'Acme Remodeling', taxRatePct: '8' },
+  'companies/acme': { name: 'Sample Remodeling', taxRatePct: '8' },
   'companies/acme/members/teammate': { admin: false },
   'companies/acme/usage/2027-01': { sendCount: 3 },
   'products/private': PRODUCT,
@@ -53,7 +53,7 @@ export const CLIENT_FIELDS = {
     ownerId: 'owner',
     ownerCompanyId: 'acme',
     createdBy: 'owner',
-    clientName: 'Dana',
+    clientName: 'Dana Sample',
     stage: 'new',
     createdAt: PAST_INSTANT,
   },
