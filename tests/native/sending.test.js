@@ -3,7 +3,6 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -26,9 +25,7 @@ const LINK_URL = 'https://proposals.example.com/token';
 async function printTwoPages() {
   const pdf = await PDFDocument.create();
   ['Scope', 'Footer'].forEach((text) => pdf.addPage().drawText(text));
-  const file = new File(Paths.cache, `${crypto.randomUUID()}.pdf`);
-  file.write(await pdf.save());
-  return { uri: file.uri, numberOfPages: 2 };
+  return { uri: 'file:///Print/sample.pdf', base64: await pdf.saveAsBase64(), numberOfPages: 2 };
 }
 
 beforeEach(() => printToFileAsync.mockReset().mockImplementation(printTwoPages));
@@ -95,6 +92,7 @@ test('the PDF is printed once on the phone, on US Letter, for both the preview a
         height: 792,
         margins: PAGE_MARGINS,
         textZoom: 100,
+        base64: true,
       },
     ],
   ]);

@@ -10,8 +10,12 @@ const FULL_PAGE_HEIGHT_PX =
   Math.floor((PAGE_SIZE.height - top - bottom) / MAX_POINTS_PER_PIXEL) - 2;
 const FOOTER_HEIGHT_PX = Math.floor(FOOTER_HEIGHT / MAX_POINTS_PER_PIXEL);
 
+// Only iOS supports -webkit-touch-callout. It takes its margins from the print options, and since
+// iOS 18.2 would subtract those of @page from the remaining area again.
 export const PRINT_STYLES = `
-@page { size: ${PAGE_SIZE.width}pt ${PAGE_SIZE.height}pt; margin: ${top}pt ${right}pt ${bottom}pt ${left}pt; }
+@supports not (-webkit-touch-callout: none) {
+  @page { size: ${PAGE_SIZE.width}pt ${PAGE_SIZE.height}pt; margin: ${top}pt ${right}pt ${bottom}pt ${left}pt; }
+}
 html { font-size: 12.5px; text-rendering: geometricPrecision; -webkit-text-size-adjust: 100%; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { padding: 0 1px; }
 .page-signature { break-before: avoid; }
