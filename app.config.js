@@ -30,9 +30,19 @@ export function createAppConfig(assetsDirectory) {
       supportsTablet: true,
       associatedDomains: linkTargets.map(({ host }) => `applinks:${host}`),
       config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        // Save Image and Save Video in the share sheet need it.
+        NSPhotoLibraryAddUsageDescription:
+          'Miterline saves a job’s photo or video to your library when you ask.',
+      },
     },
     android: {
       package: APP_ID,
+      // A backup would copy the session and the outbox, and a restore would replay that outbox.
+      allowBackup: false,
+      // Expo's template requests it for a development overlay.
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      googleServicesFile: process.env.GOOGLE_SERVICES_JSON || undefined,
       adaptiveIcon: {
         foregroundImage: `${assetsDirectory}/adaptive-icon.png`,
         backgroundColor: NAVY,
@@ -57,7 +67,14 @@ export function createAppConfig(assetsDirectory) {
           photosPermission: 'Miterline adds the photos you choose to a job, or as your logo.',
         },
       ],
-      ['expo-notifications', { color: NAVY }],
+      [
+        'expo-notifications',
+        {
+          color: NAVY,
+          defaultChannel: 'default',
+          icon: `${assetsDirectory}/notification-icon.png`,
+        },
+      ],
       'expo-sharing',
       [
         'expo-splash-screen',
