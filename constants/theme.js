@@ -76,6 +76,9 @@ export const TYPOGRAPHY = {
   input: { fontFamily: FONTS.regular, fontSize: 16, color: COLORS.heading },
 };
 
+/** iOS scales text up to 3.6 times, at which a header and a footer alone fill a phone. */
+export const MAX_FONT_SCALE = 2;
+
 export const SIZES = {
   touchTarget: 44,
   control: 48,

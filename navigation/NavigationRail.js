@@ -34,7 +34,7 @@ export default function NavigationRail({ selectedName, onSelect }) {
   return (
     <View
       role="navigation"
-      style={[styles.rail, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      style={[styles.rail, { borderTopWidth: insets.top, paddingBottom: insets.bottom }]}
     >
       <Row gap="xs" style={styles.brand}>
         <BrandMark size={36} />
@@ -65,7 +65,13 @@ export default function NavigationRail({ selectedName, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  rail: { width: SIZES.rail, paddingHorizontal: SPACING.sm, backgroundColor: COLORS.rail },
+  rail: {
+    width: SIZES.rail,
+    paddingHorizontal: SPACING.sm,
+    // The top border lies under the status bar, whose dark text is unreadable on navy.
+    borderTopColor: COLORS.surface,
+    backgroundColor: COLORS.rail,
+  },
   brand: { minHeight: SIZES.header, paddingHorizontal: SPACING.sm },
   items: { flex: 1, gap: SPACING.xs, paddingTop: SPACING.lg },
   item: {

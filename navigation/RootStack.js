@@ -54,8 +54,13 @@ export default function RootStack({ status }) {
       screenLayout={renderScreenBoundary}
       screenOptions={SCREEN_OPTIONS}
     >
-      {ROUTES_BY_STATUS[status].map(({ name, component, title }) => (
-        <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+      {ROUTES_BY_STATUS[status].map(({ name, component, title, options }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ title, ...options }}
+        />
       ))}
     </Stack.Navigator>
   );

@@ -146,6 +146,8 @@ export const DETAIL_ROUTES = [
     component: SigningScreen,
     path: 'proposals/:proposalId/versions/:version/sign',
     title: 'Sign',
+    // On iOS, a signature that starts near the left edge would otherwise swipe the screen away.
+    options: { gestureEnabled: false },
   },
   {
     name: ROUTES.PRODUCT_IMPORT,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BANNER_TONES, RADII, SPACING } from '@constants/theme';
 
+import Announcement from './Announcement';
 import Button from './Button';
 import Icon from './Icon';
 import Text from './Text';
@@ -33,6 +34,7 @@ export default function Banner({ tone = 'info', icon, title, message, action, st
         {Boolean(message) && <Text style={[styles.message, { color: text }]}>{message}</Text>}
         {children}
       </View>
+      {tone === 'danger' && <Announcement text={[title, message].filter(Boolean).join('. ')} />}
       {action && <Button variant="secondary" isCompact style={styles.action} {...action} />}
     </View>
   );

@@ -5,15 +5,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SIZES, SPACING } from '@constants/theme';
 
+import Announcement from './Announcement';
 import Banner from './Banner';
 import { SubmitContext } from './contexts';
-import DialogBody from './DialogBody';
 import DialogFooter from './DialogFooter';
 import DialogFrame from './DialogFrame';
+import DialogScrollView from './DialogScrollView';
 import HeaderTitle from './HeaderTitle';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import Text from './Text';
+
+const DISCARD_QUESTION = 'Discard your changes?';
 
 /**
  * Actions are Button props, and Enter in a field presses `primaryAction`. With `scroll={false}`
@@ -50,7 +53,9 @@ export default function Dialog({
 
       <SubmitContext value={canSubmit ? primaryAction.onPress : null}>
         {scroll ? (
-          <DialogBody>{children}</DialogBody>
+          <DialogScrollView tabIndex={0} contentContainerStyle={styles.scrollingBody}>
+            {children}
+          </DialogScrollView>
         ) : (
           <View style={styles.fixedBody}>{children}</View>
         )}
@@ -63,8 +68,9 @@ export default function Dialog({
           primaryAction={{ label: 'Keep editing', onPress: () => setIsConfirmingClose(false) }}
         >
           <Text role="alert" variant="strong">
-            Discard your changes?
+            {DISCARD_QUESTION}
           </Text>
+          <Announcement text={DISCARD_QUESTION} />
         </DialogFooter>
       ) : (
         <DialogFooter primaryAction={primaryAction} secondaryAction={secondaryAction}>
@@ -89,6 +95,7 @@ const styles = StyleSheet.create({
   },
   headerWithBack: { gap: 0, paddingLeft: SPACING.xs },
   titles: { flex: 1, paddingVertical: SPACING.sm },
+  scrollingBody: { gap: SPACING.lg, padding: SPACING.lg },
   fixedBody: { flex: 1 },
   error: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
 });

@@ -1,29 +1,22 @@
 // The modal around a dialog: centred when wide, a sheet on a phone, and clear of the keyboard.
 
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '@constants/theme';
 import { useIsWide } from '@hooks/useIsWide';
 
 import { KeyboardAvoidingView } from './keyboardViews';
+import ModalWindow from './ModalWindow';
 import SlideInView from './SlideInView';
 import ToastHost from './ToastHost';
 
-// The Modal itself is not animated: iOS cannot present anything while one is being dismissed.
 export default function DialogFrame({ label, isTall, onRequestClose, children }) {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onRequestClose}
-    >
+    <ModalWindow transparent label={label} onRequestClose={onRequestClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -52,7 +45,7 @@ export default function DialogFrame({ label, isTall, onRequestClose, children })
       </KeyboardAvoidingView>
       {/* At the bottom, a toast would cover the fields of a short sheet. */}
       <ToastHost position={isTall ? 'bottom' : 'top'} />
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@constants/theme';
 
+import Announcement from './Announcement';
 import Text from './Text';
 
 export default function FieldFrame({ label, isLabelHidden, hint, error, style, children }) {
@@ -16,6 +17,7 @@ export default function FieldFrame({ label, isLabelHidden, hint, error, style, c
           {error}
         </Text>
       )}
+      {Boolean(error) && <Announcement text={error} />}
       {!error && Boolean(hint) && <Text variant="caption">{hint}</Text>}
     </View>
   );

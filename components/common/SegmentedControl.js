@@ -1,7 +1,7 @@
 // The platform's segmented control, as a choice of one among `options`, each { value, label }.
 
 import NativeSegmentedControl from '@react-native-segmented-control/segmented-control';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { COLORS, FONTS, RADII, SIZES } from '@constants/theme';
 import { playSelectionHaptic } from '@utils/haptics';
@@ -9,10 +9,13 @@ import { playSelectionHaptic } from '@utils/haptics';
 // More segments than this fit a 360-point screen only in the smaller font.
 const MAX_LARGE_FONT_SEGMENT_COUNT = 3;
 
+// The iOS control finds a font only by its PostScript name, and without one drops the color too.
+const FONT_FAMILY = Platform.select({ ios: 'Inter-Medium', default: FONTS.medium });
+
 export default function SegmentedControl({ label, options, value, onChange, disabled, style }) {
   const labels = options.map((option) => option.label);
   const fontSize = options.length > MAX_LARGE_FONT_SEGMENT_COUNT ? 12 : 14;
-  const font = { fontFamily: FONTS.medium, fontWeight: 'normal', fontSize };
+  const font = { fontFamily: FONT_FAMILY, fontWeight: 'normal', fontSize };
 
   function handleChange({ nativeEvent }) {
     playSelectionHaptic();

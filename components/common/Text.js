@@ -2,11 +2,12 @@
 
 import { Text as NativeText, StyleSheet } from 'react-native';
 
-import { COLORS, TYPOGRAPHY } from '@constants/theme';
+import { COLORS, MAX_FONT_SCALE, TYPOGRAPHY } from '@constants/theme';
 
 export default function Text({ variant = 'body', color, align, isTabular, style, ...textProps }) {
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         styles[variant],
         color && { color: COLORS[color] },

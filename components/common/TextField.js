@@ -1,12 +1,13 @@
 // A labelled text input. Props that it does not name go to TextInput.
 
 import { use, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { COLORS, SPACING, TYPOGRAPHY } from '@constants/theme';
+import { COLORS, MAX_FONT_SCALE, SPACING, TYPOGRAPHY } from '@constants/theme';
 
 import { SubmitContext } from './contexts';
 import FieldFrame from './FieldFrame';
+import FieldInput from './FieldInput';
 import { fieldStyles } from './fieldStyles';
 import Icon from './Icon';
 import Text from './Text';
@@ -73,9 +74,10 @@ export default function TextField({
       >
         {icon && <Icon name={icon} size={18} color="muted" />}
         {Boolean(prefix) && <Text color="secondary">{prefix}</Text>}
-        <TextInput
+        <FieldInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={COLORS.muted}
           onChangeText={onChange}
           onFocus={handleFocus}

@@ -7,6 +7,7 @@ import Toast from 'react-native-toast-message';
 
 import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '@constants/theme';
 
+import { useKeyboardHeight } from './keyboardViews';
 import Text from './Text';
 import { hideToast, presentActiveToast } from './toasts';
 import Touchable from './Touchable';
@@ -43,6 +44,8 @@ const TOAST_CONFIG = { card: ({ isVisible, props }) => isVisible && <ToastCard {
 
 export default function ToastHost({ position = 'bottom' }) {
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS, but an edge-to-edge Android window needs it too.
+  const keyboardHeight = useKeyboardHeight();
   // A toast shown in a dialog moves to the host below when that dialog closes.
   useEffect(() => presentActiveToast, []);
 
@@ -53,8 +56,11 @@ export default function ToastHost({ position = 'bottom' }) {
       position={position}
       swipeable={false}
       topOffset={insets.top + SIZES.header + SPACING.xs}
-      bottomOffset={insets.bottom + FOOTER_AND_TABS_CLEARANCE}
-      keyboardOffset={FOOTER_CLEARANCE}
+      bottomOffset={Math.max(
+        insets.bottom + FOOTER_AND_TABS_CLEARANCE,
+        keyboardHeight + FOOTER_CLEARANCE,
+      )}
+      avoidKeyboard={false}
     />
   );
 }

@@ -9,7 +9,8 @@ const TRACK_COLORS = { false: COLORS.borderStrong, true: COLORS.accent };
 export default function Toggle({ label, value, onChange, disabled }) {
   return (
     <Switch
-      aria-label={label}
+      // Unlike View, Switch does not translate `aria-label` on phones.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       disabled={disabled}

@@ -7,3 +7,7 @@ export {
   View as KeyboardAvoidingView,
   View as KeyboardStickyView,
 } from 'react-native';
+
+export function useKeyboardHeight() {
+  return 0;
+}

@@ -52,6 +52,11 @@ jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(() => ({})), VideoView:
 jest.mock('expo/dom/internal', () => ({ WebView: 'DomWebView' }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
+// Jest's Modal has no native dismissal to wait for. modalQueue.test.js covers the iOS queue.
+jest.mock('@components/common/useModalQueue', () => ({
+  useModalQueue: () => ({ canPresent: true }),
+}));
+
 // This library takes a global Buffer to mean that TextDecoder is Node's. A phone has no Buffer.
 jest.mock('@exodus/bytes/encoding-lite.js', () => {
   const { Buffer: nodeBuffer } = globalThis;

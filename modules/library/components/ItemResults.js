@@ -1,7 +1,7 @@
 // The virtualized rows that match a search, or the reason why there are none.
 
 import { memo, useEffect, useRef } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 
 import { Divider, EmptyState, QueryState } from '@components/common';
 
@@ -60,6 +60,8 @@ function ItemResults({ tab, items, query, status, selectedId, emptyAction, onSel
       }
       ListFooterComponent={items.length > 0 ? Divider : null}
       keyboardShouldPersistTaps="handled"
+      // Not `keyboardDismissMode`, which in a browser also reacts to the scroll reset above.
+      onScrollBeginDrag={Keyboard.dismiss}
       windowSize={3}
       contentContainerStyle={styles.content}
     />

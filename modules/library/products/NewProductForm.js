@@ -1,8 +1,8 @@
 // Creates a product from inside the product picker.
 
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, Row, SubmitContext } from '@components/common';
+import { Button, DialogScrollView, Row, SubmitContext } from '@components/common';
 import { SPACING } from '@constants/theme';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { PRODUCT_SCHEMA } from '@lib/schemas/library';
@@ -18,7 +18,7 @@ export default function NewProductForm({ initialName, onCreate, onCancel }) {
   });
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <DialogScrollView contentContainerStyle={styles.content}>
       <SubmitContext value={form.submit}>
         <ProductFields form={form} />
       </SubmitContext>
@@ -26,7 +26,7 @@ export default function NewProductForm({ initialName, onCreate, onCancel }) {
         <Button label="Cancel" variant="secondary" onPress={onCancel} />
         <Button label="Save and use" onPress={form.submit} />
       </Row>
-    </ScrollView>
+    </DialogScrollView>
   );
 }
 

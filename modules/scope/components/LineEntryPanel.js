@@ -1,9 +1,9 @@
 // The body of the add-line dialog: the target group, and a tab for each way to add a line.
 
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Dropdown, FormField, TopTabs } from '@components/common';
+import { DialogScrollView, Dropdown, FormField, TopTabs } from '@components/common';
 import { SPACING } from '@constants/theme';
 import { OptionDropdowns } from '@modules/library';
 
@@ -24,7 +24,7 @@ function TradeForm({ entry }) {
     entry.setOpenLineId(entry.addCatalogLine({ module, item, option }));
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
+    <DialogScrollView contentContainerStyle={styles.form}>
       <Dropdown
         label="Trade"
         options={entry.modules.map(convertToOption)}
@@ -46,7 +46,7 @@ function TradeForm({ entry }) {
           autoFocus
         />
       )}
-    </ScrollView>
+    </DialogScrollView>
   );
 }
 

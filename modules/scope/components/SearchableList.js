@@ -2,7 +2,7 @@
 
 import { SectionList, StyleSheet } from 'react-native';
 
-import { Divider, SearchField, Text } from '@components/common';
+import { Divider, renderDialogScrollView, SearchField, Text } from '@components/common';
 import { COLORS, SPACING } from '@constants/theme';
 
 function renderSectionHeader({ section }) {
@@ -25,7 +25,7 @@ export default function SearchableList({ searchProps, sections, ...listProps }) 
         renderSectionHeader={renderSectionHeader}
         ItemSeparatorComponent={Divider}
         stickySectionHeadersEnabled={false}
-        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={renderDialogScrollView}
         windowSize={3}
         {...listProps}
       />

@@ -3,7 +3,15 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Dialog, Divider, EmptyState, FormField, Row, Text } from '@components/common';
+import {
+  Dialog,
+  Divider,
+  EmptyState,
+  FormField,
+  renderDialogScrollView,
+  Row,
+  Text,
+} from '@components/common';
 import { SPACING } from '@constants/theme';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { TAKEOFF_FORM_SCHEMA } from '@lib/schemas/teamForms';
@@ -70,7 +78,9 @@ export default function TakeoffDialog({ assignment, workingCopy, previousBid, on
       <FlatList
         data={rows}
         keyExtractor={({ lineId }) => lineId}
-        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={renderDialogScrollView}
+        // On Android, clipping a focused field that the keyboard covers takes its focus.
+        removeClippedSubviews={false}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           <EmptyState

@@ -1,17 +1,18 @@
-// A dialog's scrolling body. When the keyboard shrinks it, it brings the focused field into view.
+// A ScrollView for a dialog. When the keyboard shrinks it, it brings the focused field into view.
 
-import { useEffect, useRef } from 'react';
-import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { useEffect, useImperativeHandle, useRef } from 'react';
+import { Keyboard, ScrollView, TextInput } from 'react-native';
 
 import { SPACING } from '@constants/theme';
 
 // Leaves room for the field's label above it and its error below it.
 const FIELD_MARGIN = SPACING.xxl;
 
-export default function DialogBody({ children }) {
+export default function DialogScrollView({ ref, onLayout, onScroll, ...scrollViewProps }) {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
+  useImperativeHandle(ref, () => scrollViewRef.current, []);
 
   // KeyboardAwareScrollView would overshoot here, as the whole dialog also rises with the keyboard.
   useEffect(() => {
@@ -27,29 +28,29 @@ export default function DialogBody({ children }) {
     return () => subscription.remove();
   }, []);
 
-  function recordHeight({ nativeEvent }) {
-    viewportRef.current.height = nativeEvent.layout.height;
+  function handleLayout(event) {
+    viewportRef.current.height = event.nativeEvent.layout.height;
+    onLayout?.(event);
   }
 
-  function recordOffset({ nativeEvent }) {
-    viewportRef.current.offset = nativeEvent.contentOffset.y;
+  function handleScroll(event) {
+    viewportRef.current.offset = event.nativeEvent.contentOffset.y;
+    onScroll?.(event);
   }
 
   return (
     <ScrollView
       ref={scrollViewRef}
-      tabIndex={0}
+      innerViewRef={contentRef}
       keyboardShouldPersistTaps="handled"
-      onLayout={recordHeight}
-      onScroll={recordOffset}
-    >
-      <View ref={contentRef} collapsable={false} style={styles.content}>
-        {children}
-      </View>
-    </ScrollView>
+      onLayout={handleLayout}
+      onScroll={handleScroll}
+      {...scrollViewProps}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, padding: SPACING.lg },
-});
+/** The `renderScrollComponent` of a dialog's virtualized list whose rows have fields. */
+export function renderDialogScrollView(scrollViewProps) {
+  return <DialogScrollView {...scrollViewProps} />;
+}

@@ -1,0 +1,5 @@
+// Android and browsers can present a modal at any time, so no modal waits there.
+
+export function useModalQueue() {
+  return { canPresent: true };
+}
