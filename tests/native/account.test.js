@@ -43,7 +43,9 @@ test('a requested link is set to open the installed app', async () => {
 
 test('the link inside an Auth universal link is used to sign in', async () => {
   const link = 'https://auth.example.com/__/auth/action?mode=signIn&oobCode=sample&apiKey=key';
-  await renderApp({ user: null, path: `/__/auth/links?link=${encodeURIComponent(link)}` });
+  // Firebase escapes only these two characters, so the path has a second question mark.
+  const escapedLink = link.replace(/[=&]/g, encodeURIComponent);
+  await renderApp({ user: null, path: `/__/auth/links?link=${escapedLink}` });
   fillField('E-mail', EMAIL);
 
   await pressButton('Sign in');
