@@ -86,7 +86,8 @@ function truncateFileName(name, maxLength) {
 
 /** Returns `name` as a file system accepts it: no reserved characters, at most 255 UTF-8 bytes. */
 export function sanitizeFileName(name) {
-  return truncateFileName(name.replace(/[\\/:*?"<>|%#\r\n\t]|^\./g, '_'), 85);
+  // Android parses a file's address with java.net.URI, which also rejects brackets and carets.
+  return truncateFileName(name.replace(/[\\/:*?"<>|%#[\]^\r\n\t]|^\./g, '_'), 85);
 }
 
 /** Returns a picker's `name` and `mimeType` as a FileRef holds them. Pickers can omit the type. */

@@ -3,6 +3,8 @@
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const MAX_VIDEO_BYTES = 100 * BYTES_PER_MEGABYTE;
+// What fits in MAX_VIDEO_BYTES at 20 Mbit/s. A recording over that size would be refused and lost.
+export const MAX_RECORDING_SECONDS = 40;
 export const MAX_FILE_BYTES = 25 * BYTES_PER_MEGABYTE;
 export const MAX_EMAILED_PDF_BYTES = 15 * BYTES_PER_MEGABYTE;
 

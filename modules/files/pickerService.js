@@ -1,6 +1,5 @@
 // Opens the camera, the photo library or the document picker, and stages the files that are valid.
 
-import { getDocumentAsync } from 'expo-document-picker';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -15,6 +14,8 @@ import {
   IMAGE_MIME_TYPES,
   normalizeFileMetadata,
 } from '@lib/files';
+import { MAX_RECORDING_SECONDS } from '@lib/limits';
+import { pickDocuments } from '@utils/pickDocuments';
 
 import { measureAssetBytes } from './assetSize';
 import { stageFile } from './localFiles';
@@ -26,8 +27,14 @@ const MIME_TYPES_BY_CATEGORY = {
   pdf: 'application/pdf',
 };
 
-// "compatible" makes iOS convert HEIC and HEVC, which a teammate's browser may not decode.
-const IMAGE_PICKER_OPTIONS = { quality: 0.8, preferredAssetRepresentationMode: 'compatible' };
+const IMAGE_PICKER_OPTIONS = {
+  quality: 0.8,
+  // Makes iOS convert HEIC and HEVC, which a teammate's browser may not decode.
+  preferredAssetRepresentationMode: 'compatible',
+  // Without it, picking a video that iOS has moved to iCloud fails.
+  shouldDownloadFromNetwork: true,
+  videoMaxDuration: MAX_RECORDING_SECONDS,
+};
 
 function describeAsset(asset, name) {
   const { uri, mimeType } = asset;
@@ -44,8 +51,8 @@ async function launchDocumentPicker({ accept, isMultiple }) {
   const type = accept.includes('other')
     ? '*/*'
     : accept.flatMap((category) => MIME_TYPES_BY_CATEGORY[category]);
-  const { assets } = await getDocumentAsync({ type, multiple: isMultiple, base64: false });
-  return (assets ?? []).map((asset) => describeAsset(asset, asset.name));
+  const assets = await pickDocuments({ type, multiple: isMultiple });
+  return assets.map((asset) => describeAsset(asset, asset.name));
 }
 
 const PICKERS = {

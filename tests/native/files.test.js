@@ -4,13 +4,14 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
-import { Image, Linking } from 'react-native';
+import { Dimensions, Image, Linking } from 'react-native';
 
 import { UNAVAILABLE_MEDIA } from '@services/media';
 import { RefusalError } from '@services/sync';
 
 import { buildOpportunity } from '../../dev/seed/opportunityBuilder';
 import { buildUser } from '../../dev/seed/userBuilder';
+import { TABLET_VIEWPORT } from '../support/viewports';
 import { renderApp, setConnection } from './renderApp';
 import { listServerDocuments } from './support/fakeFirestore';
 
@@ -18,6 +19,7 @@ jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
 
 const AFTER_UNDO_PERIOD_MS = 15_000;
+const LAUNCH_VIEWPORT = Dimensions.get('screen');
 
 beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
@@ -37,12 +39,12 @@ function createPickerResult(name, mimeType) {
   return { assets: [{ uri: file.uri, name, fileName: name, mimeType }] };
 }
 
-async function openOpportunity({ isInUse = false, services } = {}) {
+async function openOpportunity({ isInUse = false, services, viewport = LAUNCH_VIEWPORT } = {}) {
   const { user } = buildUser();
   const { opportunity, documents } = buildOpportunity(user);
   const path = `opportunities/${opportunity.id}`;
   const callables = { checkMediaUse: () => ({ isInUse }) };
-  const app = await renderApp({ path: `/${path}`, user, documents, callables, services });
+  const app = await renderApp({ path: `/${path}`, user, documents, callables, services, viewport });
   return {
     media: app.services.media,
     listAttachments: () => listServerDocuments(`${path}/attachments`),
@@ -155,6 +157,29 @@ test('the WebView of the PDF viewer can read the bytes of a plan', async () => {
 
   const webView = await waitFor(() => screen.UNSAFE_getByType('DomWebView'));
   expect(atob(await webView.props.readChunk(0))).toBe('sample bytes');
+});
+
+test('a recording is limited to a duration that fits the size limit', async () => {
+  ImagePicker.launchCameraAsync.mockResolvedValue(createPickerResult('Tour.mp4', 'video/mp4'));
+  await openOpportunity();
+
+  await pressButton('Video');
+
+  await findButton('Video: Tour.mp4');
+  expect(ImagePicker.launchCameraAsync.mock.lastCall[0].videoMaxDuration).toBe(40);
+});
+
+test('after a rotation, buttons step through the photos', async () => {
+  await openOpportunity({ viewport: TABLET_VIEWPORT });
+  await takePhoto();
+  await findButton('Photo: Sink.jpg');
+  ImagePicker.launchCameraAsync.mockResolvedValue(createPickerResult('Tub.jpg', 'image/jpeg'));
+  await pressButton('Camera');
+  await pressButton('Photo: Tub.jpg');
+
+  await pressButton('Next photo');
+
+  expect(await screen.findByText(/^2 of 2/)).toBeOnTheScreen();
 });
 
 test('deleting removes the media only after the undo period', async () => {

@@ -91,3 +91,7 @@ test('a shared file name has no reserved characters', () => {
 test('a shared file name fits in 255 bytes', () => {
   assert.ok(Buffer.byteLength(sanitizeFileName(`${'王'.repeat(200)}.pdf`)) <= 255);
 });
+
+test('a file name loses the characters that Android rejects in a URI', () => {
+  assert.equal(sanitizeFileName('Plan [rev^2].pdf'), 'Plan _rev_2_.pdf');
+});

@@ -1,68 +1,21 @@
-// Full-screen images on phones, with swiping and pinch zoom.
+// Full-screen images on phones and tablets: with swiping where that fits the window, else buttons.
 
-import { createContext, use, useState } from 'react';
-import ImageViewing from 'react-native-image-viewing';
+import { useState } from 'react';
+import { Dimensions } from 'react-native';
 
-import { Banner } from '@components/common';
-import { COLORS } from '@constants/theme';
-import { useIsOnline } from '@services/sync';
-import { isHttpUrl } from '@utils/fetchFile';
+import ButtonGallery from './ButtonGallery';
+import SwipeGallery from './SwipeGallery';
 
-import { resolveFileUri } from '../localFiles';
-import { useFileLoader } from '../useFileLoader';
+// react-native-image-viewing measures the screen once, at import. At any other width, as on a
+// rotated tablet, it misplaces its pages and reports the index of another image.
+const LAUNCH_SCREEN_WIDTH = Math.round(Dimensions.get('screen').width);
 
-// The library takes its bars as component types, which must stay the same between renders.
-const GalleryContext = createContext(null);
+const hasLaunchWidth = () => Math.round(Dimensions.get('window').width) === LAUNCH_SCREEN_WIDTH;
 
-/** An image that has not been uploaded from another device gets a source without a URI. */
-async function resolveImageSources(files, services) {
-  const results = await Promise.allSettled(files.map((file) => resolveFileUri(file, services)));
-  return results.map(({ value }, index) => ({ fileId: files[index].id, uri: value }));
-}
+export default function ImageGallery({ initialIndex, ...galleryProps }) {
+  const [canSwipe] = useState(hasLaunchWidth);
+  const [index, setIndex] = useState(initialIndex);
 
-function useGalleryImage(imageIndex) {
-  const { files, sources, ...renderers } = use(GalleryContext);
-  const { fileId, uri } = sources[Math.min(imageIndex, sources.length - 1)];
-  return { file: files.find(({ id }) => id === fileId), uri, ...renderers };
-}
-
-function GalleryHeader({ imageIndex }) {
-  const { file, uri, renderHeader } = useGalleryImage(imageIndex);
-  const isOnline = useIsOnline();
-  const isUnavailable = !uri || (isHttpUrl(uri) && !isOnline);
-  return (
-    <>
-      {file && renderHeader(file)}
-      {isUnavailable && (
-        <Banner icon="cloud-offline-outline" message="This photo isn’t on this device yet." />
-      )}
-    </>
-  );
-}
-
-function GalleryFooter({ imageIndex }) {
-  const { file, renderFooter } = useGalleryImage(imageIndex);
-  return file ? renderFooter(file) : null;
-}
-
-export default function ImageGallery({ files, initialIndex, renderHeader, renderFooter, onClose }) {
-  // The library remounts its modal when this index changes.
-  const [openingIndex] = useState(initialIndex);
-  const { value: sources } = useFileLoader(files, resolveImageSources);
-  if (!sources) return null;
-
-  return (
-    <GalleryContext value={{ files, sources, renderHeader, renderFooter }}>
-      <ImageViewing
-        visible
-        images={sources}
-        imageIndex={openingIndex}
-        keyExtractor={({ fileId }) => fileId}
-        backgroundColor={COLORS.rail}
-        HeaderComponent={GalleryHeader}
-        FooterComponent={GalleryFooter}
-        onRequestClose={onClose}
-      />
-    </GalleryContext>
-  );
+  if (canSwipe) return <SwipeGallery initialIndex={initialIndex} {...galleryProps} />;
+  return <ButtonGallery index={index} onIndexChange={setIndex} {...galleryProps} />;
 }

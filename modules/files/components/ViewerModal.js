@@ -1,22 +1,17 @@
 // The dark full-screen modal of the file viewer.
 
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { ModalWindow } from '@components/common';
 import { COLORS } from '@constants/theme';
 
 export default function ViewerModal({ label, onClose, children }) {
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <ModalWindow label={label} onRequestClose={onClose}>
       <View onAccessibilityEscape={onClose} style={styles.screen}>
         {children}
       </View>
-    </Modal>
+    </ModalWindow>
   );
 }
 
