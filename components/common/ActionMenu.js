@@ -8,6 +8,7 @@ import { SPACING } from '@constants/theme';
 import Dialog from './Dialog';
 import IconButton from './IconButton';
 import ListRow from './ListRow';
+import { runAfterDismissal } from './modalQueue';
 
 /** Falsy entries of `actions` are skipped. `renderTrigger(openMenu)` replaces the "…" button. */
 export default function ActionMenu({ label, title = label, actions, renderTrigger }) {
@@ -20,7 +21,7 @@ export default function ActionMenu({ label, title = label, actions, renderTrigge
     if (isOpen) return;
     const action = chosenActionRef.current;
     chosenActionRef.current = null;
-    action?.onPress();
+    if (action) runAfterDismissal(action.onPress);
   }, [isOpen]);
 
   function chooseAction(action) {

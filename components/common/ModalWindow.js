@@ -2,7 +2,7 @@
 
 import { Modal } from 'react-native';
 
-import { useModalQueue } from './useModalQueue';
+import { useModalQueue } from './modalQueue';
 
 // It is not animated, so that the next modal or a system picker can follow at once.
 export default function ModalWindow({ label, ...modalProps }) {

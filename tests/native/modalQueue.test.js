@@ -1,8 +1,12 @@
 // The order in which iOS presents modals.
 
-import { act, renderHook } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 
-const { useModalQueue } = jest.requireActual('../../components/common/useModalQueue.ios');
+import { ActionMenu } from '@components/common';
+import { runAfterDismissal } from '@components/common/modalQueue';
+
+const iosQueue = jest.requireActual('../../components/common/modalQueue.ios');
+const { useModalQueue } = iosQueue;
 
 jest.useFakeTimers();
 
@@ -33,4 +37,17 @@ test('a modal that replaces another is presented after its dismissal', () => {
   finishDismissals();
 
   expect(result.current.canPresent).toBe(true);
+});
+
+test('the action of a menu runs after its dismissal', () => {
+  runAfterDismissal.mockImplementationOnce(iosQueue.runAfterDismissal);
+  const onPress = jest.fn();
+  render(<ActionMenu label="Products" actions={[{ label: 'Export', onPress }]} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Products' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Export' }));
+  expect(onPress).not.toHaveBeenCalled();
+
+  finishDismissals();
+
+  expect(onPress).toHaveBeenCalledTimes(1);
 });

@@ -53,7 +53,8 @@ jest.mock('expo/dom/internal', () => ({ WebView: 'DomWebView' }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 // Jest's Modal has no native dismissal to wait for. modalQueue.test.js covers the iOS queue.
-jest.mock('@components/common/useModalQueue', () => ({
+jest.mock('@components/common/modalQueue', () => ({
+  runAfterDismissal: jest.fn((callback) => callback()),
   useModalQueue: () => ({ canPresent: true }),
 }));
 

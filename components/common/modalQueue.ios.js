@@ -32,3 +32,11 @@ export function useModalQueue() {
 
   return { canPresent: useQueueStore(({ modalIds }) => modalIds[0] === modalId) };
 }
+
+/**
+ * Call it once a modal has unmounted. A share sheet that opened before the native dismissal would be
+ * dismissed in the modal's place, and the empty modal would then block the app.
+ */
+export function runAfterDismissal(callback) {
+  setTimeout(callback, DISMISSAL_DELAY_MS);
+}

@@ -3,3 +3,7 @@
 export function useModalQueue() {
   return { canPresent: true };
 }
+
+export function runAfterDismissal(callback) {
+  callback();
+}
