@@ -1,10 +1,11 @@
 // Text in Inter. `variant` is a key of TYPOGRAPHY, and `color` a key of COLORS.
 
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { COLORS, MAX_FONT_SCALE, TYPOGRAPHY } from '@constants/theme';
 
-export default function Text({ variant = 'body', color, align, isTabular, style, ...textProps }) {
+function Text({ variant = 'body', color, align, isTabular, style, ...textProps }) {
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -19,6 +20,8 @@ export default function Text({ variant = 'body', color, align, isTabular, style,
     />
   );
 }
+
+export default memo(Text);
 
 const styles = StyleSheet.create({
   ...TYPOGRAPHY,

@@ -5,6 +5,8 @@ import { findChromium } from './findChromium.js';
 
 const IDLE_TIMEOUT_MS = 5 * 60 * 1000;
 
+// Opening a tab starts a process, which takes longer than most prints, so one is kept for reuse.
+const idlePagesByBrowser = new WeakMap();
 let browserPromise = null;
 let idleTimer;
 
@@ -39,21 +41,37 @@ export async function closeBrowser() {
   await (await launch)?.close();
 }
 
+async function openPage(browser) {
+  const page = await browser.newPage();
+  await page.setJavaScriptEnabled(false);
+  await page.setRequestInterception(true);
+  page.on('request', (request) =>
+    request.url().startsWith('data:') ? request.continue() : request.abort(),
+  );
+  return page;
+}
+
+function acquirePage(browser) {
+  const idlePage = idlePagesByBrowser.get(browser);
+  idlePagesByBrowser.delete(browser);
+  return idlePage ?? openPage(browser);
+}
+
 /** Resolves to the bytes of a PDF. Scripts are off and every request is blocked. */
 export async function printHtml(html) {
   clearTimeout(idleTimer);
   idleTimer = setTimeout(closeBrowser, IDLE_TIMEOUT_MS).unref();
 
-  const page = await (await getBrowser()).newPage();
+  const browser = await getBrowser();
+  const page = await acquirePage(browser);
+  let isKeptOpen = false;
   try {
-    await page.setJavaScriptEnabled(false);
-    await page.setRequestInterception(true);
-    page.on('request', (request) =>
-      request.url().startsWith('data:') ? request.continue() : request.abort(),
-    );
     await page.setContent(html);
-    return await page.pdf({ preferCSSPageSize: true, printBackground: true });
+    const bytes = await page.pdf({ preferCSSPageSize: true, printBackground: true });
+    isKeptOpen = !idlePagesByBrowser.has(browser);
+    if (isKeptOpen) idlePagesByBrowser.set(browser, page);
+    return bytes;
   } finally {
-    await page.close();
+    if (!isKeptOpen) await page.close();
   }
 }

@@ -88,9 +88,10 @@ function listClauseTexts({ groups, sections, clauses }, kind) {
   const sectionIds = groups.flatMap((group) =>
     sections.filter((section) => section.groupId === group.id).map((section) => section.id),
   );
+  const sectionIndexes = new Map(sectionIds.map((id, index) => [id, index]));
+  const getSectionIndex = ({ sectionId }) => sectionIndexes.get(sectionId) ?? -1;
   const compareClauses = (left, right) =>
-    sectionIds.indexOf(left.sectionId) - sectionIds.indexOf(right.sectionId) ||
-    (left.id < right.id ? -1 : 1);
+    getSectionIndex(left) - getSectionIndex(right) || (left.id < right.id ? -1 : 1);
 
   const activeClauses = clauses.filter((clause) => clause.kind === kind && !clause.removed);
   return [...new Set(activeClauses.sort(compareClauses).map((clause) => clause.text))];

@@ -1,12 +1,12 @@
 // The proposal as the client will read it, redrawn with each edit.
 
 import { dequal } from 'dequal';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryState, VirtualList } from '@components/common';
 import { COLORS, SPACING } from '@constants/theme';
-import { useProposalDocument } from '@modules/proposal';
+import { useDeferredDocument } from '@modules/proposal';
 
 import CardSegment from './components/CardSegment';
 import LayoutRow from './components/LayoutRow';
@@ -32,20 +32,18 @@ const SheetList = memo(function SheetList({ document }) {
     <VirtualList
       data={buildLayoutRows(document)}
       renderItem={renderRow}
-      initialNumToRender={30}
+      windowSize={3}
       contentContainerStyle={styles.content}
     />
   );
 });
 
 export default function LiveLayout({ proposalId }) {
-  const { document, status } = useProposalDocument(proposalId);
-  // The list renders at low priority, so a keystroke never waits for it.
-  const deferredDocument = useDeferredValue(document);
+  const { document, status } = useDeferredDocument(proposalId);
   return (
     <View role="region" aria-label="Live layout" style={styles.pane}>
       <QueryState status={status} subject="proposal" isMissing={!document}>
-        <SheetList document={deferredDocument ?? document} />
+        <SheetList document={document} />
       </QueryState>
     </View>
   );

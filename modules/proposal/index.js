@@ -1,16 +1,21 @@
 // Proposals: the working copy, its edits, its versions and the document made from it.
 
-export { editProposal, readWorkingCopy } from './editService';
+export { editProposal, readWorkingCopy, TOUCH_INTERVAL_MS } from './editService';
 export { default as ProposalHost } from './ProposalHost';
-export { getOpportunityPath, getProposalPath } from './proposalPaths';
+export { createCollectionQuery, getOpportunityPath, getProposalPath } from './proposalPaths';
 export {
   copyProposal,
+  copyStoredProposal,
   createProposal,
   deleteProposal,
   getDefaultPresets,
   PAGE_DEFAULTS_KEY,
 } from './proposalService';
-export { useProposalDocument, useProposalOpportunity } from './useProposalDocument';
-export { useProposals } from './useProposals';
-export { useDraftState, useVersions } from './useVersions';
+export {
+  useDeferredDocument,
+  useProposalDocument,
+  useProposalOpportunity,
+} from './useProposalDocument';
+export { createProposalsQuery, useProposals } from './useProposals';
+export { createVersionsQuery, useDraftState, useVersions } from './useVersions';
 export { useWorkingCopy } from './useWorkingCopy';

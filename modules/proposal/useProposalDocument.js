@@ -1,11 +1,12 @@
 // Subscribes to all that a proposal prints, and builds the document of its next version.
 
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { useToday } from '@hooks/useToday';
 import { buildProposalDocument } from '@lib/document/buildDocument';
 import { getDraftState } from '@lib/document/draftState';
 import { listDocumentFiles } from '@lib/document/traversal';
+import { findById } from '@lib/scope/workingCopy';
 import { useAccount } from '@modules/account';
 import { useAttachments, useOfflineFiles } from '@modules/files';
 import { useCustomPages, useLibraryStatus, useStandardInfo } from '@modules/library';
@@ -15,31 +16,37 @@ import { getOpportunityPath } from './proposalPaths';
 import { useVersions } from './useVersions';
 import { useWorkingCopy } from './useWorkingCopy';
 
+export function listPrintedPhotoIds({ coverPhotoId, photoIds }) {
+  return coverPhotoId ? [coverPhotoId, ...photoIds] : photoIds;
+}
+
 /** Returns { opportunity, details, attachments, status } for `proposal`, which may be null. */
 export function useProposalOpportunity(proposal) {
   const path = proposal ? getOpportunityPath(proposal.opportunityId) : null;
   const opportunity = useDocument(path);
   const details = useDocument(path && `${path}/private/details`);
   const { attachments, status: attachmentsStatus } = useAttachments(proposal?.opportunityId);
-  // Offline, a proposal that prints no photo must not wait for the list of attachments.
-  const hasPhotos = Boolean(proposal?.coverPhotoId) || proposal?.photoIds?.length > 0;
+  // Offline, a proposal whose photos are all on the device must not wait for the complete list.
+  const hasAllPhotos =
+    !proposal || listPrintedPhotoIds(proposal).every((id) => findById(attachments, id));
   return {
     opportunity: opportunity.document,
     details: details.document,
     attachments,
     status: mergeStatuses([
       opportunity.status,
-      details.status,
-      hasPhotos ? attachmentsStatus : 'ready',
+      // Without the client's contact details the proposal omits them, and Send asks for an address.
+      details.status === 'unavailable' ? 'ready' : details.status,
+      hasAllPhotos ? 'ready' : attachmentsStatus,
     ]),
   };
 }
 
 /**
- * Returns { document, contentHash, draftState, workingCopy, latestVersion, status }. The first
- * three are null until everything is ready, and if the proposal or its opportunity is deleted.
+ * Returns { sources, status }, where `sources` is the argument of buildProposalDocument. It is null
+ * until everything is ready, and if the proposal or its opportunity is deleted.
  */
-export function useProposalDocument(proposalId) {
+function useDocumentSources(proposalId) {
   const { user: sender, company } = useAccount();
   const today = useToday();
   const { workingCopy, status: workingCopyStatus } = useWorkingCopy(proposalId);
@@ -62,9 +69,9 @@ export function useProposalDocument(proposalId) {
   ]);
   const isComplete = status === 'ready' && Boolean(workingCopy && opportunity);
 
-  const document = useMemo(() => {
+  const sources = useMemo(() => {
     if (!isComplete) return null;
-    return buildProposalDocument({
+    return {
       workingCopy,
       opportunity,
       details,
@@ -76,7 +83,7 @@ export function useProposalDocument(proposalId) {
       previousVersion: latestVersion,
       acceptedVersion,
       today,
-    });
+    };
   }, [
     isComplete,
     workingCopy,
@@ -92,12 +99,31 @@ export function useProposalDocument(proposalId) {
     today,
   ]);
 
-  const draftState = useMemo(
-    () => (isComplete ? getDraftState({ workingCopy, latestVersion }) : null),
-    [isComplete, workingCopy, latestVersion],
-  );
-  useOfflineFiles(document && listDocumentFiles(document));
+  return { sources, status };
+}
 
-  const contentHash = draftState?.contentHash ?? null;
-  return { document, contentHash, draftState, workingCopy, latestVersion, status };
+function useBuiltDocument(sources) {
+  const document = useMemo(() => sources && buildProposalDocument(sources), [sources]);
+  useOfflineFiles(document && listDocumentFiles(document));
+  return document;
+}
+
+/** Returns { document, status }. The document follows edits at low priority, so no input waits. */
+export function useDeferredDocument(proposalId) {
+  const { sources, status } = useDocumentSources(proposalId);
+  const deferredSources = useDeferredValue(sources) ?? sources;
+  return { document: useBuiltDocument(sources && deferredSources), status };
+}
+
+/** Returns { document, contentHash, draftState, status }. The first three are null without sources. */
+export function useProposalDocument(proposalId) {
+  const { sources, status } = useDocumentSources(proposalId);
+  const document = useBuiltDocument(sources);
+  const draftState = useMemo(
+    () =>
+      sources &&
+      getDraftState({ workingCopy: sources.workingCopy, latestVersion: sources.previousVersion }),
+    [sources],
+  );
+  return { document, contentHash: draftState?.contentHash ?? null, draftState, status };
 }

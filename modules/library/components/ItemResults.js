@@ -1,9 +1,10 @@
 // The virtualized rows that match a search, or the reason why there are none.
 
-import { memo, useEffect, useRef } from 'react';
+import { memo } from 'react';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';
 
 import { Divider, EmptyState, QueryState } from '@components/common';
+import { useSearchList } from '@hooks/useSearchList';
 
 import ItemRow from './ItemRow';
 import ListHeading from './ListHeading';
@@ -33,10 +34,7 @@ function EmptyResults({ tab, query, status, emptyAction }) {
 
 function ItemResults({ tab, items, query, status, selectedId, emptyAction, onSelect }) {
   const { Row = ItemRow, ListHeader } = tab;
-  const listRef = useRef(null);
-  useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
+  const searchListProps = useSearchList(query);
 
   function renderItem({ item, index }) {
     const hasHeading = tab.isGroupedByOrigin && !query && item.origin !== items[index - 1]?.origin;
@@ -50,7 +48,6 @@ function ItemResults({ tab, items, query, status, selectedId, emptyAction, onSel
 
   return (
     <FlatList
-      ref={listRef}
       data={items}
       renderItem={renderItem}
       ItemSeparatorComponent={Divider}
@@ -62,8 +59,8 @@ function ItemResults({ tab, items, query, status, selectedId, emptyAction, onSel
       keyboardShouldPersistTaps="handled"
       // Not `keyboardDismissMode`, which in a browser also reacts to the scroll reset above.
       onScrollBeginDrag={Keyboard.dismiss}
-      windowSize={3}
       contentContainerStyle={styles.content}
+      {...searchListProps}
     />
   );
 }

@@ -1,5 +1,6 @@
 // The segmented control that switches the pricing method, and what that method prints.
 
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl, Text } from '@components/common';
@@ -20,7 +21,7 @@ const METHOD_OPTIONS = [
   { value: 'none', label: 'No price', hint: 'The scope only, for review.' },
 ];
 
-export default function MethodControl({ method }) {
+function MethodControl({ method }) {
   const { saveLayout } = usePricingActions();
   return (
     <View style={styles.container}>
@@ -36,6 +37,8 @@ export default function MethodControl({ method }) {
     </View>
   );
 }
+
+export default memo(MethodControl);
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },

@@ -1,6 +1,6 @@
 // The Price tab: the method, its price fields, tax and the worksheet, in one virtualized list.
 
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, EmptyState, VirtualList } from '@components/common';
@@ -10,6 +10,7 @@ import { buildWorksheet } from '@lib/pricing/worksheet';
 import { findById } from '@lib/scope/workingCopy';
 
 import { buildPriceRows } from '../priceRows';
+import { useProblemScrolling } from '../problemFocus';
 import JobPriceCard from './JobPriceCard';
 import MethodControl from './MethodControl';
 import PriceListRow from './PriceListRow';
@@ -26,6 +27,16 @@ export default function PriceTab({ workingCopy, content, problems }) {
     () => buildWorksheet({ groups, sections, lines, costs }),
     [groups, sections, lines, costs],
   );
+  // A new method shows at once, and its rows follow in an interruptible render.
+  const rowMethod = useDeferredValue(method);
+  const rows = buildPriceRows({
+    worksheet,
+    prices,
+    problems,
+    method: rowMethod,
+    isWorksheetOpen: Boolean(isOpenByMethod[rowMethod]),
+  });
+  const scrollingProps = useProblemScrolling(rows);
 
   const header = (
     <View style={styles.header}>
@@ -54,7 +65,11 @@ export default function PriceTab({ workingCopy, content, problems }) {
 
   return (
     <VirtualList
-      data={buildPriceRows({ worksheet, prices, method, isWorksheetOpen, problems })}
+      {...scrollingProps}
+      data={rows}
+      initialNumToRender={8}
+      maxToRenderPerBatch={4}
+      windowSize={3}
       renderItem={renderRow}
       ListHeaderComponent={header}
       // On Android, clipping a focused field that the keyboard covers takes its focus.

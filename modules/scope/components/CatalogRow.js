@@ -1,5 +1,6 @@
 // A catalog line in the search list. Once added, it shows its quantity, and a press removes it.
 
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, ListRow } from '@components/common';
@@ -13,10 +14,11 @@ function describePlacement({ module, addedLine, isInGroup }) {
   return isInGroup ? `${module.name} · already in the scope` : module.name;
 }
 
-export default function CatalogRow({ module, item, option, addedLine, isInGroup, onPress }) {
+function CatalogRow({ module, item, option, addedLine, isInGroup, onToggle }) {
   const title = composeLineText({ itemLabel: item.label, optionLabel: option.label });
   const quantityField = addedLine && (
     <QuantityField
+      key={addedLine.id}
       line={addedLine}
       label={`Quantity of ${title}`}
       isLabelHidden
@@ -41,10 +43,12 @@ export default function CatalogRow({ module, item, option, addedLine, isInGroup,
       }
       actions={quantityField}
       hasChevron={false}
-      onPress={onPress}
+      onPress={() => onToggle({ module, item, option })}
     />
   );
 }
+
+export default memo(CatalogRow);
 
 const styles = StyleSheet.create({
   quantity: { width: 104, margin: SPACING.sm, marginLeft: 0 },

@@ -3,6 +3,7 @@
 import { useMemo, useState } from 'react';
 
 import { Divider, ListRow } from '@components/common';
+import { useStableCallback } from '@hooks/useStableCallback';
 import { searchCatalog } from '@lib/catalog/search';
 import {
   collectGroupKeys,
@@ -54,21 +55,24 @@ export default function CatalogSearch({
   );
   const searchText = query.trim();
 
+  const findAddedLine = (key) =>
+    lineIdsByKey[key] && findById(workingCopy.lines, lineIdsByKey[key]);
+
+  const toggleLine = useStableCallback((catalogRow) => {
+    const key = getRowKey(catalogRow);
+    const addedLine = findAddedLine(key);
+    if (addedLine) commands.deleteLine(addedLine.id);
+    else setLineIdsByKey({ ...lineIdsByKey, [key]: onAdd(catalogRow) });
+  });
+
   function renderRow({ item: catalogRow }) {
     const key = getRowKey(catalogRow);
-    const addedLine = lineIdsByKey[key] && findById(workingCopy.lines, lineIdsByKey[key]);
-
-    function toggleLine() {
-      if (addedLine) commands.deleteLine(addedLine.id);
-      else setLineIdsByKey({ ...lineIdsByKey, [key]: onAdd(catalogRow) });
-    }
-
     return (
       <CatalogRow
         {...catalogRow}
-        addedLine={addedLine}
+        addedLine={findAddedLine(key)}
         isInGroup={usedKeys.has(key)}
-        onPress={toggleLine}
+        onToggle={toggleLine}
       />
     );
   }
@@ -95,7 +99,6 @@ export default function CatalogSearch({
         selectTextOnFocus: true,
       }}
       sections={searchText ? [{ title: 'Best matches', data: matches }] : suggestionSections}
-      keyExtractor={getRowKey}
       renderItem={renderRow}
       ListFooterComponent={searchText ? customLineRow : null}
     />
