@@ -152,7 +152,9 @@ service cloud.firestore {
 
       match /state/{key} {
         allow read: if isUser(userId);
-        allow create, update: if isUser(userId) && writesOnly([], ['value']);
+        // The token of a deleted account stays valid for a while, and must leave nothing behind.
+        allow create, update: if isUser(userId) && writesOnly([], ['value'])
+          && (resource != null || exists(/databases/$(database)/documents/users/$(userId)));
       }
 
       match /invitations/{invitationId} {

@@ -5,12 +5,15 @@ import { RECEIPT_SCHEMA, redeemReceipt } from './plan.js';
 import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
 
+import { EMAIL_FORM_SCHEMA } from '../lib/schemas/account.js';
 import {
   ASSIGNMENT_ACTION_SCHEMA,
   OFFER_ACTION_SCHEMA,
   SHARE_PRODUCTS_SCHEMA,
   TEAM_ACTION_SCHEMA,
 } from '../lib/schemas/team.js';
+import { deleteAccount } from './accountDeletion/deleteAccount.js';
+import { EXPORT_SCHEMA, exportAccountData } from './accountExport.js';
 import { serveHomeownerPage } from './closing/homeownerPage.js';
 import { deliverSignedCopy, getSignedCopyPath } from './closing/signedCopy.js';
 import { updateVersion, VERSION_ACTION_SCHEMA } from './closing/updateVersion.js';
@@ -35,6 +38,11 @@ export function createFunctions(services) {
 
   return {
     createAccount: createCallable(NEW_ACCOUNT_SCHEMA, createAccount),
+    exportAccountData: createCallable(EXPORT_SCHEMA, exportAccountData, { memory: '1GiB' }),
+    deleteAccount: createCallable(EMAIL_FORM_SCHEMA, deleteAccount, {
+      memory: '1GiB',
+      timeoutSeconds: 540,
+    }),
     redeemReceipt: createCallable(RECEIPT_SCHEMA, redeemReceipt),
     printProposal: createCallable(PRINT_SCHEMA, printProposal, PDF_OPTIONS),
     sendProposal: createCallable(SEND_SCHEMA, sendProposal, PDF_OPTIONS),

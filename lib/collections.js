@@ -1,4 +1,4 @@
-// Lookup tables over arrays of documents.
+// Indexes, groups and splits arrays.
 
 export function indexById(documents) {
   return new Map(documents.map((document) => [document.id, document]));
@@ -12,4 +12,10 @@ export function groupByField(documents, field) {
     groups.get(document[field]).push(document);
   }
   return groups;
+}
+
+export function splitIntoChunks(elements, chunkSize) {
+  return Array.from({ length: Math.ceil(elements.length / chunkSize) }, (_, index) =>
+    elements.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
 }

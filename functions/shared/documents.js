@@ -13,13 +13,14 @@ import { getDatabase } from './admin.js';
 
 const SERVER_WRITER_ID = 'server';
 
-function buildQuery({ path, collectionGroup, where = [], orderBy, limit }) {
+function buildQuery({ path, collectionGroup, where = [], orderBy, startAfterPath, limit }) {
   const database = getDatabase();
   let query = path ? database.collection(path) : database.collectionGroup(collectionGroup);
   for (const [field, operator, operand] of where) {
     query = query.where(field, operator, encodeFields({ [field]: operand })[field]);
   }
   if (orderBy) query = query.orderBy(...orderBy);
+  if (startAfterPath) query = query.orderBy('__name__').startAfter(database.doc(startAfterPath));
   return limit ? query.limit(limit) : query;
 }
 
@@ -40,6 +41,7 @@ export async function readDocument(path, transaction) {
 /**
  * Resolves to the documents, tombstones included, that match `query`, each with its `id` and `path`.
  * `query` is { path or collectionGroup, where: [[field, operator, operand]], orderBy, limit }.
+ * Without `orderBy`, `startAfterPath` continues after the document at that path.
  */
 export async function readCollection(query, transaction) {
   const { docs } = await getSnapshot(buildQuery(query), transaction);

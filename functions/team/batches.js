@@ -1,18 +1,28 @@
-// Updates server-written fields in more documents than one transaction should hold.
+// Updates or deletes more documents than one transaction should hold.
 
+import { splitIntoChunks } from '../../lib/collections.js';
 import { encodeFields } from '../../lib/documentCodec.js';
 import { getDatabase } from '../shared/admin.js';
 
 const BATCH_SIZE = 500;
 
-/** Updates each of `documents`, by its `path`, with the fields from `getFields(document)`. */
-export async function updateInBatches(documents, getFields) {
+async function writeInBatches(documents, addWrite) {
   const database = getDatabase();
-  for (let startIndex = 0; startIndex < documents.length; startIndex += BATCH_SIZE) {
+  for (const chunk of splitIntoChunks(documents, BATCH_SIZE)) {
     const batch = database.batch();
-    for (const document of documents.slice(startIndex, startIndex + BATCH_SIZE)) {
-      batch.update(database.doc(document.path), encodeFields(getFields(document)));
-    }
+    chunk.forEach((document) => addWrite(batch, database.doc(document.path), document));
     await batch.commit();
   }
+}
+
+/** Updates each of `documents`, by its `path`, with the fields from `getFields(document)`. */
+export function updateInBatches(documents, getFields) {
+  return writeInBatches(documents, (batch, reference, document) =>
+    batch.update(reference, encodeFields(getFields(document))),
+  );
+}
+
+/** Removes each of `documents`, by its `path`, in order and leaving no tombstone. */
+export function deleteInBatches(documents) {
+  return writeInBatches(documents, (batch, reference) => batch.delete(reference));
 }

@@ -12,7 +12,7 @@ import {
 import { createRefusal } from '../shared/refusals.js';
 import { getMemberPath, loadAdminAccount } from './memberStore.js';
 import { refreshOwnerFields } from './ownerFields.js';
-import { transferTeamWork } from './workTransfer.js';
+import { retainTeamWork, transferTeamWork } from './workTransfer.js';
 
 function requireNonOwner(company, userId) {
   if (company.ownerId !== userId) return;
@@ -32,15 +32,15 @@ export function setAdmin({ userId, admin }, { caller }) {
   });
 }
 
-/** Passes the team's work to the owner of `company`, and returns `userId` to their own company. */
-async function endMembership(company, userId) {
+/** Returns `userId` to their own company, after `moveWork` has dealt with their team work. */
+async function endMembership(company, userId, moveWork = transferTeamWork) {
   requireNonOwner(company, userId);
   const memberPath = getMemberPath(company.id, userId);
   if (!(await readDocument(memberPath))) return;
   const where = [['ownerId', '==', userId]];
   const [ownCompany] = await readCollection({ path: 'companies', where });
 
-  await transferTeamWork({ userId, company, ownCompanyId: ownCompany.id });
+  await moveWork({ userId, company, ownCompanyId: ownCompany.id });
   await runTransaction(async (transaction) => {
     const user = await readDocument(`users/${userId}`, transaction);
     if (user.companyId !== company.id) return;
@@ -60,6 +60,13 @@ export async function removeMember({ userId }, { caller }) {
 export async function leaveTeam({ companyId }, { caller }) {
   const company = await readDocument(`companies/${companyId}`);
   if (company) await endMembership(company, caller.userId);
+}
+
+/** Returns every member but the owner to their own company, with all that they own. */
+export async function dissolveTeam(company) {
+  for (const { id } of await readCollection({ path: `companies/${company.id}/members` })) {
+    if (id !== company.ownerId) await endMembership(company, id, retainTeamWork);
+  }
 }
 
 /** Teammates and assignees cannot read a user's document, so a new name is copied to them. */

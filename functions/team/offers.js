@@ -103,17 +103,20 @@ async function answerOffer({ opportunityId, outcome, applyAnswer }, { caller, se
   await sendPush(services, answered.opportunity.referrerId, notice);
 }
 
-async function applyAcceptance(transaction, opportunity, { user }) {
-  const path = `opportunities/${opportunity.id}`;
+async function copyOfferToDetails(transaction, opportunityId) {
+  const path = `opportunities/${opportunityId}`;
   const offer = await readDocument(`${path}/private/offer`, transaction);
   const details = await readDocument(`${path}/private/details`, transaction);
   writeStampedDocument(transaction, `${path}/private/details`, details, pickContact(offer));
-  writeStage(transaction, opportunity, 'new', {
-    ownerId: user.id,
-    ownerName: user.name,
-    ownerCompanyId: user.companyId,
-    offeredTo: null,
-  });
+}
+
+function buildOwnership(user) {
+  return { ownerId: user.id, ownerName: user.name, ownerCompanyId: user.companyId };
+}
+
+async function applyAcceptance(transaction, opportunity, { user }) {
+  await copyOfferToDetails(transaction, opportunity.id);
+  writeStage(transaction, opportunity, 'new', { ...buildOwnership(user), offeredTo: null });
 }
 
 function applyDecline(transaction, opportunity) {
@@ -140,6 +143,18 @@ export function withdrawOffer({ opportunityId }, { caller }) {
       referrerName: null,
       offeredTo: null,
       offeredToEmail: null,
+    });
+  });
+}
+
+/** Gives an accepted opportunity back to the user `referrer`, declined and as they offered it. */
+export function returnAcceptedOffer(opportunityId, referrer) {
+  return runTransaction(async (transaction) => {
+    const opportunity = await readDocument(`opportunities/${opportunityId}`, transaction);
+    await copyOfferToDetails(transaction, opportunityId);
+    writeStage(transaction, opportunity, 'declined', {
+      ...buildOwnership(referrer),
+      assigneeIds: [],
     });
   });
 }

@@ -15,7 +15,7 @@ import { getMemberPath, loadAdminAccount } from './memberStore.js';
 import { buildTeamNotice } from './notices.js';
 import { refreshOwnerFields } from './ownerFields.js';
 
-const getInvitationPath = (userId, companyId) => `users/${userId}/invitations/${companyId}`;
+export const getInvitationPath = (userId, companyId) => `users/${userId}/invitations/${companyId}`;
 const listInvitedEmails = (company) => company?.invitedEmails ?? [];
 
 function addInvitedEmail(transaction, company, email) {

@@ -1,21 +1,13 @@
 // Divides a departing member's documents. Those made for the team carry its company id, and pass
 // to the company's owner. Those from before stay theirs. A proposal follows its opportunity.
 
+import { LIBRARY_COLLECTIONS } from '../../lib/library/collections.js';
 import { loadAccount } from '../shared/access.js';
 import { readCollection, readDocument, runTransaction } from '../shared/documents.js';
 import { getAssignmentPath, readAssignments, saveAssignment } from './assignmentStore.js';
 import { updateInBatches } from './batches.js';
 import { buildOwnerFields } from './ownerFields.js';
 import { unshareProducts } from './shareProducts.js';
-
-const LIBRARY_PATHS = [
-  'products',
-  'tradeModules',
-  'presets',
-  'keywordRules',
-  'standardInfo',
-  'customPages',
-];
 
 function readOwnedDocuments(path, userId, filter) {
   return readCollection({ path, where: [['ownerId', '==', userId], filter] });
@@ -29,16 +21,15 @@ async function transferLibrary({ userId, company }) {
     company,
   );
 
-  for (const path of LIBRARY_PATHS) {
+  for (const path of LIBRARY_COLLECTIONS) {
     const items = await readOwnedDocuments(path, userId, byCompany);
     await updateInBatches(items, () => ({ ownerId: company.ownerId, updatedAt: Date.now() }));
   }
 }
 
-/** Nobody is assigned to their own proposal. */
-function revokeOwnAssignment(proposalId, ownerId) {
+export function revokeUserAssignment(proposalId, userId) {
   return runTransaction(async (transaction) => {
-    const assignment = await readDocument(getAssignmentPath(proposalId, ownerId), transaction);
+    const assignment = await readDocument(getAssignmentPath(proposalId, userId), transaction);
     if (!assignment) return;
     const proposal = await readDocument(`proposals/${proposalId}`, transaction);
     await saveAssignment(transaction, proposal, { ...assignment, status: 'revoked' });
@@ -56,8 +47,9 @@ async function transferOpportunity(opportunity, ownerAccount) {
   const { id: ownerId, name: ownerName } = ownerAccount.user;
   const byOpportunity = ['opportunityId', '==', opportunity.id];
   const proposals = await readOwnedDocuments('proposals', opportunity.ownerId, byOpportunity);
-  // Revoking recomputes the grants, which needs the proposals and the opportunity under one owner.
-  for (const proposal of proposals) await revokeOwnAssignment(proposal.id, ownerId);
+  // Nobody is assigned to their own proposal. Revoking recomputes the grants, which needs the
+  // proposals and the opportunity under one owner.
+  for (const proposal of proposals) await revokeUserAssignment(proposal.id, ownerId);
   for (const proposal of proposals) await transferProposal(proposal, ownerAccount);
 
   // An offer that nobody has accepted is still its referrer's, so that role passes on too.
@@ -78,4 +70,20 @@ export async function transferTeamWork({ userId, company, ownCompanyId }) {
   const byCompany = ['companyId', '==', company.id];
   const retainedProposals = await readOwnedDocuments('proposals', userId, byCompany);
   await updateInBatches(retainedProposals, () => ({ companyId: ownCompanyId }));
+}
+
+/** For a `company` that is closing: all of the member's documents move to their own company. */
+export async function retainTeamWork({ userId, company, ownCompanyId }) {
+  const byCompany = ['companyId', '==', company.id];
+  const products = await readOwnedDocuments('products', userId, byCompany);
+  const sharedProducts = products.filter((product) => product.shared);
+  await unshareProducts(sharedProducts, company);
+
+  for (const path of [...LIBRARY_COLLECTIONS, 'proposals']) {
+    const documents = await readOwnedDocuments(path, userId, byCompany);
+    await updateInBatches(documents, () => ({ companyId: ownCompanyId }));
+  }
+  const byOwnerCompany = ['ownerCompanyId', '==', company.id];
+  const opportunities = await readOwnedDocuments('opportunities', userId, byOwnerCompany);
+  await updateInBatches(opportunities, () => ({ ownerCompanyId: ownCompanyId }));
 }

@@ -49,3 +49,9 @@ export const PASSWORD_SIGN_UP_SCHEMA = v.object({
     v.minLength(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
   ),
 });
+
+/** Returns the schema of the confirmation that deletes the account at `accountEmail`. */
+export function createDeletionSchema(accountEmail) {
+  const message = 'That isn’t the address of this account.';
+  return v.object({ email: v.pipe(EMAIL_SCHEMA, v.value(accountEmail, message)) });
+}

@@ -1,0 +1,57 @@
+// Deletes the caller's account. Every step is idempotent, so a repeat completes an interrupted run.
+
+import { createDeletionSchema } from '../../lib/schemas/account.js';
+import { isInProgress } from '../sending/sendRecords.js';
+import { getAdminAuth } from '../shared/admin.js';
+import { readDocument } from '../shared/documents.js';
+import { parseInput } from '../shared/refusals.js';
+import { deleteInBatches } from '../team/batches.js';
+import { queueMediaRemoval, removeQueuedMedia } from './mediaRemoval.js';
+import { deleteOwnedWork } from './ownedWork.js';
+import { readByField, readChildren } from './queries.js';
+import { closeOpenRequests, closeOwnTeam, leaveOtherTeams } from './teamRelations.js';
+
+// A send in progress may be of a proposal that has passed to the team, and needs its record to end.
+async function deleteSendRecords(userId) {
+  const records = await readByField('sends', 'userId', userId);
+  await deleteInBatches(records.filter((record) => !isInProgress(record)));
+}
+
+// The user can sign in and try again until the last batch, after which their devices sign out.
+async function deleteProfile(userId, company) {
+  const userPath = `users/${userId}`;
+  await deleteInBatches(await readChildren(userPath));
+  const receipts = await readByField('receipts', 'companyId', company.id);
+  const companyChildren = await readChildren(company.path);
+  await deleteInBatches([...receipts, ...companyChildren, company, { path: userPath }]);
+}
+
+async function deleteUserData(user, context) {
+  const { media } = context.services;
+  const [company] = await readByField('companies', 'ownerId', user.id);
+  await leaveOtherTeams(user, company.id, context);
+  await closeOwnTeam(company);
+  await closeOpenRequests(context);
+  await deleteOwnedWork(user.id);
+  await deleteSendRecords(user.id);
+  await queueMediaRemoval([company], user.id);
+  if (media) await removeQueuedMedia(user.id, media);
+  await deleteProfile(user.id, company);
+}
+
+async function deleteAuthUser(userId) {
+  try {
+    await getAdminAuth().deleteUser(userId);
+  } catch (error) {
+    if (error.code !== 'auth/user-not-found') throw error;
+  }
+}
+
+/** `input.email` is the confirmation. The account that is deleted is always the caller's. */
+export async function deleteAccount(input, context) {
+  const { userId, email } = context.caller;
+  parseInput(createDeletionSchema(email), input);
+  const user = await readDocument(`users/${userId}`);
+  if (user) await deleteUserData(user, context);
+  await deleteAuthUser(userId);
+}

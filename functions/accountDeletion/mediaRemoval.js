@@ -1,0 +1,55 @@
+// Removes the stored files of deleted documents, unless a remaining document uses them.
+//
+// Storage keys are queued before their documents are deleted, so an interrupted run loses none.
+
+import { randomUUID } from 'node:crypto';
+
+import { splitIntoChunks } from '../../lib/collections.js';
+import { getDatabase } from '../shared/admin.js';
+import { readCollection, writeDocument } from '../shared/documents.js';
+
+// Firestore's limit on the operands of one filter.
+const MAX_OPERAND_COUNT = 30;
+
+// Teammates share a logo and pages, and a client can write any storage key into its own documents.
+const REFERENCE_QUERIES = [
+  { path: 'companies', field: 'logo.storageKey' },
+  { path: 'customPages', field: 'file.storageKey' },
+  { collectionGroup: 'attachments', field: 'file.storageKey' },
+  { collectionGroup: 'messages', field: 'attachment.storageKey' },
+  { collectionGroup: 'assignments', field: 'bid.file.storageKey' },
+  { collectionGroup: 'versions', field: 'mediaKeys', operator: 'array-contains-any' },
+];
+
+const getQueuePath = (userId) => `users/${userId}/mediaRemovals`;
+
+function listStorageKeys({ logo, file, attachment, bid, mediaKeys = [] }) {
+  const fileKeys = [logo, file, attachment, bid?.file].map((fileRef) => fileRef?.storageKey);
+  return [...fileKeys, ...mediaKeys].filter(Boolean);
+}
+
+export async function queueMediaRemoval(documents, userId) {
+  const allKeys = [...new Set(documents.flatMap(listStorageKeys))];
+  if (allKeys.length === 0) return;
+  const batch = getDatabase().batch();
+  for (const storageKeys of splitIntoChunks(allKeys, MAX_OPERAND_COUNT)) {
+    writeDocument(batch, `${getQueuePath(userId)}/${randomUUID()}`, { storageKeys });
+  }
+  await batch.commit();
+}
+
+async function listKeysUsedByOthers(storageKeys, userId) {
+  const readReferences = ({ field, operator = 'in', ...source }) =>
+    readCollection({ ...source, where: [[field, operator, storageKeys]] });
+  const documents = (await Promise.all(REFERENCE_QUERIES.map(readReferences))).flat();
+  return documents.filter(({ ownerId }) => ownerId !== userId).flatMap(listStorageKeys);
+}
+
+export async function removeQueuedMedia(userId, media) {
+  for (const { path, storageKeys } of await readCollection({ path: getQueuePath(userId) })) {
+    const usedKeys = await listKeysUsedByOthers(storageKeys, userId);
+    const unusedKeys = storageKeys.filter((storageKey) => !usedKeys.includes(storageKey));
+    await Promise.all(unusedKeys.map((storageKey) => media.remove(storageKey)));
+    await getDatabase().doc(path).delete();
+  }
+}
