@@ -15,6 +15,7 @@ const MODULE_LAYERS = [
   ['team'],
   ['messages'],
   ['pipeline'],
+  ['outbox'],
 ].map((names) => names.map((name) => `modules/${name}`));
 
 // Lowest first. A directory imports only from itself and from earlier rows.

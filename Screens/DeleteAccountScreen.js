@@ -1,7 +1,7 @@
 // The Delete my account route.
 
-import { Screen } from '@components/common';
+import { DeleteAccountView } from '@modules/account';
 
 export default function DeleteAccountScreen() {
-  return <Screen title="Delete my account" />;
+  return <DeleteAccountView />;
 }

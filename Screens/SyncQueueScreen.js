@@ -1,7 +1,7 @@
 // The Sync route.
 
-import { Screen } from '@components/common';
+import { SyncQueueView } from '@modules/outbox';
 
 export default function SyncQueueScreen() {
-  return <Screen title="Sync" />;
+  return <SyncQueueView />;
 }

@@ -3,6 +3,7 @@
 import { FilesHost } from '@modules/files';
 import { LibraryHost } from '@modules/library';
 import { PushHost } from '@modules/messages';
+import { PrefetchHost } from '@modules/pipeline';
 import { UpsellHost } from '@modules/plan';
 import { ProposalHost } from '@modules/proposal';
 import { TeamHost } from '@modules/team';
@@ -16,6 +17,7 @@ export default function SessionHosts() {
       <FilesHost />
       <LibraryHost />
       <PushHost />
+      <PrefetchHost />
     </>
   );
 }

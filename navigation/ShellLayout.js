@@ -1,18 +1,21 @@
-// What surrounds the screens of a signed-in user: the rail and the session's hosts.
+// What surrounds the screens of a signed-in user: the rail, the sync status and the session's hosts.
 
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { hideToast } from '@components/common';
+import { hideToast, ScreenSlotsContext } from '@components/common';
 import { ROUTES } from '@constants/routes';
 import { useIsWide } from '@hooks/useIsWide';
+import { SyncBanners, SyncIndicator } from '@modules/outbox';
 import { navigateToTab } from '@utils/navigateToTab';
 import { schedulePreload } from '@utils/preloadModule';
 
 import NavigationRail from './NavigationRail';
 import SessionHosts from './SessionHosts';
+
+const SCREEN_SLOTS = { indicator: <SyncIndicator />, banner: <SyncBanners /> };
 
 export default function ShellLayout({ state, navigation, children }) {
   const isWide = useIsWide();
@@ -28,7 +31,9 @@ export default function ShellLayout({ state, navigation, children }) {
           onSelect={(routeName) => navigateToTab(navigation, routeName)}
         />
       )}
-      <View style={styles.screens}>{children}</View>
+      <ScreenSlotsContext value={SCREEN_SLOTS}>
+        <View style={styles.screens}>{children}</View>
+      </ScreenSlotsContext>
       <SessionHosts />
     </SafeAreaView>
   );

@@ -17,6 +17,7 @@ export default function ProgressCard({
   trailing,
   isFloating,
   style,
+  children,
 }) {
   return (
     <View role="status" style={[styles.card, isFloating && styles.floating, style]}>
@@ -46,6 +47,7 @@ export default function ProgressCard({
           trackColor="onDarkFill"
         />
       )}
+      {children}
     </View>
   );
 }

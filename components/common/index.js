@@ -18,6 +18,7 @@ export { default as Divider } from './Divider';
 export { default as Dropdown } from './Dropdown';
 export { default as EmptyState } from './EmptyState';
 export { default as ErrorBoundary } from './ErrorBoundary';
+export { default as FailureNotice } from './FailureNotice';
 export { default as FieldFrame } from './FieldFrame';
 export { default as FormField } from './FormField';
 export { default as HtmlViewer } from './HtmlViewer';

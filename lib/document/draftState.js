@@ -4,7 +4,7 @@ import MurmurHash3 from 'imurmurhash';
 
 import { buildContent } from './buildContent.js';
 
-const PRINTED_PROPOSAL_FIELDS = [
+export const PRINTED_PROPOSAL_FIELDS = [
   'title',
   'pageOrder',
   'hiddenPages',

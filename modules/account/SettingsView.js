@@ -1,4 +1,4 @@
-// Settings: the user, their company, rows that later modules add, and Sign out.
+// Settings: the user, their company, their data, and Sign out.
 
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -7,13 +7,14 @@ import { Card, ListRow, ScrollPane, StatusChip } from '@components/common';
 import { ROUTES } from '@constants/routes';
 import { ROLE_TAG_LABELS } from '@lib/schemas/account';
 
+import DataExportRow from './components/DataExportRow';
 import SignOutButton from './components/SignOutButton';
 import UserNameDialog from './components/UserNameDialog';
 import VerificationBanner from './components/VerificationBanner';
 import { useAccount } from './sessionStore';
 
-/** `planRow` goes in the company's card, and `children` are further cards. */
-export default function SettingsView({ planRow, children }) {
+/** `planRow` goes in the company's card. */
+export default function SettingsView({ planRow }) {
   const navigation = useNavigation();
   const { user, company } = useAccount();
   const [isEditingName, setIsEditingName] = useState(false);
@@ -40,7 +41,15 @@ export default function SettingsView({ planRow, children }) {
         />
         {planRow}
       </Card>
-      {children}
+      <Card title="Your data" isList>
+        <DataExportRow />
+        <ListRow
+          icon="trash-outline"
+          color="danger"
+          title="Delete my account"
+          onPress={() => navigation.navigate(ROUTES.DELETE_ACCOUNT)}
+        />
+      </Card>
       <SignOutButton />
       {isEditingName && <UserNameDialog onClose={() => setIsEditingName(false)} />}
     </ScrollPane>

@@ -5,6 +5,7 @@ export { default as CompanyProfileView } from './CompanyProfileView';
 export { default as CompleteProfileView } from './CompleteProfileView';
 export { default as LogoField } from './components/LogoField';
 export { default as VerificationBanner } from './components/VerificationBanner';
+export { default as DeleteAccountView } from './DeleteAccountView';
 export { default as EmailLinkView } from './EmailLinkView';
 export { default as ResetPasswordView } from './ResetPasswordView';
 export { registerSignOutTask, signOutUser } from './sessionService';

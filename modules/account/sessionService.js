@@ -4,7 +4,7 @@ import { onAuthStateChanged, signOut } from 'firebase/auth';
 
 import { CACHE_DIRECTORY, removeDeviceDirectory } from '@services/deviceFiles';
 import { getFirebaseAuth } from '@services/firebase';
-import { startSync, stopSync } from '@services/sync';
+import { purgeStoredCache, startSync, stopSync } from '@services/sync';
 
 import { lastUserRecord } from './deviceRecords';
 import { getSessionStatus, useSessionStore } from './sessionStore';
@@ -49,8 +49,17 @@ async function endSession({ purgeOutbox = false } = {}) {
   else await removeDeviceDirectory(session.userId, CACHE_DIRECTORY);
 }
 
+// A user who was deleted or revoked while the app was closed has a cache, but no session to end.
+async function purgeLastUser() {
+  const lastUser = await lastUserRecord.read();
+  if (!lastUser) return;
+  await lastUserRecord.remove();
+  await purgeStoredCache(lastUser.uid);
+  await removeDeviceDirectory(lastUser.uid, CACHE_DIRECTORY);
+}
+
 async function handleSignedOut() {
-  await Promise.all([endSession(), lastUserRecord.remove()]);
+  await Promise.all([endSession(), purgeLastUser()]);
   if (!activeSession) useSessionStore.setState({ status: 'signedOut' });
 }
 

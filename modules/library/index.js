@@ -5,7 +5,13 @@ export { default as LibraryItemView } from './LibraryItemView';
 export { default as LibraryView } from './LibraryView';
 export { default as ProductImportView } from './ProductImportView';
 export { default as ProductPicker } from './ProductPicker';
-export { getKeywordRules, getPresets, getTradeModules, savePreset } from './libraryService';
+export {
+  createItem,
+  getKeywordRules,
+  getPresets,
+  getTradeModules,
+  savePreset,
+} from './libraryService';
 export { getProduct } from './products/productService';
 export { useProductDownload } from './products/useProductSync';
 export { default as OptionDropdowns } from './tradeModules/OptionDropdowns';

@@ -14,7 +14,7 @@ import { createId, readCollection, readDocument, saveDocuments } from '@services
 
 import { createCollectionQuery, getOpportunityPath, getProposalPath } from './proposalPaths';
 
-const TOUCH_INTERVAL_MS = 60_000;
+export const TOUCH_INTERVAL_MS = 60_000;
 
 // Kept by the device's clock, since the stored `updatedAt` is by the server's.
 const touchTimesByProposalId = new Map();

@@ -12,6 +12,7 @@ export {
   PAGE_DEFAULTS_KEY,
 } from './proposalService';
 export {
+  listPrintedPhotoIds,
   useDeferredDocument,
   useProposalDocument,
   useProposalOpportunity,

@@ -3,6 +3,7 @@
 import { showError } from '@components/common';
 import { getToday } from '@lib/dates';
 import { createProposalDefaults } from '@lib/document/defaults';
+import { PRINTED_PROPOSAL_FIELDS } from '@lib/document/draftState';
 import { applyChanges } from '@lib/scope/changes';
 import { describeLimitError } from '@lib/scope/derivedChanges';
 import {
@@ -11,20 +12,21 @@ import {
   buildProposalTitle,
   listContentDocuments,
 } from '@lib/scope/newProposal';
-import { EMPTY_WORKING_COPY } from '@lib/scope/workingCopy';
+import { assembleScope, CONTENT_COLLECTIONS, EMPTY_WORKING_COPY } from '@lib/scope/workingCopy';
 import { buildStageChange } from '@lib/stages';
 import { getAccount, getUserState } from '@modules/account';
 import { getPresets } from '@modules/library';
 import {
   createId,
   deleteDocument,
+  loadStoredDocuments,
   readDocument,
   restoreDocument,
   saveDocuments,
 } from '@services/sync';
 
 import { getEditContext, readWorkingCopy, takeTouchWrites } from './editService';
-import { getOpportunityPath, getProposalPath } from './proposalPaths';
+import { createCollectionQuery, getOpportunityPath, getProposalPath } from './proposalPaths';
 
 export const PAGE_DEFAULTS_KEY = 'pageDefaults';
 
@@ -105,6 +107,24 @@ export function copyProposal({ proposalId, opportunity }) {
     opportunityId: opportunity.id,
     contents: { ...source, costs: source.costs.filter(({ kind }) => kind !== 'bid') },
     fields: { pricingMethod, pageOrder, hiddenPages },
+  });
+}
+
+/**
+ * Copies `proposal` whole to `opportunity` from what the device holds, unsynced edits included,
+ * even if the user can no longer read it. Resolves to the id of the copy, as createProposal does.
+ */
+export async function copyStoredProposal({ proposal, opportunity }) {
+  const loadEntry = async (name) => [
+    name,
+    await loadStoredDocuments(createCollectionQuery(proposal.id, name)),
+  ];
+  const contents = Object.fromEntries(await Promise.all(CONTENT_COLLECTIONS.map(loadEntry)));
+  const fieldNames = ['pricingMethod', ...PRINTED_PROPOSAL_FIELDS];
+  return saveNewProposal({
+    opportunityId: opportunity.id,
+    contents: { proposal, ...contents, ...assembleScope(contents) },
+    fields: Object.fromEntries(fieldNames.map((name) => [name, proposal[name]])),
   });
 }
 

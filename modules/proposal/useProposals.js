@@ -5,14 +5,21 @@ import { useMemo } from 'react';
 import { useAccount } from '@modules/account';
 import { useCollection } from '@services/sync';
 
-/** Returns { proposals, status }, newest first. */
-export function useProposals(opportunityId) {
-  const { userId } = useAccount();
+import { getOpportunityPath } from './proposalPaths';
+
+export function createProposalsQuery(userId, opportunityId) {
   const where = [
     ['ownerId', '==', userId],
     ['opportunityId', '==', opportunityId],
   ];
-  const { documents, status } = useCollection(opportunityId ? { path: 'proposals', where } : null);
+  return { path: 'proposals', where, dependsOn: getOpportunityPath(opportunityId) };
+}
+
+/** Returns { proposals, status }, newest first. */
+export function useProposals(opportunityId) {
+  const { userId } = useAccount();
+  const query = opportunityId ? createProposalsQuery(userId, opportunityId) : null;
+  const { documents, status } = useCollection(query);
   const proposals = useMemo(
     () => [...documents].sort((left, right) => right.createdAt - left.createdAt),
     [documents],

@@ -1,6 +1,6 @@
 // Subscribes to a proposal's sent versions, and derives whether its working copy is a draft.
 
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { getDraftState } from '@lib/document/draftState';
 import { mergeStatuses, useCollection, useDocument } from '@services/sync';
@@ -8,16 +8,17 @@ import { mergeStatuses, useCollection, useDocument } from '@services/sync';
 import { createCollectionQuery, getProposalPath } from './proposalPaths';
 import { useWorkingCopy } from './useWorkingCopy';
 
+export function createVersionsQuery(proposalId) {
+  return { ...createCollectionQuery(proposalId, 'versions'), orderBy: ['version', 'desc'] };
+}
+
 /**
  * Returns { versions, latestVersion, acceptedVersion, status }, with `versions` newest first.
  * A version whose send is still pending is left out.
  */
 export function useVersions(proposalId) {
   const { document: proposal } = useDocument(getProposalPath(proposalId));
-  const { documents, status } = useCollection({
-    ...createCollectionQuery(proposalId, 'versions'),
-    orderBy: ['version', 'desc'],
-  });
+  const { documents, status } = useCollection(createVersionsQuery(proposalId));
   const versions = useMemo(
     () => documents.filter((version) => version.status !== 'pending'),
     [documents],
@@ -35,12 +36,14 @@ export function useVersions(proposalId) {
 export function useDraftState(proposalId) {
   const { latestVersion, status: versionsStatus } = useVersions(proposalId);
   const { workingCopy, status } = useWorkingCopy(latestVersion ? proposalId : null);
+  // Hashing the scope takes time, so it follows an edit at low priority.
+  const deferredCopy = useDeferredValue(workingCopy) ?? workingCopy;
   const { isDraft, version } = useMemo(
     () =>
-      workingCopy
-        ? getDraftState({ workingCopy, latestVersion })
+      deferredCopy
+        ? getDraftState({ workingCopy: deferredCopy, latestVersion })
         : { isDraft: !latestVersion, version: latestVersion?.version ?? 1 },
-    [workingCopy, latestVersion],
+    [deferredCopy, latestVersion],
   );
   return { isDraft, version, latestVersion, status: mergeStatuses([versionsStatus, status]) };
 }

@@ -5,6 +5,7 @@ import { dequal } from 'dequal';
 import { isPdfFile } from '@lib/document/traversal';
 import { buildPdfName, PDF_MIME_TYPE } from '@lib/sending/proposalMail';
 import { loadPrintFiles, readFileBytes } from '@modules/files';
+import { UNAVAILABLE_MEDIA } from '@services/media';
 import { createHtml, createPdf } from '@services/pdf';
 import { shareFile } from '@utils/shareFile';
 
@@ -54,8 +55,10 @@ export async function loadPdf({ document, storageKey }, services) {
   return { bytes: await readFileBytes(toPdfFile(storageKey), services), omittedNames: [] };
 }
 
-export async function loadHtml(document, services) {
-  const { images } = await loadPrintFiles(document, services);
+/** Unless `isOnline`, it uses only the images on the device, because a download could hang. */
+export async function loadHtml({ document, isOnline }, services) {
+  const media = isOnline ? services.media : UNAVAILABLE_MEDIA;
+  const { images } = await loadPrintFiles(document, { media });
   return createHtml({ document, images });
 }
 

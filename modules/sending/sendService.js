@@ -15,6 +15,7 @@ import { callFunction } from '@services/firebase';
 import {
   defineJob,
   discardJob,
+  getSyncUserId,
   readDocument,
   RefusalError,
   updateDocument,
@@ -24,7 +25,7 @@ import { playSuccessHaptic } from '@utils/haptics';
 
 import { describeOmissions, loadPdf } from './pdfService';
 
-const SEND_JOB_TYPE = 'sendProposal';
+export const SEND_JOB_TYPE = 'sendProposal';
 const SEND_TIMEOUT_MS = 180_000;
 
 function getMediaKind(document, file) {
@@ -71,8 +72,11 @@ async function buildRequest(payload, services) {
 }
 
 async function runSend(payload, { jobId, services }) {
+  const userId = getSyncUserId();
   const request = { ...(await buildRequest(payload, services)), sendId: jobId };
   await callFunction('sendProposal', request, { timeoutMs: SEND_TIMEOUT_MS });
+  // The notice names the client, so it must not reach the next user of the device.
+  if (userId !== getSyncUserId()) return;
   playSuccessHaptic();
   const { title, client } = payload.document;
   showNotice(payload.mail ? `E-mailed to ${client.name}.` : `“${title}” can be shared now.`);
@@ -106,7 +110,9 @@ export function useSendJob(proposalId) {
 
 export function saveClientEmail(proposalId, clientEmail) {
   const { opportunityId } = readDocument(getProposalPath(proposalId));
-  updateDocument(`${getOpportunityPath(opportunityId)}/private/details`, { clientEmail });
+  const path = `${getOpportunityPath(opportunityId)}/private/details`;
+  // Details that have never reached this device may already hold an address.
+  if (readDocument(path)) updateDocument(path, { clientEmail });
 }
 
 /** Sends a `job` whose address was refused to another, and corrects the client's record too. */

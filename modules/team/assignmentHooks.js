@@ -10,13 +10,13 @@ import { mergeStatuses, useCollection, useDocument, useJobs } from '@services/sy
 import { addAccessRecord, reportAccessRecordError } from './accessRecords';
 import { getAssignmentsPath, JOB_TYPES } from './assignmentService';
 
+export function createAssignmentsQuery(proposalId) {
+  return { path: getAssignmentsPath(proposalId), orderBy: ['assignedAt', 'asc'] };
+}
+
 /** For the owner. Returns { assignments, status }, oldest first, with the revoked ones. */
 export function useAssignments(proposalId) {
-  const query = proposalId && {
-    path: getAssignmentsPath(proposalId),
-    orderBy: ['assignedAt', 'asc'],
-  };
-  const { documents, status } = useCollection(query);
+  const { documents, status } = useCollection(proposalId && createAssignmentsQuery(proposalId));
   return { assignments: documents, status };
 }
 

@@ -2,7 +2,12 @@
 
 export { default as AssignDialog } from './AssignDialog';
 export { default as AssignedProposalView } from './AssignedProposalView';
-export { useAssignJobs, useAssignments, useOwnAssignment } from './assignmentHooks';
+export {
+  createAssignmentsQuery,
+  useAssignJobs,
+  useAssignments,
+  useOwnAssignment,
+} from './assignmentHooks';
 export { default as AssignmentsPanel } from './AssignmentsPanel';
 export { default as BidsView } from './BidsView';
 export { default as JobStatus } from './components/JobStatus';

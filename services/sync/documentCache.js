@@ -6,11 +6,12 @@ import { FORMAT_VERSION } from '../../lib/formatVersion.js';
 const MAX_ROW_LENGTH = 1_500_000;
 const MAX_TOTAL_LENGTH = 3_000_000;
 const TRUNCATED_ROW_DOCUMENT_COUNT = 200;
+const EMPTY_ROW = { documents: [], answeredQueries: [] };
 
 const getChangedAt = (document) => document.updatedAt ?? document.createdAt ?? 0;
 
-function serializeRow({ documents, queryKeys }) {
-  const json = JSON.stringify({ formatVersion: FORMAT_VERSION, documents, queryKeys });
+function serializeRow({ documents, answeredQueries }) {
+  const json = JSON.stringify({ formatVersion: FORMAT_VERSION, documents, answeredQueries });
   if (json.length <= MAX_ROW_LENGTH) return json;
 
   // A truncated row keeps the newest documents and no longer answers any query in full.
@@ -18,7 +19,7 @@ function serializeRow({ documents, queryKeys }) {
   const newestDocuments = [...documents]
     .sort((left, right) => getChangedAt(right) - getChangedAt(left))
     .slice(0, documentCount);
-  return serializeRow({ documents: newestDocuments, queryKeys: [] });
+  return serializeRow({ documents: newestDocuments, answeredQueries: [] });
 }
 
 /** Rows for which `isPinned(collectionPath)` is true are evicted last. */
@@ -53,10 +54,17 @@ export function createDocumentCache({ storage, keyPrefix, isPinned }) {
   }
 
   async function readRow(path) {
-    const json = await storage.getItem(rowKeyPrefix + path);
-    if (json === null) return { documents: [], queryKeys: [] };
-    markUsed(path, json.length);
-    return JSON.parse(json);
+    try {
+      const json = await storage.getItem(rowKeyPrefix + path);
+      if (json === null) return EMPTY_ROW;
+      markUsed(path, json.length);
+      return JSON.parse(json);
+    } catch (error) {
+      // Android stores a row of more than 2 MB, and then throws on each read of it.
+      console.warn(`Cache row "${path}" could not be read and is dropped:`, error);
+      await removeRow(path);
+      return EMPTY_ROW;
+    }
   }
 
   async function removeRow(path) {

@@ -13,11 +13,10 @@ function combineWrites(writes) {
 }
 
 export function createEditFlusher({
+  connection,
   editQueue,
   outbox,
-  remote,
   replica,
-  isActive,
   onCommit,
   onFlushEnd,
 }) {
@@ -27,7 +26,7 @@ export function createEditFlusher({
 
   async function commitDocument(path) {
     const writes = editQueue.getWrites(path);
-    const commitWrites = () => remote.commitWrite(path, combineWrites(writes));
+    const commitWrites = () => connection.commitWrite(path, combineWrites(writes));
     const { status, result, failure } = await attemptOperation(commitWrites, COMMIT_TIMEOUT_MS);
     // An edit made during the attempt may have corrected the refused value.
     if (status === 'failed' && editQueue.getWrites(path) === writes) {
@@ -43,7 +42,7 @@ export function createEditFlusher({
   /** Attempts each ready document once. Stops early when a whole batch gets no answer. */
   async function commitReadyDocuments() {
     const outcomesByPath = new Map();
-    while (isActive()) {
+    while (connection.hasNetwork()) {
       const paths = editQueue
         .listReadyPaths()
         .filter((path) => !outcomesByPath.has(path))
@@ -59,7 +58,7 @@ export function createEditFlusher({
   }
 
   async function flushEdits() {
-    if (!isActive()) return;
+    if (!connection.hasNetwork()) return;
     await outbox.reloadEntries();
     const outcomes = await commitReadyDocuments();
 
@@ -75,12 +74,8 @@ export function createEditFlusher({
 
   function scheduleFlush(delayMs) {
     clearTimeout(timer);
-    if (isActive()) timer = setTimeout(() => runInOrder(flushEdits), delayMs);
+    if (connection.hasNetwork()) timer = setTimeout(() => runInOrder(flushEdits), delayMs);
   }
 
-  return {
-    scheduleFlush,
-    cancelFlush: () => clearTimeout(timer),
-    isRetrying: () => failureCount > 0,
-  };
+  return { scheduleFlush, isRetrying: () => failureCount > 0 };
 }

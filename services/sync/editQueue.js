@@ -3,6 +3,21 @@
 import { applyStampedWrite, stampFields } from '../../lib/stamps.js';
 import { getRootPath, isWithinPath } from './paths.js';
 
+/** The writes of an entry share one stamp, so several writes to one path must become one. */
+export function mergeWritesByPath(writes) {
+  const writesByPath = new Map();
+  for (const { path, fields, isNew, dependsOn } of writes) {
+    const earlier = writesByPath.get(path);
+    writesByPath.set(path, {
+      path,
+      fields: { ...earlier?.fields, ...fields },
+      isNew: earlier?.isNew || isNew,
+      dependsOn: earlier?.dependsOn ?? dependsOn,
+    });
+  }
+  return [...writesByPath.values()];
+}
+
 export function createEditQueue() {
   const writesByPath = new Map();
   const writeCountByEntryId = new Map();

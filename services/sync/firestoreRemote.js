@@ -2,7 +2,10 @@
 
 import {
   collection,
+  disableNetwork,
   doc,
+  enableNetwork,
+  getCountFromServer,
   limit,
   onSnapshot,
   orderBy,
@@ -40,7 +43,7 @@ export function buildFirestoreQuery(database, query) {
   return createFirestoreQuery(collection(database, query.path), ...constraints);
 }
 
-export function createFirestoreRemote({ database, getCompanyId }) {
+export function createFirestoreRemote({ database, userId, getCompanyId }) {
   async function fillCompanyId(document) {
     if (!COMPANY_FIELDS.some((name) => name in document)) return document;
     return replaceFields(document, COMPANY_FIELDS, await getCompanyId());
@@ -97,5 +100,17 @@ export function createFirestoreRemote({ database, getCompanyId }) {
     return onSnapshot(buildFirestoreQuery(database, query), options, handleResults, onError);
   }
 
-  return { commitWrite, listenToQuery };
+  // A count is one request that is billed as one read, and does not use the listeners' stream.
+  function probeServer() {
+    const query = { path: `users/${userId}/state`, limit: 1 };
+    return getCountFromServer(buildFirestoreQuery(database, query));
+  }
+
+  /** Opens a new stream, on which each listener resumes from its last snapshot. */
+  async function restartListeners() {
+    await disableNetwork(database);
+    await enableNetwork(database);
+  }
+
+  return { commitWrite, listenToQuery, probeServer, restartListeners };
 }

@@ -4,7 +4,7 @@ export { RefusalError } from '../firebase/errors';
 export { attemptOperation } from './attempts';
 export { buildFirestoreQuery } from './firestoreRemote';
 export { getRootPath } from './paths';
-export { mergeStatuses } from './queries';
+export { createDocumentQuery, mergeStatuses } from './queries';
 export { createSerialQueue } from './serialQueue';
 export {
   SyncStoreContext,
@@ -15,6 +15,7 @@ export {
   useIsOnline,
   useIsPending,
   useJobs,
+  usePrefetch,
   useStoredDocuments,
   useSyncSummary,
 } from './syncHooks';
@@ -29,7 +30,9 @@ export {
   getSyncUserId,
   loadCollection,
   loadDocument,
+  loadStoredDocuments,
   purgeDocuments,
+  purgeStoredCache,
   readCollection,
   readDocument,
   readJobs,
@@ -37,6 +40,7 @@ export {
   retryEdits,
   retryJob,
   saveDocuments,
+  saveOutbox,
   startSync,
   stopSync,
   updateDocument,

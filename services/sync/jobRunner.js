@@ -5,13 +5,13 @@ import { attemptOperation, getRetryDelayMs } from './attempts.js';
 const DEFAULT_JOB_TIMEOUT_MS = 60_000;
 
 export function createJobRunner({
+  connection,
   editQueue,
   jobQueue,
   outbox,
   jobHandlers,
   services,
   issueStamp,
-  isActive,
   onChange,
 }) {
   const failureCounts = new Map();
@@ -44,7 +44,7 @@ export function createJobRunner({
       return;
     }
     // After sign-out a request carries another identity, so its refusal says nothing about the job.
-    if (!isActive()) return;
+    if (!connection.hasNetwork()) return;
     if (outcome.status === 'failed') {
       failureCounts.delete(jobId);
       outbox.addEntry({ id: issueStamp(), jobId, failure: outcome.failure });
@@ -60,6 +60,7 @@ export function createJobRunner({
       onChange();
     };
     jobQueue.markRunning(jobId);
+    connection.expectResponse();
     const runHandler = async () => {
       // A job must be stored before it has an effect, so that a restart resumes it under its id.
       await outbox.saveChanges();
@@ -72,7 +73,8 @@ export function createJobRunner({
   }
 
   function startReadyJobs() {
-    if (isActive()) jobQueue.listReadyJobs(canStart).forEach(runJob);
+    // A running job cannot be cancelled, so none starts on a network that may hang.
+    if (connection.isReachable()) jobQueue.listReadyJobs(canStart).forEach(runJob);
     onChange();
   }
 

@@ -8,15 +8,19 @@ import { createSerialQueue } from './serialQueue.js';
 
 /**
  * `onAdd`, `onSave` and `onRemove` are called with an entry, and `onSaveFailure` with the storage
- * error. `freeSpace` evicts other data and resolves to false when there is none left.
+ * error; `onSaveRecovery` follows once saving works again. `beforeExternalRemove` is awaited with
+ * the entries that another tab has removed. `freeSpace` evicts other data and resolves to false
+ * when there is none left.
  */
 export function createOutbox({
   storage,
   keyPrefix,
   freeSpace,
+  beforeExternalRemove,
   onAdd,
   onSave,
   onSaveFailure,
+  onSaveRecovery,
   onRemove,
 }) {
   const entries = new Map();
@@ -55,9 +59,10 @@ export function createOutbox({
       for (const id of unsavedIds) {
         const entry = entries.get(id);
         await writeEntry(entry);
-        hasSaveFailed = false;
         if (unsavedIds.delete(id)) onSave(entry);
       }
+      if (hasSaveFailed) onSaveRecovery();
+      hasSaveFailed = false;
     } catch (error) {
       // The changes stay in `removedIds` and `unsavedIds`, so the next save retries them.
       hasSaveFailed = true;
@@ -73,9 +78,10 @@ export function createOutbox({
       const json = await storage.getItem(keyPrefix + id);
       if (json !== null) trackEntry(JSON.parse(json));
     }
-    for (const id of entries.keys()) {
-      if (!storedIds.has(id) && !unsavedIds.has(id)) untrackEntry(id);
-    }
+    const isRemoved = ({ id }) => !storedIds.has(id) && !unsavedIds.has(id);
+    const removedEntries = [...entries.values()].filter(isRemoved);
+    await beforeExternalRemove(removedEntries);
+    removedEntries.forEach(({ id }) => untrackEntry(id));
   }
 
   function saveChanges() {

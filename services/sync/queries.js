@@ -1,7 +1,8 @@
 // Evaluates a query on the device as Firestore does on the server.
 //
 // A query is { path, where?: [[field, operator, value]], orderBy?: [field, direction], limit? }.
-// A single document is the query { path, id }.
+// A single document is the query { path, id }. `dependsOn` is the path of a document without which
+// the server can have no results; by default it is the top-level document of `path`.
 
 import { splitDocumentPath } from './paths.js';
 
@@ -24,8 +25,13 @@ export function createDocumentQuery(documentPath) {
 }
 
 /** Returns a string that identifies `query` and parses back to it. */
-export function serializeQuery({ path, id, where, orderBy, limit }) {
-  return JSON.stringify({ path, id, where, orderBy, limit });
+export function serializeQuery({ path, id, where, orderBy, limit, dependsOn }) {
+  return JSON.stringify({ path, id, where, orderBy, limit, dependsOn });
+}
+
+/** A detached document is one that the server no longer returns, kept under its unsynced edits. */
+export function isVisible(document) {
+  return !document.deleted && !document.isDetached;
 }
 
 export function matchesQuery(document, { id, where = [] }) {
@@ -44,10 +50,10 @@ export function compareInQueryOrder(left, right, { orderBy = ['id', 'asc'] }) {
   return direction === 'desc' ? -order : order;
 }
 
-/** Returns the documents in `documentsById` that `query` selects, without tombstones. */
+/** Returns the visible documents in `documentsById` that `query` selects. */
 export function evaluateQuery(documentsById, query) {
   return Object.values(documentsById)
-    .filter((document) => !document.deleted && matchesQuery(document, query))
+    .filter((document) => isVisible(document) && matchesQuery(document, query))
     .sort((left, right) => compareInQueryOrder(left, right, query))
     .slice(0, query.limit);
 }

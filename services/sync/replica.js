@@ -1,12 +1,15 @@
 // The device's copy of what the server holds, fed by the cache, listeners and acknowledged writes.
+//
+// A collection's `answeredQueries` maps each query whose complete results the device holds to the
+// revision at which it was prefetched, or to null.
 
 import { applyStampedWrite } from '../../lib/stamps.js';
-import { isWithinPath, splitDocumentPath } from './paths.js';
+import { getRootPath, isWithinPath, splitDocumentPath } from './paths.js';
 import { compareInQueryOrder, matchesQuery, serializeQuery } from './queries.js';
 import { createSerialQueue } from './serialQueue.js';
 
 const SAVE_DELAY_MS = 500;
-const MAX_CACHED_QUERY_KEY_COUNT = 60;
+const MAX_CACHED_QUERY_COUNT = 60;
 
 const toStampedWrite = (document) => ({ fields: document, stamps: document.stamps ?? {} });
 
@@ -18,7 +21,7 @@ function belongsInResults(document, query, results) {
 }
 
 /** `onChange` is called with the path of each document that changes, and its new value or null. */
-export function createReplica({ cache, onChange }) {
+export function createReplica({ cache, hasUnsyncedEdits, onChange }) {
   const collections = new Map();
   const unsavedPaths = new Set();
   // A listener that started before a write was acknowledged can still deliver the older state.
@@ -30,7 +33,7 @@ export function createReplica({ cache, onChange }) {
 
   async function readCachedRow(path, collection) {
     const row = await runInOrder(() => cache.readRow(path));
-    collection.queryKeys = new Set(row.queryKeys);
+    collection.answeredQueries = new Map(row.answeredQueries);
     for (const document of row.documents) {
       collection.documents.set(document.id, document);
       onChange(`${path}/${document.id}`, document);
@@ -40,7 +43,7 @@ export function createReplica({ cache, onChange }) {
   /** Reads the collection's cached row once. Await it before changing the collection. */
   function loadCollection(path) {
     if (!collections.has(path)) {
-      const collection = { documents: new Map(), queryKeys: new Set() };
+      const collection = { documents: new Map(), answeredQueries: new Map() };
       collection.loading = readCachedRow(path, collection);
       collections.set(path, collection);
     }
@@ -50,10 +53,10 @@ export function createReplica({ cache, onChange }) {
   async function writeUnsavedRows() {
     for (const path of [...unsavedPaths]) {
       unsavedPaths.delete(path);
-      const { documents, queryKeys } = collections.get(path);
+      const { documents, answeredQueries } = collections.get(path);
       await cache.writeRow(path, {
         documents: [...documents.values()],
-        queryKeys: [...queryKeys].slice(-MAX_CACHED_QUERY_KEY_COUNT),
+        answeredQueries: [...answeredQueries].slice(-MAX_CACHED_QUERY_COUNT),
       });
     }
   }
@@ -88,13 +91,32 @@ export function createReplica({ cache, onChange }) {
   async function applyAcknowledgement(path, serverDocument) {
     await loadCollection(splitDocumentPath(path).collectionPath);
     const known = getDocument(path);
-    const merged = known
-      ? applyStampedWrite(known, toStampedWrite(serverDocument))
-      : serverDocument;
+    const merged =
+      known && !known.isDetached
+        ? applyStampedWrite(known, toStampedWrite(serverDocument))
+        : serverDocument;
     if (merged === known) return;
     sequence += 1;
     unconfirmedSequences.set(path, sequence);
     setDocument(path, merged);
+  }
+
+  /** Applies the acknowledgements of writes to `paths` that another tab stored in the cache. */
+  async function reloadDocuments(paths) {
+    const collectionPaths = new Set(paths.map((path) => splitDocumentPath(path).collectionPath));
+    for (const collectionPath of collectionPaths) {
+      const { documents } = await runInOrder(() => cache.readRow(collectionPath));
+      for (const document of documents) {
+        const path = `${collectionPath}/${document.id}`;
+        if (paths.includes(path)) await applyAcknowledgement(path, document);
+      }
+    }
+  }
+
+  // If the document has a new owner, the user's edits can be saved only as a copy of the whole.
+  function dropDocument(path, document) {
+    if (!hasUnsyncedEdits(getRootPath(path))) setDocument(path, null);
+    else if (!document.isDetached) setDocument(path, { ...document, isDetached: true });
   }
 
   /**
@@ -115,22 +137,36 @@ export function createReplica({ cache, onChange }) {
     for (const [id, document] of collections.get(query.path).documents) {
       const path = `${query.path}/${id}`;
       const isOutdated = !resultIds.has(id) && belongsInResults(document, query, results);
-      if (isOutdated && !isUnconfirmed(path) && !isRetained(id)) setDocument(path, null);
+      if (isOutdated && !isUnconfirmed(path) && !isRetained(id)) dropDocument(path, document);
     }
+  }
+
+  function getRevision(query) {
+    return collections.get(query.path).answeredQueries.get(serializeQuery(query)) ?? null;
+  }
+
+  function setRevision(query, revision) {
+    const { answeredQueries } = collections.get(query.path);
+    const queryKey = serializeQuery(query);
+    if (!answeredQueries.has(queryKey)) return;
+    answeredQueries.set(queryKey, revision);
+    markUnsaved(query.path);
   }
 
   /** Records whether the device holds the complete results of `query`. */
   function setAnswered(query, isAnswered) {
-    const { queryKeys } = collections.get(query.path);
+    const { answeredQueries } = collections.get(query.path);
     const queryKey = serializeQuery(query);
-    const wasAnswered = queryKeys.delete(queryKey);
-    if (isAnswered) queryKeys.add(queryKey);
+    const revision = getRevision(query);
+    const wasAnswered = answeredQueries.delete(queryKey);
+    if (isAnswered) answeredQueries.set(queryKey, revision);
     if (isAnswered !== wasAnswered) markUnsaved(query.path);
   }
 
   function canAnswer(query) {
-    const { documents, queryKeys } = collections.get(query.path);
-    return queryKeys.has(serializeQuery(query)) || documents.has(query.id);
+    const { documents, answeredQueries } = collections.get(query.path);
+    const hasDocument = documents.has(query.id) && !documents.get(query.id).isDetached;
+    return hasDocument || answeredQueries.has(serializeQuery(query));
   }
 
   /** Forgets the document or collection at `path` and everything under it. */
@@ -142,9 +178,9 @@ export function createReplica({ cache, onChange }) {
       setDocument(path, null);
     }
     for (const collectionPath of [...collections.keys()].filter(isPurged)) {
-      const { documents, queryKeys } = collections.get(collectionPath);
+      const { documents, answeredQueries } = collections.get(collectionPath);
       [...documents.keys()].forEach((id) => setDocument(`${collectionPath}/${id}`, null));
-      queryKeys.clear();
+      answeredQueries.clear();
       unsavedPaths.delete(collectionPath);
     }
     await runInOrder(() => cache.removeRows(isPurged));
@@ -163,10 +199,14 @@ export function createReplica({ cache, onChange }) {
     canAnswer,
     close,
     getDocument,
+    getRevision,
     loadCollection,
     purgePath,
+    reloadDocuments,
     saveChanges,
     setAnswered,
+    setRevision,
     getSequence: () => sequence,
+    markAllUnsaved: () => [...collections.keys()].forEach(markUnsaved),
   };
 }

@@ -11,7 +11,7 @@ const IDLE_TIMEOUT_MS = 30_000;
 
 const getTargetPath = ({ path, id }) => (id ? `${path}/${id}` : path);
 
-export function createSubscriptions({ editQueue, remote, replica, isOnline, onChange }) {
+export function createSubscriptions({ connection, editQueue, replica, onChange }) {
   const subscriptions = new Map();
 
   const isOpen = (subscription) => subscriptions.get(subscription.key) === subscription;
@@ -22,7 +22,7 @@ export function createSubscriptions({ editQueue, remote, replica, isOnline, onCh
     if (isDenied) return 'denied';
     if (!isCacheLoaded) return 'loading';
     if (replica.canAnswer(query)) return 'ready';
-    return isOverdue || !isOnline() ? 'unavailable' : 'loading';
+    return isOverdue || !connection.isOnline() ? 'unavailable' : 'loading';
   }
 
   function applyResults(subscription, results) {
@@ -66,7 +66,8 @@ export function createSubscriptions({ editQueue, remote, replica, isOnline, onCh
 
     // The rules deny reads under a document that the server does not have. Until it has synced,
     // the device holds everything that there is.
-    subscription.isDeferred = editQueue.isUncreated(getRootPath(getTargetPath(query)));
+    const prerequisitePath = query.dependsOn ?? getRootPath(getTargetPath(query));
+    subscription.isDeferred = editQueue.isUncreated(prerequisitePath);
     if (subscription.isDeferred) {
       replica.setAnswered(query, true);
       return;
@@ -77,11 +78,12 @@ export function createSubscriptions({ editQueue, remote, replica, isOnline, onCh
       () => markOverdue(subscription),
       FIRST_RESULT_TIMEOUT_MS,
     );
-    subscription.unsubscribe = remote.listenToQuery(query, {
+    subscription.unsubscribe = connection.listenToQuery(query, {
       onResults(results) {
         clearTimeout(subscription.listenerTimer);
         subscription.isOverdue = false;
         applyResults(subscription, results);
+        subscription.resolveFirstResults();
       },
       onError: (error) => handleError(subscription, error),
     });
@@ -89,6 +91,9 @@ export function createSubscriptions({ editQueue, remote, replica, isOnline, onCh
 
   async function openSubscription(key, query) {
     const subscription = { key, query, subscriberCount: 0, resultIds: new Set() };
+    subscription.firstResults = new Promise((resolve) => {
+      subscription.resolveFirstResults = resolve;
+    });
     subscriptions.set(key, subscription);
     await replica.loadCollection(query.path);
     if (!isOpen(subscription)) return;
@@ -141,6 +146,7 @@ export function createSubscriptions({ editQueue, remote, replica, isOnline, onCh
     getStatuses: () =>
       Object.fromEntries([...subscriptions].map(([key, entry]) => [key, getStatus(entry)])),
     isCollectionInUse: (path) => listByCollection(path).length > 0,
+    waitForServerResults: (query) => subscriptions.get(serializeQuery(query)).firstResults,
     startDeferredListeners: () =>
       [...subscriptions.values()].filter(({ isDeferred }) => isDeferred).forEach(startListener),
   };

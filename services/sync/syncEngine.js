@@ -2,32 +2,26 @@
 // The storage, the server and the clock are parameters, so it runs on any platform.
 
 import { createStamp, findNewestStamp } from '../../lib/stamps.js';
+import { createConnectionMonitor } from './connectionMonitor.js';
 import { createDocumentCache } from './documentCache.js';
 import { createEditFlusher } from './editFlusher.js';
-import { createEditQueue } from './editQueue.js';
+import { createEditQueue, mergeWritesByPath } from './editQueue.js';
 import { createJobQueue } from './jobQueue.js';
 import { createJobRunner } from './jobRunner.js';
 import { createOutbox } from './outbox.js';
 import { getRootPath } from './paths.js';
+import { createPrefetcher } from './prefetcher.js';
 import { createReplica } from './replica.js';
+import { createKeyPrefixes, removeKeys } from './storageKeys.js';
 import { createSubscriptions } from './subscriptions.js';
 import { summarizeSync, updateSyncStore } from './syncStore.js';
 
 const EDIT_DEBOUNCE_MS = 800;
-
-/** The writes of an entry share one stamp, so several writes to one path must become one. */
-function mergeWritesByPath(writes) {
-  const writesByPath = new Map();
-  for (const write of writes) {
-    const earlier = writesByPath.get(write.path);
-    const fields = { ...earlier?.fields, ...write.fields };
-    writesByPath.set(write.path, { ...earlier, ...write, fields });
-  }
-  return [...writesByPath.values()];
-}
+// The tab that queued an entry sends it, unless that tab has been closed.
+const TAB_FAILOVER_DELAY_MS = 15_000;
 
 /**
- * `storage` has AsyncStorage's interface, `remote` is { commitWrite, listenToQuery }, `writerId`
+ * `storage` has AsyncStorage's interface, `remote` that of createFirestoreRemote, `writerId`
  * is unique to this process or tab, and `jobHandlers` maps a job type to its definition.
  */
 export function createSyncEngine({
@@ -40,25 +34,33 @@ export function createSyncEngine({
   services,
   getNow = Date.now,
 }) {
-  const keyPrefix = `miterline:${userId}:`;
+  const keyPrefixes = createKeyPrefixes(userId);
   const changedPaths = new Set();
   let newestStamp = '';
-  let isOnline = true;
   let isStopped = false;
+  let failoverTimer;
 
-  const isActive = () => isOnline && !isStopped;
   const editQueue = createEditQueue();
   const jobQueue = createJobQueue();
 
+  const connection = createConnectionMonitor({
+    remote,
+    onChange() {
+      jobRunner.cancelRetries();
+      publishAndFlush();
+    },
+  });
+
   const cache = createDocumentCache({
     storage,
-    keyPrefix: `${keyPrefix}cache:`,
+    keyPrefix: keyPrefixes.cache,
     isPinned: (path) =>
       subscriptions.isCollectionInUse(path) || hasUnsyncedEdits(getRootPath(path)),
   });
 
   const replica = createReplica({
     cache,
+    hasUnsyncedEdits,
     onChange(path, document) {
       observeStamps(Object.values(document?.stamps ?? {}));
       changedPaths.add(path);
@@ -67,39 +69,41 @@ export function createSyncEngine({
 
   const outbox = createOutbox({
     storage,
-    keyPrefix: `${keyPrefix}outbox:`,
+    keyPrefix: keyPrefixes.outbox,
     freeSpace: cache.evictRow,
+    beforeExternalRemove: (entries) =>
+      replica.reloadDocuments(entries.flatMap(({ writes = [] }) => writes.map(({ path }) => path))),
     onAdd: indexEntry,
     onSave: removeSupersededEntries,
     onSaveFailure: publishState,
+    // The failed save evicted the whole cache.
+    onSaveRecovery: replica.markAllUnsaved,
     onRemove: unindexEntry,
   });
 
   const subscriptions = createSubscriptions({
+    connection,
     editQueue,
-    remote,
     replica,
-    isOnline: () => isOnline,
     onChange: publishState,
   });
 
   const jobRunner = createJobRunner({
+    connection,
     editQueue,
     jobQueue,
     outbox,
     jobHandlers,
     services,
     issueStamp,
-    isActive,
     onChange: publishState,
   });
 
   const editFlusher = createEditFlusher({
+    connection,
     editQueue,
     outbox,
-    remote,
     replica,
-    isActive,
     onCommit(paths) {
       paths.forEach((path) => changedPaths.add(path));
       publishState();
@@ -150,6 +154,7 @@ export function createSyncEngine({
     ]);
     changedPaths.clear();
 
+    const isOnline = connection.isOnline();
     const editGroups = editQueue.listGroups();
     const jobs = jobQueue.listJobs();
     const isRetrying = editFlusher.isRetrying() || jobs.some(({ id }) => jobRunner.isRetrying(id));
@@ -175,6 +180,9 @@ export function createSyncEngine({
   return {
     userId,
     hasUnsyncedEdits,
+    prefetchQuery: createPrefetcher({ replica, subscriptions, onLoad: publishState }),
+    saveOutbox: outbox.saveChanges,
+    setOnline: connection.setHasNetwork,
     subscribeToQuery: subscriptions.subscribeToQuery,
     waitForJob: jobQueue.waitForOutcome,
 
@@ -186,22 +194,22 @@ export function createSyncEngine({
 
     async stop({ purgeCache = false, purgeOutbox = false } = {}) {
       isStopped = true;
-      editFlusher.cancelFlush();
-      jobRunner.cancelRetries();
+      clearTimeout(failoverTimer);
+      connection.setHasNetwork(false);
       subscriptions.closeAll();
       await replica.close({ purgeCache });
       await outbox.saveChanges();
-      if (purgeOutbox) {
-        const keys = await storage.getAllKeys();
-        await storage.multiRemove(keys.filter((key) => key.startsWith(keyPrefix)));
-      }
+      if (purgeOutbox) await removeKeys(storage, keyPrefixes.user);
     },
 
-    setOnline(value) {
-      isOnline = value;
-      jobRunner.cancelRetries();
-      outbox.saveChanges();
-      publishAndFlush();
+    /** Call when another tab has changed the storage `key`. */
+    async handleStorageChange(key) {
+      if (!key.startsWith(keyPrefixes.outbox)) return;
+      clearTimeout(failoverTimer);
+      failoverTimer = setTimeout(publishAndFlush, TAB_FAILOVER_DELAY_MS);
+      await outbox.reloadEntries();
+      subscriptions.startDeferredListeners();
+      publishState();
     },
 
     saveDocuments(writes) {
@@ -215,12 +223,16 @@ export function createSyncEngine({
       publishAndFlush();
     },
 
+    /** Returns the discarded writes, oldest first. */
     discardEdits(rootPath) {
-      for (const path of editQueue.listPathsWithin(rootPath)) {
+      const paths = editQueue.listPathsWithin(rootPath);
+      const writes = paths.flatMap(editQueue.getWrites);
+      for (const path of paths) {
         editQueue.removeWrites(path, () => true).forEach(outbox.removeEntry);
         changedPaths.add(path);
       }
       publishAndFlush();
+      return writes;
     },
 
     enqueueJob(job) {

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { createDocumentQuery, matchesQuery, serializeQuery } from './queries';
-import { hasUnsyncedEdits, subscribeToQuery, syncStore } from './syncService';
+import { hasUnsyncedEdits, prefetchQuery, subscribeToQuery, syncStore } from './syncService';
 import { selectDocument, selectDocuments } from './syncStore';
 
 const NO_DOCUMENTS = [];
@@ -41,11 +41,17 @@ export function useCollection(query) {
   return useMemo(() => ({ documents, status }), [documents, status]);
 }
 
-/** Returns the device's documents that match `query`, tombstones included. Starts no listener. */
+/** Returns the device's matches for `query`, deleted and detached ones too. Starts no listener. */
 export function useStoredDocuments(query) {
   const selectMatches = ({ collections }) =>
     Object.values(collections[query.path] ?? {}).filter((stored) => matchesQuery(stored, query));
   return useSyncStore(useShallow((state) => (query ? selectMatches(state) : NO_DOCUMENTS)));
+}
+
+function useSelectedDocuments(queries) {
+  return useSyncStore(
+    useShallow((state) => queries.flatMap((query) => selectDocuments(state, query))),
+  );
 }
 
 /** Returns the documents on the device that any of a variable number of `queries` selects. */
@@ -55,9 +61,17 @@ export function useCollections(queries) {
     const unsubscribes = JSON.parse(queriesKey).map((query) => subscribeToQuery(query));
     return () => unsubscribes.forEach((unsubscribe) => unsubscribe?.());
   }, [queriesKey]);
-  return useSyncStore(
-    useShallow((state) => queries.flatMap((query) => selectDocuments(state, query))),
-  );
+  return useSelectedDocuments(queries);
+}
+
+/** As useCollections, but reads from the server only once for each `revision` of the results. */
+export function usePrefetch(queries, revision) {
+  const queriesKey = JSON.stringify(queries);
+  useEffect(() => {
+    const cancellations = JSON.parse(queriesKey).map((query) => prefetchQuery(query, revision));
+    return () => cancellations.forEach((cancel) => cancel?.());
+  }, [queriesKey, revision]);
+  return useSelectedDocuments(queries);
 }
 
 /** Returns true while the document at `path`, or one under it, has unsynced edits. */
@@ -80,6 +94,7 @@ export function useSyncSummary() {
   return useSyncStore((state) => state.summary);
 }
 
+/** Returns false without a network, and on one over which the server does not answer. */
 export function useIsOnline() {
   return useSyncStore((state) => state.isOnline);
 }

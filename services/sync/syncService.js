@@ -7,8 +7,10 @@ import { doc, getCountFromServer, getDocFromServer } from 'firebase/firestore';
 import { getDatabase } from '../firebase';
 import { buildFirestoreQuery, createFirestoreRemote } from './firestoreRemote';
 import { subscribeToNetworkStatus } from './networkStatus';
-import { createDocumentQuery } from './queries';
+import { createDocumentQuery, matchesQuery } from './queries';
 import { createSerialQueue } from './serialQueue';
+import { subscribeToStorageChanges } from './storageChanges';
+import { createKeyPrefixes, removeKeys } from './storageKeys';
 import { createSyncEngine } from './syncEngine';
 import { createSyncStore, selectDocument, selectDocuments, selectStatus } from './syncStore';
 
@@ -20,6 +22,7 @@ const jobHandlers = new Map();
 const runInOrder = createSerialQueue();
 let engine = null;
 let unsubscribeFromNetwork = null;
+let unsubscribeFromStorage = null;
 
 export function createId() {
   return randomUUID();
@@ -41,6 +44,7 @@ export function startSync({ userId, services }) {
       storage: AsyncStorage,
       remote: createFirestoreRemote({
         database: getDatabase(),
+        userId,
         getCompanyId: () => fetchCompanyId(userId),
       }),
       jobHandlers,
@@ -48,11 +52,13 @@ export function startSync({ userId, services }) {
     });
     await engine.start();
     unsubscribeFromNetwork = subscribeToNetworkStatus(engine.setOnline);
+    unsubscribeFromStorage = subscribeToStorageChanges(engine.handleStorageChange);
   });
 }
 
 async function stopEngine(options) {
   unsubscribeFromNetwork?.();
+  unsubscribeFromStorage?.();
   await engine?.stop(options);
   engine = null;
   syncStore.setState(syncStore.getInitialState());
@@ -61,6 +67,11 @@ async function stopEngine(options) {
 /** `options` is { purgeCache, purgeOutbox }. By default both stay on the device. */
 export function stopSync(options) {
   return runInOrder(() => stopEngine(options));
+}
+
+/** Purges the cache of a user for whom sync is not running. */
+export function purgeStoredCache(userId) {
+  return runInOrder(() => removeKeys(AsyncStorage, createKeyPrefixes(userId).cache));
 }
 
 /** Jobs run before the account has loaded, and offline even before Auth has reported its user. */
@@ -81,13 +92,18 @@ export const deleteDocument = (path) => updateDocument(path, { deleted: true });
 export const restoreDocument = (path) => updateDocument(path, { deleted: false });
 
 export const retryEdits = (rootPath) => engine.retryEdits(rootPath);
+/** Returns the discarded writes, which saveDocuments restores. */
 export const discardEdits = (rootPath) => engine.discardEdits(rootPath);
 export const hasUnsyncedEdits = (path) => engine?.hasUnsyncedEdits(path) ?? false;
+
+/** Tries again to store the outbox entries that full storage refused. */
+export const saveOutbox = () => engine.saveOutbox();
 
 /** Removes the document or collection at `path`, and all under it, from the screen and cache. */
 export const purgeDocuments = (path) => engine.purgeDocuments(path);
 
 export const subscribeToQuery = (query) => engine?.subscribeToQuery(query);
+export const prefetchQuery = (query, revision) => engine?.prefetchQuery(query, revision);
 export const readDocument = (path) => selectDocument(syncStore.getState(), path);
 export const readCollection = (query) => selectDocuments(syncStore.getState(), query);
 
@@ -115,6 +131,14 @@ export async function loadDocument(path) {
 export async function loadCollection(query) {
   const status = await waitForQuery(query);
   return { documents: readCollection(query), status };
+}
+
+/** Resolves to the device's undeleted matches for `query`, detached ones too. */
+export async function loadStoredDocuments(query) {
+  await waitForQuery(query);
+  return Object.values(syncStore.getState().collections[query.path] ?? {})
+    .filter((document) => !document.deleted && matchesQuery(document, query))
+    .map(({ isDetached, ...document }) => document);
 }
 
 /** Counts the documents that `query` selects on the server, at one read for each thousand. */

@@ -4,7 +4,7 @@ import { dequal } from 'dequal';
 import { createStore } from 'zustand/vanilla';
 
 import { splitDocumentPath } from './paths.js';
-import { evaluateQuery, serializeQuery } from './queries.js';
+import { evaluateQuery, isVisible, serializeQuery } from './queries.js';
 
 const NO_DOCUMENTS = [];
 // Selectors run on every store update, so results are memoized for each version of a collection.
@@ -18,7 +18,7 @@ export function createSyncStore() {
     statuses: {},
     jobs: [],
     editGroups: [],
-    summary: { state: 'saved', unsyncedCount: 0, isStorageFull: false },
+    summary: { state: 'saved', unsyncedCount: 0, isStorageFull: false, isStalled: false },
     isOnline: true,
   }));
 }
@@ -57,7 +57,7 @@ export function selectStatus(state, query) {
 export function selectDocument(state, path) {
   const { collectionPath, id } = splitDocumentPath(path);
   const document = state.collections[collectionPath]?.[id];
-  return document && !document.deleted ? document : null;
+  return document && isVisible(document) ? document : null;
 }
 
 export function selectDocuments(state, query) {

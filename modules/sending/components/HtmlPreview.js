@@ -2,11 +2,13 @@
 
 import { EmptyState, HtmlViewer, LoadingState } from '@components/common';
 import { useFileLoader } from '@modules/files';
+import { useIsOnline } from '@services/sync';
 
 import { loadHtml } from '../pdfService';
 
 export default function HtmlPreview({ document }) {
-  const { value: html, error, isCurrent, retry } = useFileLoader(document, loadHtml);
+  const source = { document, isOnline: useIsOnline() };
+  const { value: html, error, isCurrent, retry } = useFileLoader(source, loadHtml);
   if (!isCurrent) return <LoadingState />;
   if (!error) return <HtmlViewer html={html} label="Proposal preview" />;
   return (

@@ -1,22 +1,21 @@
-// The state of a queued assignment or bid, with Cancel while it waits and Retry if it is refused.
+// The state of a queued job, with Cancel while it waits and Retry if it is refused.
 
-import { Button, Row, StatusChip, Text } from '@components/common';
+import { Button, FailureNotice, Row, StatusChip } from '@components/common';
 import { discardJob, retryJob, useSyncSummary } from '@services/sync';
 
-export default function JobStatus({ job }) {
+/** `children` are further buttons for a refused job. */
+export default function JobStatus({ job, children }) {
   const { isStalled } = useSyncSummary();
 
   if (job.status === 'failed') {
     return (
-      <>
-        <Text role="alert" variant="caption" color="danger">
-          {job.failure.message}
-        </Text>
-        <Row>
-          <Button variant="secondary" isCompact label="Retry" onPress={() => retryJob(job.id)} />
-          <Button variant="link" label="Discard" onPress={() => discardJob(job.id)} />
-        </Row>
-      </>
+      <FailureNotice
+        message={job.failure.message}
+        onRetry={() => retryJob(job.id)}
+        onDiscard={() => discardJob(job.id)}
+      >
+        {children}
+      </FailureNotice>
     );
   }
   if (!isStalled) return <StatusChip tone="blue" label="Sending…" />;

@@ -9,13 +9,13 @@ export function createFaultyLink(remote, initialState) {
   const heldRequests = [];
   let state = initialState;
 
-  async function commitWrite(path, write) {
+  async function sendRequest(handleRequest) {
     // A hanging request arrives late, possibly after its timeout and after newer requests.
     if (state === 'hanging') await new Promise((resolve) => heldRequests.push(resolve));
     if (state === 'offline') throw createNetworkError();
-    const document = await remote.commitWrite(path, write);
+    const response = await handleRequest();
     if (state !== 'connected') throw createNetworkError();
-    return document;
+    return response;
   }
 
   function startListener(listener) {
@@ -47,5 +47,11 @@ export function createFaultyLink(remote, initialState) {
     while (heldRequests.length > 0) heldRequests.pop()();
   }
 
-  return { commitWrite, listenToQuery, restartListeners, setState };
+  return {
+    listenToQuery,
+    restartListeners,
+    setState,
+    commitWrite: (path, write) => sendRequest(() => remote.commitWrite(path, write)),
+    probeServer: () => sendRequest(() => null),
+  };
 }

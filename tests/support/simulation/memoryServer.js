@@ -11,6 +11,7 @@ export function createMemoryServer({ mergeWrite = applyStampedWrite } = {}) {
   const documents = new Map();
   const listeners = new Set();
   const committedPaths = [];
+  const listenedQueries = [];
 
   function runQuery(query) {
     return [...documents]
@@ -37,9 +38,10 @@ export function createMemoryServer({ mergeWrite = applyStampedWrite } = {}) {
   function listenToQuery(query, { onResults }) {
     const listener = { query, onResults };
     listeners.add(listener);
+    listenedQueries.push(query);
     notifyListener(listener);
     return () => listeners.delete(listener);
   }
 
-  return { commitWrite, committedPaths, documents, listenToQuery };
+  return { commitWrite, committedPaths, documents, listenedQueries, listenToQuery };
 }

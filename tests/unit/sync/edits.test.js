@@ -11,6 +11,7 @@ const listOutboxKeys = (storage) => [...storage.items.keys()].filter((key) => /:
 test('typing a price writes one document', async (t) => {
   const { passTime, server, startEngine, waitUntilIdle } = setUpSync(t);
   const app = await startEngine();
+  await waitUntilIdle();
 
   for (const lumpSum of ['1', '12', '123', '1234', '12345', '123456']) {
     app.updateDocument(PRICE_PATH, { lumpSum });

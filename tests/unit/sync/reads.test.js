@@ -113,3 +113,42 @@ test('signing out purges the cache and keeps the outbox', async (t) => {
   const keyKinds = [...storage.items.keys()].map((key) => key.split(':')[2]);
   assert.deepEqual(keyKinds, ['outbox']);
 });
+
+test('a dropped document is hidden but kept while its proposal has unsynced edits', async (t) => {
+  const { openLines, refusedPaths, server, waitUntilIdle } = await setUpCachedLine(t);
+  const app = await openLines({ linkState: 'offline' });
+  app.updateDocument('proposals/p', { title: 'Edited' });
+  refusedPaths.add('proposals/p');
+  server.documents.clear();
+
+  app.setLinkState('connected');
+  await waitUntilIdle();
+
+  assert.deepEqual(app.listIds(LINES_QUERY), []);
+  assert.equal(app.getState().collections[LINES_QUERY.path].a.isDetached, true);
+});
+
+test('the cache that full storage evicted is stored again once there is space', async (t) => {
+  const { openLines, storage, waitUntilIdle } = await setUpCachedLine(t);
+  const app = await openLines({ linkState: 'offline' });
+  storage.capacity = 0;
+  app.updateDocument('products/a', { name: 'Faucet' });
+  await waitUntilIdle();
+
+  storage.capacity = Infinity;
+  await app.saveOutbox();
+  await app.stop();
+
+  const reopenedApp = await openLines({ linkState: 'offline' });
+  assert.deepEqual(reopenedApp.listIds(LINES_QUERY), ['a']);
+});
+
+test('a cache row that cannot be read is fetched again', async (t) => {
+  t.mock.method(console, 'warn', () => {});
+  const { openLines, storage } = await setUpCachedLine(t);
+  storage.items.set(`miterline:user:cache:row:${LINES_QUERY.path}`, '{"documents":[');
+
+  const app = await openLines();
+
+  assert.deepEqual(app.listIds(LINES_QUERY), ['a']);
+});
