@@ -2,6 +2,7 @@
 
 import { expect, test as baseTest } from '@playwright/test';
 
+import { trackFirestoreChannels } from './firestoreChannels.js';
 import { signIn } from './signIn.js';
 import { STACK } from './stack.js';
 
@@ -36,6 +37,12 @@ function createErrorMonitor() {
 }
 
 export const test = baseTest.extend({
+  context: async ({ context }, provide) => {
+    const closePagesAndChannels = trackFirestoreChannels(context);
+    await provide(context);
+    await closePagesAndChannels();
+  },
+
   errorMonitor: [
     async ({ context }, provide) => {
       const errorMonitor = createErrorMonitor();
@@ -51,16 +58,16 @@ export const test = baseTest.extend({
 
   /** openPage(user or null, path, contextOptions) opens a page in a browser context of its own. */
   openPage: async ({ browser, errorMonitor }, provide) => {
-    const contexts = [];
+    const teardownSteps = [];
     await provide(async (user, path, contextOptions) => {
       const context = await browser.newContext(contextOptions);
-      contexts.push(context);
+      teardownSteps.push(trackFirestoreChannels(context), () => context.close());
       errorMonitor.watchContext(context);
       const page = await context.newPage();
       await (user ? signIn(page, user, path) : page.goto(path));
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    for (const runStep of teardownSteps) await runStep();
   },
 });
 
