@@ -3,6 +3,7 @@
 import { expect, test as baseTest } from '@playwright/test';
 
 import { trackFirestoreChannels } from './firestoreChannels.js';
+import { terminateChannelsOnClose } from './firestoreChannels.js';
 import { signIn } from './signIn.js';
 import { STACK } from './stack.js';
 
@@ -47,6 +48,7 @@ export const test = baseTest.extend({
     async ({ context }, provide) => {
       const errorMonitor = createErrorMonitor();
       errorMonitor.watchContext(context);
+      terminateChannelsOnClose(context);
       await provide(errorMonitor);
       expect(errorMonitor.listUnexpectedErrors(), 'console errors and uncaught errors').toEqual([]);
     },
@@ -63,6 +65,7 @@ export const test = baseTest.extend({
       const context = await browser.newContext(contextOptions);
       teardownSteps.push(trackFirestoreChannels(context), () => context.close());
       errorMonitor.watchContext(context);
+      terminateChannelsOnClose(context);
       const page = await context.newPage();
       await (user ? signIn(page, user, path) : page.goto(path));
       return page;
