@@ -3,12 +3,15 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
+import { useUnloadWarning } from './useUnloadWarning';
+
 /** Pass the result to Screen's `leaveGuard`, and call `allowLeave()` before navigating on save. */
 export function useLeaveGuard(isDirty) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   const isLeaveAllowedRef = useRef(false);
 
+  useUnloadWarning(isDirty);
   usePreventRemove(isDirty, ({ data }) => {
     if (isLeaveAllowedRef.current) navigation.dispatch(data.action);
     else setBlockedAction(data.action);

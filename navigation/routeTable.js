@@ -102,7 +102,7 @@ export const DETAIL_ROUTES = [
     name: ROUTES.OPPORTUNITY_STATUS,
     component: OpportunityStatusScreen,
     path: 'opportunities/:opportunityId/status',
-    title: 'Offer status',
+    title: 'Opportunity status',
   },
   {
     name: ROUTES.SCOPE_BUILDER,

@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: COLORS.borderStrong,
     backgroundColor: COLORS.surface,
+    outlineOffset: 2,
   },
   selected: {
     borderColor: COLORS.accent,

@@ -15,6 +15,7 @@ import HeaderTitle from './HeaderTitle';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import Text from './Text';
+import { useUnloadWarning } from '@hooks/useUnloadWarning';
 
 const DISCARD_QUESTION = 'Discard your changes?';
 
@@ -39,6 +40,7 @@ export default function Dialog({
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const requestClose = () => (isDirty ? setIsConfirmingClose(true) : onClose());
   const canSubmit = primaryAction && !primaryAction.disabled && !primaryAction.isBusy;
+  useUnloadWarning(isDirty);
 
   return (
     <DialogFrame label={title} isTall={!scroll} onRequestClose={requestClose}>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '@constants/theme';
 import { useIsWide } from '@hooks/useIsWide';
 
+import { useFocusRestore } from './focusHooks';
 import { KeyboardAvoidingView } from './keyboardViews';
 import ModalWindow from './ModalWindow';
 import SlideInView from './SlideInView';
@@ -14,6 +15,7 @@ import ToastHost from './ToastHost';
 export default function DialogFrame({ label, isTall, onRequestClose, children }) {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  useFocusRestore();
 
   return (
     <ModalWindow transparent label={label} onRequestClose={onRequestClose}>

@@ -1,14 +1,21 @@
 // A field that shows its value and expands a picker in place, so that it works inside a dialog.
 
+import { useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SHADOWS } from '@constants/theme';
 
 import FieldFrame from './FieldFrame';
 import { fieldStyles } from './fieldStyles';
+import { useFocusRestore } from './focusHooks';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
+
+function Picker({ triggerRef, children }) {
+  useFocusRestore(triggerRef);
+  return <View style={styles.picker}>{children}</View>;
+}
 
 export default function DisclosureField({
   valueText,
@@ -20,6 +27,7 @@ export default function DisclosureField({
   children,
   ...frameProps
 }) {
+  const triggerRef = useRef(null);
   const shownText = valueText || placeholder;
 
   function togglePicker() {
@@ -30,6 +38,7 @@ export default function DisclosureField({
   return (
     <FieldFrame {...frameProps}>
       <Touchable
+        ref={triggerRef}
         aria-label={`${frameProps.label}: ${shownText}`}
         aria-expanded={isOpen}
         disabled={disabled}
@@ -51,7 +60,7 @@ export default function DisclosureField({
         </Text>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} />
       </Touchable>
-      {isOpen && <View style={styles.picker}>{children}</View>}
+      {isOpen && <Picker triggerRef={triggerRef}>{children}</Picker>}
     </FieldFrame>
   );
 }

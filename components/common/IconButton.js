@@ -39,6 +39,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.control,
   },
-  filled: { backgroundColor: COLORS.primary },
+  filled: { backgroundColor: COLORS.primary, outlineOffset: 2 },
   badge: { position: 'absolute', top: 0, right: 0 },
 });

@@ -1,13 +1,14 @@
 // A screen's top bar: Back, title, the sync indicator and actions.
 
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { use } from 'react';
+import { use, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, SIZES, SPACING } from '@constants/theme';
 
 import { ScreenSlotsContext } from './contexts';
+import { useScreenFocus } from './focusHooks';
 import HeaderTitle from './HeaderTitle';
 import IconButton from './IconButton';
 
@@ -28,16 +29,21 @@ function BackButton({ backTo }) {
 export default function ScreenHeader({ title, subtitle, hasBack, backTo, actions }) {
   const { indicator } = use(ScreenSlotsContext);
   const insets = useSafeAreaInsets();
+  const headingRef = useRef(null);
+  useScreenFocus(headingRef);
 
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       {hasBack && <BackButton backTo={backTo} />}
       <View style={[styles.titles, !hasBack && styles.leadingTitles]}>
         <HeaderTitle
+          ref={headingRef}
+          tabIndex={-1}
           title={title}
           subtitle={subtitle}
           aria-level={1}
           variant={hasBack ? 'header' : 'title'}
+          style={styles.heading}
         />
       </View>
       {indicator}
@@ -57,5 +63,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surface,
   },
   titles: { flex: 1, minHeight: SIZES.header, justifyContent: 'center', paddingRight: SPACING.sm },
+  // The heading takes the focus only to be read out, so it draws no focus ring.
+  heading: { outlineStyle: 'solid', outlineWidth: 0 },
   leadingTitles: { paddingLeft: SPACING.md },
 });

@@ -10,6 +10,7 @@ function Text({ variant = 'body', color, align, isTabular, style, ...textProps }
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
+        styles.shrinkable,
         styles[variant],
         color && { color: COLORS[color] },
         align && { textAlign: align },
@@ -25,5 +26,7 @@ export default memo(Text);
 
 const styles = StyleSheet.create({
   ...TYPOGRAPHY,
+  // Without it, a browser keeps text in a row as wide as its longest word.
+  shrinkable: { minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
 });

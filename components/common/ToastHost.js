@@ -1,7 +1,7 @@
 // Draws toasts above the footer and tab bar. The app has one host, and each open modal its own.
 
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -14,6 +14,8 @@ import Touchable from './Touchable';
 
 const FOOTER_CLEARANCE = 84;
 const FOOTER_AND_TABS_CLEARANCE = 140;
+// A browser announces only changes inside an existing live region. Phones announce in showToast.
+const LIVE_REGION_MODE = Platform.OS === 'web' ? 'polite' : 'off';
 
 function ToastCard({ message, action, isError }) {
   function runAction() {
@@ -40,7 +42,15 @@ function ToastCard({ message, action, isError }) {
 }
 
 // The library keeps a hidden toast mounted, where screen readers would still reach it.
-const TOAST_CONFIG = { card: ({ isVisible, props }) => isVisible && <ToastCard {...props} /> };
+function renderToast({ isVisible, props }) {
+  return (
+    <View aria-live={LIVE_REGION_MODE} style={styles.region}>
+      {isVisible && <ToastCard {...props} />}
+    </View>
+  );
+}
+
+const TOAST_CONFIG = { card: renderToast };
 
 export default function ToastHost({ position = 'bottom' }) {
   const insets = useSafeAreaInsets();
@@ -66,6 +76,7 @@ export default function ToastHost({ position = 'bottom' }) {
 }
 
 const styles = StyleSheet.create({
+  region: { width: '100%', alignItems: 'center', pointerEvents: 'box-none' },
   card: {
     width: '92%',
     maxWidth: 440,

@@ -1,6 +1,11 @@
-// A Pressable with the button role and the app's pressed and disabled feedback.
+// A Pressable with the button role and the app's focused, pressed and disabled feedback.
 
 import { Pressable, StyleSheet } from 'react-native';
+
+import { COLORS } from '@constants/theme';
+
+// The activation keys that Pressable does not handle in a browser.
+const UNHANDLED_KEYS_BY_ROLE = { checkbox: ' ', radio: ' ', tab: ' ', link: 'Enter' };
 
 export default function Touchable({
   role = 'button',
@@ -9,9 +14,8 @@ export default function Touchable({
   style,
   ...pressableProps
 }) {
-  // In a browser, Pressable answers the space bar only for buttons, not for checkboxes or tabs.
-  function pressOnSpace(event) {
-    if (event.key !== ' ' || disabled) return;
+  function pressOnKey(event) {
+    if (event.key !== UNHANDLED_KEYS_BY_ROLE[role] || disabled) return;
     event.preventDefault();
     onPress(event);
   }
@@ -21,14 +25,21 @@ export default function Touchable({
       role={role}
       disabled={disabled}
       onPress={onPress}
-      onKeyDown={role === 'button' ? undefined : pressOnSpace}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      onKeyDown={pressOnKey}
+      style={({ pressed }) => [
+        styles.focusRing,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
       {...pressableProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // The ring is inset, because cards and scroll views clip whatever is outside a row.
+  focusRing: { outlineColor: COLORS.accent, outlineOffset: -2 },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });

@@ -27,6 +27,6 @@ export function setAttachmentKind(opportunityId, attachment, kind) {
 export function deleteAttachment(opportunityId, attachment) {
   deleteDocumentWithFile({
     ...createTarget(opportunityId, attachment),
-    message: `Deleted ${attachment.file.name}`,
+    message: `Deleted ${attachment.file.name}.`,
   });
 }

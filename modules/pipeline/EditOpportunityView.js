@@ -39,7 +39,7 @@ function EditForm({ opportunity, details, screenProps }) {
     <Screen
       {...screenProps}
       scroll
-      footer={<Button label="Save" onPress={form.submit} />}
+      footer={<Button variant="success" label="Save" onPress={form.submit} />}
       onSubmit={form.submit}
       leaveGuard={leaveGuard}
     >

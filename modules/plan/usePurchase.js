@@ -23,7 +23,7 @@ export function usePurchase() {
     restore.clearError();
     const isUpgraded = await purchasePro(billing);
     if (isUpgraded) playSuccessHaptic();
-    showNotice(isUpgraded ? 'You’re on Pro.' : 'Purchase cancelled. Your plan hasn’t changed.');
+    showNotice(isUpgraded ? 'You’re on Pro.' : 'Purchase canceled. Your plan hasn’t changed.');
   }
 
   async function restorePlan() {

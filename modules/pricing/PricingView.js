@@ -1,12 +1,11 @@
 // The Pricing & layout screen: prices, options and pages, beside the live layout when wide.
 
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { QueryState, Screen, TwoPane } from '@components/common';
 import { ROUTES } from '@constants/routes';
 import { buildContent } from '@lib/document/buildContent';
-import { findPricingProblems } from '@lib/document/sendChecks';
 import { useAccount } from '@modules/account';
 import { useDraftState, useWorkingCopy } from '@modules/proposal';
 
@@ -14,7 +13,6 @@ import PricingTabs from './components/PricingTabs';
 import TotalFooter from './components/TotalFooter';
 import LiveLayout from './LiveLayout';
 import { PricingContext } from './PricingContext';
-import { getProblemTab } from './pricingProblems';
 import { createPricingActions } from './pricingService';
 
 /** With `showProblems`, the fields that block sending are highlighted. */
@@ -28,12 +26,8 @@ export default function PricingView({ proposalId, showProblems }) {
     () => workingCopy && buildContent(workingCopy, companyTaxRatePct),
     [workingCopy, companyTaxRatePct],
   );
-  const [tab, setTab] = useState('price');
 
   function openPreview() {
-    // If Preview sends the user back, they land on the tab that needs fixing.
-    const [firstProblem] = findPricingProblems(content);
-    if (firstProblem) setTab(getProblemTab(firstProblem));
     navigation.navigate(ROUTES.PREVIEW, { proposalId }, { pop: true });
   }
 
@@ -53,11 +47,9 @@ export default function PricingView({ proposalId, showProblems }) {
             <TwoPane
               primary={
                 <PricingTabs
-                  tab={tab}
-                  onTabChange={setTab}
                   workingCopy={workingCopy}
                   content={content}
-                  problems={showProblems ? findPricingProblems(content) : []}
+                  showProblems={showProblems}
                 />
               }
               secondary={<LiveLayout proposalId={proposalId} />}

@@ -19,10 +19,12 @@ export function buildPriceRows({ worksheet, prices, method, isWorksheetOpen, pro
 
   function buildPriceRow(kind, node) {
     const { id, name, suggestedPrice, blankCount } = node;
+    const field = `price:${id}`;
     return {
       type: 'price',
       key: id,
       id,
+      field,
       kind,
       name,
       suggestedPrice,
@@ -30,7 +32,7 @@ export function buildPriceRows({ worksheet, prices, method, isWorksheetOpen, pro
       amount: pricesById.get(id)?.amount ?? null,
       isTyped: Boolean(pricesById.get(id)?.isTyped),
       canFollow: kind === 'group' && canFollowWorksheet(node),
-      hasProblem: problemFields.has(`price:${id}`),
+      hasProblem: problemFields.has(field),
     };
   }
 

@@ -61,23 +61,23 @@ export function createScopeCommands(proposalId, { collapseGroups, expandGroup })
     moveToIndex: (move) => saveEdit((workingCopy) => moveToIndex(workingCopy, move)),
 
     addEmptyGroup: (name) =>
-      saveNewGroup(`${name} added`, (workingCopy, context) =>
+      saveNewGroup(`${name} added.`, (workingCopy, context) =>
         edits.addGroup(workingCopy, { name, projectType: 'other' }, context),
       ),
     addPreset: (preset) =>
-      saveNewGroup(`${preset.name} added`, (workingCopy, context) =>
+      saveNewGroup(`${preset.name} added.`, (workingCopy, context) =>
         addPreset(workingCopy, preset, context),
       ),
     duplicateGroup: ({ id, name }) =>
-      saveNewGroup(`${name} duplicated`, (workingCopy, context) =>
+      saveNewGroup(`${name} duplicated.`, (workingCopy, context) =>
         edits.duplicateGroup(workingCopy, id, context),
       ),
 
     replaceRoom: (groupId, room, message) =>
       saveWithUndo(message, [{ collection: 'groups', id: groupId, fields: { room } }]),
     deleteLine: (lineId) =>
-      saveWithUndo('Line deleted', (workingCopy) => edits.deleteLine(workingCopy, lineId)),
+      saveWithUndo('Line deleted.', (workingCopy) => edits.deleteLine(workingCopy, lineId)),
     deleteSubtree: ({ id, name }) =>
-      saveWithUndo(`${name} deleted`, (workingCopy) => edits.deleteSubtree(workingCopy, id)),
+      saveWithUndo(`${name} deleted.`, (workingCopy) => edits.deleteSubtree(workingCopy, id)),
   };
 }

@@ -44,7 +44,7 @@ export default function AssignDialog({ proposalId, onClose }) {
       onClose={onClose}
       isDirty={formState.isDirty}
       errorMessage={errorMessage}
-      primaryAction={{ label: 'Send invite', onPress: submit }}
+      primaryAction={{ label: 'Send invitation', onPress: submit }}
     >
       <FormField
         as={AssigneeField}

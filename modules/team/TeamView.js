@@ -2,7 +2,16 @@
 
 import { useState } from 'react';
 
-import { Button, Card, EmptyState, QueryState, Screen, Text } from '@components/common';
+import {
+  Button,
+  Card,
+  EmptyState,
+  QueryState,
+  Screen,
+  ScrollPane,
+  TwoPane,
+} from '@components/common';
+import { useIsWide } from '@hooks/useIsWide';
 import { useAccount, VerificationBanner } from '@modules/account';
 import { requirePro } from '@modules/plan';
 
@@ -11,10 +20,12 @@ import InvitationCard from './components/InvitationCard';
 import InviteDialog from './components/InviteDialog';
 import InviteeRow from './components/InviteeRow';
 import MemberRow from './components/MemberRow';
+import TeamRolesCard from './components/TeamRolesCard';
 import { useInvitations, useMembers } from './teamHooks';
 
 export default function TeamView() {
   const { user, company, isAdmin, isCompanyOwner } = useAccount();
+  const isWide = useIsWide();
   const { members, status } = useMembers();
   const invitations = useInvitations();
   const [isInviting, setIsInviting] = useState(false);
@@ -22,22 +33,17 @@ export default function TeamView() {
   const invitedEmails = company.invitedEmails ?? [];
   const isAlone = members.length === 1 && invitedEmails.length + invitations.length === 0;
 
-  const inviteButton = (
+  const inviteButton = isAdmin && (
     <Button
       label="Invite a teammate"
       icon="person-add-outline"
+      isCompact={isWide}
       onPress={() => requirePro('team', () => setIsInviting(true))}
     />
   );
 
-  return (
-    <Screen
-      title="Team"
-      subtitle={company.name}
-      scroll
-      hasBackdrop
-      footer={isAdmin && inviteButton}
-    >
+  const memberPane = (
+    <ScrollPane>
       <VerificationBanner />
       {invitations.map((invitation) => (
         <InvitationCard key={invitation.id} invitation={invitation} />
@@ -51,18 +57,14 @@ export default function TeamView() {
             <InviteeRow key={email} email={email} />
           ))}
         </Card>
-        {isAlone ? (
+        {isAlone && (
           <EmptyState
             icon="people-outline"
             title="It’s just you so far"
-            hint="Teammates share your plan, presets and products. Subcontractors don’t need to join: assign them from a proposal."
+            hint="Invite the people who sell and estimate with you."
           />
-        ) : (
-          <Text variant="caption">
-            Teammates share the company’s plan and library. Admins also manage the team and see its
-            pipeline. A proposal stays private until its owner assigns someone.
-          </Text>
         )}
+        {!isWide && <TeamRolesCard />}
         {!isCompanyOwner && (
           <Button
             variant="secondary"
@@ -72,6 +74,23 @@ export default function TeamView() {
           />
         )}
       </QueryState>
+    </ScrollPane>
+  );
+  const rolePane = (
+    <ScrollPane>
+      <TeamRolesCard />
+    </ScrollPane>
+  );
+
+  return (
+    <Screen
+      title="Team"
+      subtitle={company.name}
+      hasBackdrop
+      actions={isWide && inviteButton}
+      footer={!isWide && inviteButton}
+    >
+      <TwoPane primary={memberPane} secondary={rolePane} />
       {isInviting && <InviteDialog onClose={() => setIsInviting(false)} />}
       {departingMember && (
         <DepartureDialog member={departingMember} onClose={() => setDepartingMember(null)} />

@@ -20,7 +20,7 @@ async function sendInvite(page, email, purpose) {
   await pressButton(page, 'Assign');
   await page.getByLabel('Member e-mail').fill(email);
   await page.getByRole('radio', { name: purpose }).click();
-  await page.getByRole('button', { name: 'Send invite' }).click();
+  await page.getByRole('button', { name: 'Send invitation' }).click();
 }
 
 async function chooseAssignmentAction(page, label) {

@@ -15,11 +15,11 @@ async function chooseAction(page, menuLabel, actionLabel) {
 test('scope: a duplicated room can be renamed and moved to the top', async ({ page }) => {
   await openBuilder(page);
 
-  await chooseAction(page, 'Kitchen group actions', 'Duplicate');
-  await chooseAction(page, 'Kitchen 2 group actions', 'Rename');
+  await chooseAction(page, 'Kitchen room actions', 'Duplicate');
+  await chooseAction(page, 'Kitchen 2 room actions', 'Rename');
   await page.getByRole('textbox', { name: 'Name' }).fill('Pantry');
   await page.keyboard.press('Enter');
-  await chooseAction(page, 'Proposal actions', 'Reorder groups');
+  await chooseAction(page, 'Proposal actions', 'Reorder rooms');
   await pressButton(page, 'Move Pantry up');
   await pressButton(page, 'Done');
 
@@ -33,7 +33,7 @@ test('scope: Undo restores a group whose deletion has reached the server', async
   const proposal = await openBuilder(page);
   const readItemLabels = () => readStoredValues(proposal.id, 'lines', 'itemLabel');
 
-  await chooseAction(page, 'Kitchen group actions', 'Delete group');
+  await chooseAction(page, 'Kitchen room actions', 'Delete room');
   await expect.poll(readItemLabels).toEqual([]);
   await pressButton(page, 'Undo');
 
@@ -43,7 +43,7 @@ test('scope: Undo restores a group whose deletion has reached the server', async
 test('scope: a group saved as a preset can be added again, without its sizes', async ({ page }) => {
   const proposal = await openBuilder(page);
 
-  await chooseAction(page, 'Kitchen group actions', 'Save as preset');
+  await chooseAction(page, 'Kitchen room actions', 'Save as preset');
   await pressButton(page, 'Save preset');
   await chooseAction(page, 'Proposal actions', 'Add a room or preset');
   await pressButton(page, 'My Kitchen');

@@ -62,7 +62,7 @@ test('the blocked action does not run after a cancelled purchase', async () => {
 
   fireEvent.press(getUpgradeButton());
 
-  await screen.findByText(/Purchase cancelled/);
+  await screen.findByText(/Purchase canceled/);
   expect(blockedAction).not.toHaveBeenCalled();
 });
 

@@ -69,7 +69,7 @@ test('the Assign sheet sends several addresses and the chosen section', async ()
     'A@example.com b@example.com',
   );
   fireEvent.press(screen.getByRole('checkbox', { name: 'Cabinets' }));
-  await pressButton('Send invite');
+  await pressButton('Send invitation');
 
   await waitForRequest(updateAssignment, {
     emails: ['a@example.com', 'b@example.com'],

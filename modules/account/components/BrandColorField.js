@@ -37,5 +37,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.control,
+    outlineOffset: 2,
   },
 });

@@ -29,12 +29,12 @@ export default function ItemForm({ tab, item, original, onDirtyChange, onClose, 
     if (item) tab.updateItem(item, { ...pickChangedFields(fields, item), deleted: false });
     else tab.createItem(fields, original);
     if (isBuiltInCopy && replacesBuiltIn) setBuiltInEnabled(tab.collection, original.id, false);
-    showNotice(`Saved “${getItemTitle(fields)}”`);
+    showNotice(`Saved “${getItemTitle(fields)}”.`);
     onClose();
   }
 
   function deleteItem() {
-    tab.deleteItem(item, `Deleted “${getItemTitle(item)}”`);
+    tab.deleteItem(item, `Deleted “${getItemTitle(item)}”.`);
     onClose();
   }
 
@@ -60,7 +60,7 @@ export default function ItemForm({ tab, item, original, onDirtyChange, onClose, 
         onPress={deleteItem}
       />
     ),
-    footer: <Button label="Save" onPress={form.submit} />,
+    footer: <Button variant="success" label="Save" onPress={form.submit} />,
     onSubmit: form.submit,
     children: (
       <>

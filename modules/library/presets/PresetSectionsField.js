@@ -34,9 +34,7 @@ export default function PresetSectionsField({ label, value: sections, error, onC
         expandedId={expandedId}
         onExpand={setExpandedId}
         onEditLine={setTarget}
-        onRemoveLine={(position) =>
-          applyRemoval(removeLine(sections, position), 'Removed the line')
-        }
+        onRemoveLine={(position) => applyRemoval(removeLine(sections, position), 'Line removed.')}
       >
         <Button
           label="Add line"

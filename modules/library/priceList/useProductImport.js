@@ -52,7 +52,7 @@ export function useProductImport({ onImported }) {
   async function runImport() {
     setInitialProducts(items);
     await importProducts(contents.products);
-    showNotice(`Imported ${formatCount(preview.writeCount, 'product')}`);
+    showNotice(`Imported ${formatCount(preview.writeCount, 'product')}.`);
     onImported();
   }
 

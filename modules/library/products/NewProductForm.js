@@ -24,7 +24,7 @@ export default function NewProductForm({ initialName, onCreate, onCancel }) {
       </SubmitContext>
       <Row justify="flex-end" wrap>
         <Button label="Cancel" variant="secondary" onPress={onCancel} />
-        <Button label="Save and use" onPress={form.submit} />
+        <Button variant="success" label="Save and use" onPress={form.submit} />
       </Row>
     </DialogScrollView>
   );

@@ -22,7 +22,7 @@ function ProductMenu({ items }) {
   async function deleteProducts(products) {
     await setProductsDeleted(products, true);
     const restoreProducts = () => run(() => setProductsDeleted(products, false));
-    showUndo(`Deleted ${formatCount(products.length, 'product')}`, restoreProducts);
+    showUndo(`Deleted ${formatCount(products.length, 'product')}.`, restoreProducts);
   }
 
   const createAction = (verb, products, { onPress, ...action }) =>

@@ -21,7 +21,7 @@ export default function ModuleItemsField({ label, value: items, error, onChange 
 
   function removeItem(removedItem) {
     const remainingItems = items.filter((item) => item !== removedItem);
-    applyRemoval(remainingItems, `Removed “${removedItem.label}”`);
+    applyRemoval(remainingItems, `Removed “${removedItem.label}”.`);
   }
 
   return (

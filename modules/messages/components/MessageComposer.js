@@ -13,6 +13,7 @@ import { sendMessage } from '../messageService';
 import { EMPTY_DRAFT, useMessageDraft } from '../useMessageDraft';
 import ComposerBar from './ComposerBar';
 import MessageField from './MessageField';
+import { useUnloadWarning } from '@hooks/useUnloadWarning';
 
 const LENGTH_ERROR = `A message can be up to ${formatCount(MAX_TEXT_LENGTH, 'character')}.`;
 
@@ -21,7 +22,9 @@ export default function MessageComposer({ proposalId, thread, onSend }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const body = text.trim();
   const isTooLong = body.length > MAX_TEXT_LENGTH;
-  const canSend = !isTooLong && (body !== '' || files.length > 0);
+  const hasDraft = body !== '' || files.length > 0;
+  const canSend = hasDraft && !isTooLong;
+  useUnloadWarning(hasDraft);
 
   // A message has one attachment, so further files follow as messages of their own.
   function sendDraft() {

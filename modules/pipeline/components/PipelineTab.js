@@ -131,5 +131,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     backgroundColor: COLORS.primary,
     boxShadow: SHADOWS.floating,
+    outlineOffset: 2,
   },
 });

@@ -89,7 +89,7 @@ export default function AllowanceDialog({ initialLine, entries, scopeLines, onCl
   const { savePrice } = usePricingActions();
   const [line, setLine] = useState(initialLine);
   const allowance = initialLine?.allowance;
-  const { control, submit } = useSchemaForm({
+  const { control, submit, formState } = useSchemaForm({
     schema: ALLOWANCE_SCHEMA,
     defaultValues: {
       basis: allowance?.basis ?? 'flat',
@@ -106,6 +106,7 @@ export default function AllowanceDialog({ initialLine, entries, scopeLines, onCl
       title="Allowance"
       icon="wallet-outline"
       scroll={line !== null}
+      isDirty={formState.isDirty}
       onClose={onClose}
       onBack={line && !initialLine ? () => setLine(null) : undefined}
       primaryAction={line && { label: 'Save', variant: 'success', onPress: submit }}

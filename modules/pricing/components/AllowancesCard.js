@@ -26,7 +26,7 @@ function AllowanceRow({ row: { group, line, total }, onPress }) {
         <IconButton
           icon="trash-outline"
           label={`Remove the allowance for ${name}`}
-          onPress={() => deletePrice(line.id, 'Allowance removed')}
+          onPress={() => deletePrice(line.id, 'Allowance removed.')}
         />
       }
     />

@@ -11,11 +11,14 @@ import { usePricingActions } from '../PricingContext';
 import { findProblemMessage } from '../pricingProblems';
 import MoneyField from './MoneyField';
 import PriceSuggestion from './PriceSuggestion';
+import { useProblemInputRef } from '../problemFocus';
 
 function JobPriceField({ field, pricing, problems, error, ...fieldProps }) {
   const { saveProposalPrices } = usePricingActions();
+  const inputRef = useProblemInputRef(field);
   return (
     <MoneyField
+      ref={inputRef}
       value={pricing[field]}
       error={findProblemMessage(problems, field) ?? error}
       onChange={(amount) => saveProposalPrices({ [field]: amount })}

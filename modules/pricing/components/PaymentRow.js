@@ -9,13 +9,15 @@ import { formatMoney, formatPercent } from '@lib/money';
 import MoneyField from './MoneyField';
 import { optionStyles } from './optionStyles';
 import PercentField from './PercentField';
+import { useProblemInputRef } from '../problemFocus';
 
 const BASIS_OPTIONS = [
   { value: 'percent', label: '%' },
   { value: 'amount', label: '$' },
 ];
 
-function PaymentValueFields({ name, payment, error, onChange }) {
+function PaymentValueFields({ name, index, payment, error, onChange }) {
+  const inputRef = useProblemInputRef(`payment:${index}`);
   const ValueField = payment.basis === 'percent' ? PercentField : MoneyField;
 
   function changeBasis(basis) {
@@ -32,6 +34,7 @@ function PaymentValueFields({ name, payment, error, onChange }) {
         style={styles.basis}
       />
       <ValueField
+        ref={inputRef}
         label={`${name} ${payment.basis}`}
         isLabelHidden
         value={payment.value}
@@ -77,7 +80,13 @@ export default function PaymentRow({
         onChange={(label) => onChange({ label })}
       />
       {!isLast && (
-        <PaymentValueFields name={name} payment={payment} error={error} onChange={onChange} />
+        <PaymentValueFields
+          name={name}
+          index={index}
+          payment={payment}
+          error={error}
+          onChange={onChange}
+        />
       )}
     </View>
   );

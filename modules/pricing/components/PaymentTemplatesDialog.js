@@ -10,7 +10,7 @@ export default function PaymentTemplatesDialog({ onPick, onClose }) {
 
   function deleteWithUndo(template) {
     deleteTemplate(template);
-    showUndo('Template deleted', () => saveTemplate(template));
+    showUndo('Template deleted.', () => saveTemplate(template));
   }
 
   return (

@@ -36,13 +36,13 @@ export default function PaymentsCard({ payments, calculatedPayments, problems })
   function removePayment(targetIndex) {
     replacePayments(
       payments.filter((_, index) => index !== targetIndex),
-      'Payment removed',
+      'Payment removed.',
     );
   }
 
   function applyTemplate(template) {
     closeDialog();
-    if (hasSchedule) replacePayments(template.payments, 'Schedule replaced');
+    if (hasSchedule) replacePayments(template.payments, 'Schedule replaced.');
     else savePayments(template.payments);
   }
 
@@ -53,7 +53,7 @@ export default function PaymentsCard({ payments, calculatedPayments, problems })
       label: 'Remove the schedule',
       icon: 'trash-outline',
       isDestructive: true,
-      onPress: () => replacePayments([], 'Schedule removed'),
+      onPress: () => replacePayments([], 'Schedule removed.'),
     },
   ];
 

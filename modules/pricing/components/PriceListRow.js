@@ -12,6 +12,7 @@ import { usePricingActions } from '../PricingContext';
 import CardSegment from './CardSegment';
 import MoneyField from './MoneyField';
 import PriceSuggestion from './PriceSuggestion';
+import { useProblemInputRef } from '../problemFocus';
 
 function RowField(fieldProps) {
   return (
@@ -45,6 +46,7 @@ function SectionHeading({ row }) {
 function SellingPrice({ row }) {
   const { savePrice } = usePricingActions();
   const { id, kind, name, canFollow } = row;
+  const inputRef = useProblemInputRef(row.field);
   return (
     <View style={styles.row}>
       <Row gap="md">
@@ -53,6 +55,7 @@ function SellingPrice({ row }) {
           {canFollow && !row.isTyped && <Text variant="caption">Follows the worksheet</Text>}
         </View>
         <RowField
+          ref={inputRef}
           label={`Price of ${name}`}
           placeholder="Price"
           value={row.amount}

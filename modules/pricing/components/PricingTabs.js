@@ -5,8 +5,10 @@ import { StyleSheet } from 'react-native';
 import { Banner, TopTabs } from '@components/common';
 import { SPACING } from '@constants/theme';
 import { useIsWide } from '@hooks/useIsWide';
+import { findPricingProblems } from '@lib/document/sendChecks';
 
 import { getProblemTab } from '../pricingProblems';
+import { FocusRequestContext, useProblemNavigation } from '../problemFocus';
 import LayoutTab from './LayoutTab';
 import OptionsTab from './OptionsTab';
 import PagesTab from './PagesTab';
@@ -24,7 +26,9 @@ function summarizeProblems([firstProblem, ...otherProblems]) {
   return `${firstProblem.message} Then ${otherProblems.length} more to fix before you send.`;
 }
 
-export default function PricingTabs({ tab, onTabChange, workingCopy, content, problems }) {
+export default function PricingTabs({ workingCopy, content, showProblems }) {
+  const problems = showProblems ? findPricingProblems(content) : [];
+  const { tab, setTab, focusRequest } = useProblemNavigation(problems, showProblems);
   const tabs = useIsWide() ? WIDE_TABS : PHONE_TABS;
   const selectedTab = tabs.find(({ value }) => value === tab) ?? tabs[0];
   const tabsWithBadges = tabs.map(({ value, label }) => ({
@@ -39,10 +43,12 @@ export default function PricingTabs({ tab, onTabChange, workingCopy, content, pr
         label="Pricing and layout"
         tabs={tabsWithBadges}
         value={selectedTab.value}
-        onChange={onTabChange}
+        onChange={setTab}
       />
       <Banner tone="danger" message={summarizeProblems(problems)} style={styles.problems} />
-      <selectedTab.Content workingCopy={workingCopy} content={content} problems={problems} />
+      <FocusRequestContext value={focusRequest}>
+        <selectedTab.Content workingCopy={workingCopy} content={content} problems={problems} />
+      </FocusRequestContext>
     </>
   );
 }

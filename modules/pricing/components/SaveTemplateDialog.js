@@ -8,13 +8,13 @@ import { usePaymentTemplates } from '../usePaymentTemplates';
 
 export default function SaveTemplateDialog({ payments, onClose }) {
   const { saveTemplate } = usePaymentTemplates();
-  const { control, submit } = useSchemaForm({
+  const { control, submit, formState } = useSchemaForm({
     schema: PAYMENT_TEMPLATE_SCHEMA,
     defaultValues: { name: '' },
     onSubmit({ name }) {
       saveTemplate({ name, payments });
       onClose();
-      showNotice('Template saved');
+      showNotice('Template saved.');
     },
   });
 
@@ -22,6 +22,7 @@ export default function SaveTemplateDialog({ payments, onClose }) {
     <Dialog
       title="Save as a template"
       icon="bookmark-outline"
+      isDirty={formState.isDirty}
       onClose={onClose}
       primaryAction={{ label: 'Save', variant: 'success', onPress: submit }}
     >

@@ -10,10 +10,15 @@ import { findProblemMessage } from '../pricingProblems';
 import MoneyField from './MoneyField';
 import OptionCard from './OptionCard';
 import { optionStyles } from './optionStyles';
+import { useProblemInputRef } from '../problemFocus';
 
 function UpgradeRow({ upgrade, number, problems }) {
   const { savePrice, deletePrice } = usePricingActions();
   const { id } = upgrade;
+  const titleField = `upgradeTitle:${id}`;
+  const priceField = `upgradePrice:${id}`;
+  const titleRef = useProblemInputRef(titleField);
+  const priceRef = useProblemInputRef(priceField);
   return (
     <View role="group" aria-label={`Upgrade ${number}`} style={optionStyles.entry}>
       <Row style={optionStyles.entryHeading}>
@@ -23,14 +28,15 @@ function UpgradeRow({ upgrade, number, problems }) {
         <IconButton
           icon="trash-outline"
           label={`Remove upgrade ${number}`}
-          onPress={() => deletePrice(id, 'Upgrade removed')}
+          onPress={() => deletePrice(id, 'Upgrade removed.')}
         />
       </Row>
       <TextField
+        ref={titleRef}
         label="Name"
         maxLength={MAX_NAME_LENGTH}
         value={upgrade.title}
-        error={findProblemMessage(problems, `upgradeTitle:${id}`)}
+        error={findProblemMessage(problems, titleField)}
         onChange={(title) => savePrice(id, { title })}
       />
       <TextField
@@ -40,9 +46,10 @@ function UpgradeRow({ upgrade, number, problems }) {
         onChange={(description) => savePrice(id, { description })}
       />
       <MoneyField
+        ref={priceRef}
         label="Price"
         value={upgrade.amount}
-        error={findProblemMessage(problems, `upgradePrice:${id}`)}
+        error={findProblemMessage(problems, priceField)}
         onChange={(amount) => savePrice(id, { amount })}
       />
     </View>

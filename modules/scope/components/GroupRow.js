@@ -29,7 +29,7 @@ export default function GroupRow({ group, sectionCount, lineCount, isCollapsed }
       onPress: () => openDialog('savePreset', { groupId }),
     },
     {
-      label: 'Delete group',
+      label: 'Delete room',
       icon: 'trash-outline',
       isDestructive: true,
       onPress: () => commands.deleteSubtree(group),
@@ -52,7 +52,7 @@ export default function GroupRow({ group, sectionCount, lineCount, isCollapsed }
         variant="link"
         onPress={() => openDialog('room', { groupId })}
       />
-      <ActionMenu label={`${group.name} group actions`} title={group.name} actions={actions} />
+      <ActionMenu label={`${group.name} room actions`} title={group.name} actions={actions} />
     </View>
   );
 }

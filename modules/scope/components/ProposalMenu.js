@@ -13,7 +13,7 @@ export default function ProposalMenu({ proposal, groupCount }) {
       onPress: () => openDialog('addGroup'),
     },
     groupCount > 1 && {
-      label: 'Reorder groups',
+      label: 'Reorder rooms',
       icon: 'swap-vertical-outline',
       onPress: () => openDialog('reorder', { collection: 'groups' }),
     },

@@ -8,7 +8,7 @@ import { useBuilder } from '../BuilderContext';
 
 const SETTINGS_BY_COLLECTION = {
   proposal: { title: 'Rename proposal', field: 'title' },
-  groups: { title: 'Rename group', field: 'name' },
+  groups: { title: 'Rename room', field: 'name' },
   sections: { title: 'Rename section', field: 'name' },
 };
 
@@ -31,7 +31,7 @@ export default function RenameDialog({ collection, target }) {
       isDirty={form.formState.isDirty}
       errorMessage={form.errorMessage}
       onClose={closeDialog}
-      primaryAction={{ label: 'Save', onPress: form.submit }}
+      primaryAction={{ label: 'Save', variant: 'success', onPress: form.submit }}
     >
       <FormField control={form.control} name="name" label="Name" autoFocus selectTextOnFocus />
     </Dialog>

@@ -7,6 +7,12 @@ import { listChildren } from '@lib/scope/ordering';
 
 import { useBuilder } from '../BuilderContext';
 
+const TITLES_BY_COLLECTION = {
+  groups: 'Reorder rooms',
+  sections: 'Reorder sections',
+  lines: 'Reorder lines',
+};
+
 export default function ReorderDialog({ workingCopy, collection, parent }) {
   const { commands, closeDialog } = useBuilder();
   const siblings = listChildren(workingCopy, collection, parent?.id);
@@ -26,7 +32,7 @@ export default function ReorderDialog({ workingCopy, collection, parent }) {
 
   return (
     <Dialog
-      title={`Reorder ${collection}`}
+      title={TITLES_BY_COLLECTION[collection]}
       subtitle={parent?.name}
       icon="swap-vertical-outline"
       scroll={false}

@@ -44,11 +44,15 @@ export default function RoomDialog({ workingCopy, groupId }) {
 
   function removeOpening(removed) {
     const openings = room.openings.filter((opening) => opening !== removed);
-    commands.replaceRoom(groupId, { ...room, openings }, `${OPENING_LABELS[removed.kind]} removed`);
+    commands.replaceRoom(
+      groupId,
+      { ...room, openings },
+      `${OPENING_LABELS[removed.kind]} removed.`,
+    );
   }
 
   function clearRoom() {
-    commands.replaceRoom(groupId, null, 'Measurements cleared');
+    commands.replaceRoom(groupId, null, 'Measurements cleared.');
     closeDialog();
   }
 

@@ -17,7 +17,7 @@ export default function SavePresetDialog({ workingCopy, groupId }) {
     onSubmit(values) {
       savePreset(buildPresetFromGroup(workingCopy, groupId, values));
       closeDialog();
-      showNotice(`${values.name} saved to your Library`);
+      showNotice(`${values.name} saved to your Library.`);
     },
   });
 
@@ -28,7 +28,7 @@ export default function SavePresetDialog({ workingCopy, groupId }) {
       isDirty={form.formState.isDirty}
       errorMessage={form.errorMessage}
       onClose={closeDialog}
-      primaryAction={{ label: 'Save preset', onPress: form.submit }}
+      primaryAction={{ label: 'Save preset', variant: 'success', onPress: form.submit }}
     >
       <Text color="secondary">
         A preset keeps the lines, products and counts. This job’s sizes and prices are left out.

@@ -14,7 +14,7 @@ const CARD_ROW = { ...CARD_SIDES, flexDirection: 'row', alignItems: 'center', bo
 const TITLE_AREA = { flex: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg };
 
 export const rowStyles = StyleSheet.create({
-  list: { padding: SPACING.md },
+  list: { padding: SPACING.lg },
   group: {
     ...CARD_ROW,
     paddingRight: SPACING.xs,

@@ -53,7 +53,7 @@ export default function AnswerCard({ context, signAction }) {
         )}
         <ListRow
           icon="close-circle-outline"
-          title="Record a rejection"
+          title="Record a decline"
           onPress={() => setOpenDialog('rejection')}
         />
       </Card>

@@ -18,7 +18,7 @@ export default function RejectionDialog({ context, onClose }) {
   return (
     <Dialog
       icon="close-circle-outline"
-      title="Record a rejection"
+      title="Record a decline"
       onClose={onClose}
       isDirty={form.formState.isDirty}
       primaryAction={{ label: 'Mark as declined', onPress: form.submit }}

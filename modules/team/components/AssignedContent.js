@@ -16,7 +16,7 @@ function AssignedScope({ scope, sectionIds, children }) {
   const header = (
     <View style={styles.header}>
       {children}
-      <Row justify="space-between" style={styles.titleRow}>
+      <Row wrap justify="space-between" style={styles.titleRow}>
         <Text role="heading" aria-level={2} variant="header">
           Scope
         </Text>

@@ -22,7 +22,7 @@ export default function AssignmentRow({ proposalId, assignment, onEdit }) {
 
   async function revokeAccess() {
     await revokeAssignment(proposalId, id);
-    showUndo(`Revoked access for ${assigneeName}`, restore.run);
+    showUndo(`Revoked access for ${assigneeName}.`, restore.run);
   }
 
   const actions = [
@@ -33,7 +33,7 @@ export default function AssignmentRow({ proposalId, assignment, onEdit }) {
       onPress: onEdit,
     },
     assignment.status === 'invited' && {
-      label: 'Resend invite',
+      label: 'Resend invitation',
       icon: 'mail-outline',
       onPress: () => requirePro('assign', resendInvite),
     },

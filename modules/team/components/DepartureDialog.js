@@ -12,7 +12,7 @@ function describeLeaving(company) {
     explanation:
       'The opportunities, proposals and library items that you made for this team pass to its owner. What you had before joining stays yours.',
     buttonLabel: 'Leave',
-    notice: `You left ${company.name}`,
+    notice: `You left ${company.name}.`,
     sendRequest: () => leaveTeam(company.id),
   };
 }
@@ -23,7 +23,7 @@ function describeRemoval({ id, name }) {
     explanation:
       'The opportunities, proposals and library items that they made for this team pass to its owner. What they had before joining stays theirs, and their assignments last until they are revoked.',
     buttonLabel: 'Remove',
-    notice: `Removed ${name}`,
+    notice: `Removed ${name}.`,
     sendRequest: () => removeMember(id),
   };
 }

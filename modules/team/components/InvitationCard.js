@@ -9,7 +9,7 @@ export default function InvitationCard({ invitation }) {
 
   async function joinTeam() {
     await acceptInvitation(companyId);
-    showNotice(`You joined ${companyName}`);
+    showNotice(`You joined ${companyName}.`);
   }
 
   return (

@@ -18,7 +18,7 @@ export default function InviteDialog({ onClose }) {
     async onSubmit({ email }) {
       await inviteMember(email, requestId);
       onClose();
-      showNotice(`Invitation sent to ${email}`);
+      showNotice(`Invitation sent to ${email}.`);
     },
   });
 

@@ -13,7 +13,7 @@ export default function InviteeRow({ email }) {
 
   async function resendInvitation() {
     await inviteMember(email, createId());
-    showNotice(`Invitation sent to ${email}`);
+    showNotice(`Invitation sent to ${email}.`);
   }
 
   const actions = [

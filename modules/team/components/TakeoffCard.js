@@ -16,7 +16,7 @@ export default function TakeoffCard({ assignment, workingCopy }) {
   const changeCountText = formatCount(changes.length, 'quantity', 'quantities');
 
   function applyQuantities() {
-    showUndo(`Applied ${changeCountText}`, editProposal(workingCopy.proposal.id, changes));
+    showUndo(`Applied ${changeCountText}.`, editProposal(workingCopy.proposal.id, changes));
   }
 
   return (

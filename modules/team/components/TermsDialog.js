@@ -34,7 +34,7 @@ export default function TermsDialog({ proposalId, assignment, onClose }) {
       onClose={onClose}
       isDirty={formState.isDirty}
       errorMessage={errorMessage}
-      primaryAction={{ label: 'Save', isBusy, onPress: submit }}
+      primaryAction={{ label: 'Save', variant: 'success', isBusy, onPress: submit }}
     >
       <TermsFields control={control} workingCopy={workingCopy} />
     </Dialog>

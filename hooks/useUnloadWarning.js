@@ -1,0 +1,3 @@
+// A phone has no page to reload or close, so there is nothing to warn about.
+
+export function useUnloadWarning() {}
