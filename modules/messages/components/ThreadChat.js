@@ -2,7 +2,7 @@
 
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { disableMaintenanceNotice, GiftedChat } from 'react-native-gifted-chat';
 
 import { Button } from '@components/common';
@@ -69,7 +69,8 @@ export default function ThreadChat({ proposalId, thread, isOwner, isEnabled }) {
         user={{ _id: userId }}
         colorScheme="light"
         messagesContainerRef={listRef}
-        disableKeyboardProvider
+        // The app has its own provider only on phones.
+        disableKeyboardProvider={Platform.OS !== 'web'}
         keyboardAvoidingViewProps={{ automaticOffset: true, keyboardVerticalOffset: 0 }}
         isDayAnimationEnabled={false}
         listProps={{
