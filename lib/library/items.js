@@ -34,8 +34,7 @@ function compareItems(left, right) {
 }
 
 /** Returns the user's items, then their teammates', then the built-in ones. */
-export function listItems(collection, { ownDocuments, companyDocuments, userId }) {
-  const teamDocuments = companyDocuments.filter(({ ownerId }) => ownerId !== userId);
+export function listItems(collection, { ownDocuments, teamDocuments }) {
   const isReplaced = (builtIn) => ownDocuments.some(({ id }) => isStarterCopy(id, builtIn.id));
   return [
     ...setOrigin(ownDocuments, 'own').sort(compareItems),

@@ -20,6 +20,7 @@ export const EMPTY_WORKING_COPY = {
 const SCOPE_AMOUNT_KINDS = ['group', 'section', 'allowance', 'line'];
 
 const recomposedLines = new WeakMap();
+const assembliesByLines = new WeakMap();
 
 // Two devices can assign the same `sort`; the id gives both of them the same order.
 function compareBySort(left, right) {
@@ -48,8 +49,7 @@ export function getContentFields({ id, deleted, stamps, formatVersion, ...fields
   return fields;
 }
 
-/** Sorts the three scope collections and drops each document whose parent is missing. */
-export function assembleScope({ groups, sections, lines }) {
+function sortAttachedDocuments({ groups, sections, lines }) {
   const groupIds = collectIds(groups);
   const attachedSections = sections.filter(({ groupId }) => groupIds.has(groupId));
   const sectionIds = collectIds(attachedSections);
@@ -59,6 +59,18 @@ export function assembleScope({ groups, sections, lines }) {
     sections: attachedSections.sort(compareBySort),
     lines: attachedLines.map(recomposeLine).sort(compareBySort),
   };
+}
+
+/**
+ * Sorts the three scope collections and drops each document whose parent is missing. The same
+ * three arrays give the same object, so every reader of one edit shares the work.
+ */
+export function assembleScope({ groups, sections, lines }) {
+  const cached = assembliesByLines.get(lines);
+  if (cached?.groups === groups && cached.sections === sections) return cached.scope;
+  const scope = sortAttachedDocuments({ groups, sections, lines });
+  assembliesByLines.set(lines, { groups, sections, scope });
+  return scope;
 }
 
 /** Returns the prices or costs in `amounts` without those whose owner is missing from `scope`. */

@@ -21,7 +21,7 @@ export function createItemQueries(collection, { userId, user }) {
   return {
     ownQuery: createQuery(['ownerId', '==', userId]),
     // Without the second filter, each of the user's own items would be read twice.
-    companyQuery: createQuery(['companyId', '==', user.companyId], ['ownerId', '!=', userId]),
+    teamQuery: createQuery(['companyId', '==', user.companyId], ['ownerId', '!=', userId]),
   };
 }
 
@@ -40,11 +40,10 @@ export function selectItemsInForce(collection, sources) {
 
 function getItemsInForce(collection) {
   const account = getAccount();
-  const { ownQuery, companyQuery } = createItemQueries(collection, account);
+  const { ownQuery, teamQuery } = createItemQueries(collection, account);
   return selectItemsInForce(collection, {
     ownDocuments: readCollection(ownQuery),
-    companyDocuments: readCollection(companyQuery),
-    userId: account.userId,
+    teamDocuments: readCollection(teamQuery),
     companyOwnerId: account.company.ownerId,
     disabledBuiltIns: getUserState(DISABLED_BUILT_INS_KEY, NO_DISABLED_BUILT_INS),
   });

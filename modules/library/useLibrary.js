@@ -16,18 +16,17 @@ import {
 
 function useItemSources(collection) {
   const account = useAccount();
-  const { userId } = account;
   const companyOwnerId = account.company.ownerId;
-  const { ownQuery, companyQuery } = createItemQueries(collection, account);
+  const { ownQuery, teamQuery } = createItemQueries(collection, account);
   const { documents: ownDocuments, status: ownStatus } = useCollection(ownQuery);
-  const { documents: companyDocuments, status: companyStatus } = useCollection(companyQuery);
+  const { documents: teamDocuments, status: teamStatus } = useCollection(teamQuery);
   const [disabledBuiltIns] = useUserState(DISABLED_BUILT_INS_KEY, NO_DISABLED_BUILT_INS);
 
   const sources = useMemo(
-    () => ({ ownDocuments, companyDocuments, userId, companyOwnerId, disabledBuiltIns }),
-    [ownDocuments, companyDocuments, userId, companyOwnerId, disabledBuiltIns],
+    () => ({ ownDocuments, teamDocuments, companyOwnerId, disabledBuiltIns }),
+    [ownDocuments, teamDocuments, companyOwnerId, disabledBuiltIns],
   );
-  return { sources, status: mergeStatuses([ownStatus, companyStatus]) };
+  return { sources, status: mergeStatuses([ownStatus, teamStatus]) };
 }
 
 function useItemsInForce(collection) {

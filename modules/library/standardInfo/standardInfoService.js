@@ -13,7 +13,7 @@ const COLLECTION = 'standardInfo';
 /** Returns the user's own items in print order. */
 function listOwnInfo() {
   const ownDocuments = readCollection(createItemQueries(COLLECTION, getAccount()).ownQuery);
-  return listItems(COLLECTION, { ownDocuments, companyDocuments: [] }).filter(
+  return listItems(COLLECTION, { ownDocuments, teamDocuments: [] }).filter(
     ({ origin }) => origin === 'own',
   );
 }

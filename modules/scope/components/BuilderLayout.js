@@ -1,7 +1,7 @@
 // The screen around a loaded scope: header, list, side pane, footer and the open dialog.
 
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { memo, useDeferredValue, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Row, Screen, TwoPane } from '@components/common';
@@ -9,7 +9,7 @@ import { ROUTES } from '@constants/routes';
 import { findById } from '@lib/scope/workingCopy';
 import { useDraftState, useProposalOpportunity } from '@modules/proposal';
 
-import { BuilderContext } from '../BuilderContext';
+import { BuilderContext, useBuilder } from '../BuilderContext';
 import { useBuilderState } from '../useBuilderState';
 import { useIndexWarmup } from '../useIndexWarmup';
 import BuilderDialogs from './BuilderDialogs';
@@ -17,14 +17,18 @@ import DraftBanner, { describeDraftState } from './DraftBanner';
 import ProposalMenu from './ProposalMenu';
 import ScopeList from './ScopeList';
 
-export default function BuilderLayout({ workingCopy, sidePane, OpportunityPicker }) {
+const BuilderScreen = memo(function BuilderScreen({
+  workingCopy,
+  collapsedGroupIds,
+  listKey,
+  sidePane,
+}) {
   const { proposal, groups } = workingCopy;
   const navigation = useNavigation();
   const { opportunity } = useProposalOpportunity(proposal);
   const draftState = useDraftState(proposal.id);
-  const { builder, dialog, collapsedGroupIds, listKey } = useBuilderState(proposal.id);
+  const builder = useBuilder();
   const visibleGroupIdRef = useRef(null);
-  useIndexWarmup(proposal.id);
 
   function startAddingLine() {
     const group = findById(groups, visibleGroupIdRef.current) ?? groups[0];
@@ -62,18 +66,30 @@ export default function BuilderLayout({ workingCopy, sidePane, OpportunityPicker
   );
 
   return (
+    <Screen
+      title={proposal.title}
+      subtitle={[describeDraftState(draftState), opportunity?.clientName]
+        .filter(Boolean)
+        .join(' · ')}
+      backTo={{ name: ROUTES.OPPORTUNITY, params: { opportunityId: proposal.opportunityId } }}
+      actions={<ProposalMenu proposal={proposal} groupCount={groups.length} />}
+      footer={footer}
+    >
+      <TwoPane primary={scopePane} secondary={sidePane} />
+    </Screen>
+  );
+});
+
+export default function BuilderLayout({ workingCopy, sidePane, OpportunityPicker }) {
+  const proposalId = workingCopy.proposal.id;
+  const { builder, dialog, ...listState } = useBuilderState(proposalId);
+  // The screen renders at low priority, so a tap or keystroke in a dialog never waits for it.
+  const deferredCopy = useDeferredValue(workingCopy);
+  useIndexWarmup(proposalId);
+
+  return (
     <BuilderContext value={builder}>
-      <Screen
-        title={proposal.title}
-        subtitle={[describeDraftState(draftState), opportunity?.clientName]
-          .filter(Boolean)
-          .join(' · ')}
-        backTo={{ name: ROUTES.OPPORTUNITY, params: { opportunityId: proposal.opportunityId } }}
-        actions={<ProposalMenu proposal={proposal} groupCount={groups.length} />}
-        footer={footer}
-      >
-        <TwoPane primary={scopePane} secondary={sidePane} />
-      </Screen>
+      <BuilderScreen workingCopy={deferredCopy} sidePane={sidePane} {...listState} />
       <BuilderDialogs
         dialog={dialog}
         workingCopy={workingCopy}

@@ -26,14 +26,9 @@ function renderRow({ item: { type, key, ...rowProps } }) {
   return <RowComponent {...rowProps} />;
 }
 
-const RowList = memo(function RowList({
-  groups,
-  sections,
-  lines,
-  clauses,
-  collapsedGroupIds,
-  visibleGroupIdRef,
-}) {
+/** Keeps `visibleGroupIdRef` at the id of the group in the middle of the viewport. */
+export default function ScopeList({ workingCopy, collapsedGroupIds, visibleGroupIdRef }) {
+  const { groups, sections, lines, clauses } = workingCopy;
   const { openDialog } = useBuilder();
   const rows = useMemo(
     () => buildScopeRows({ groups, sections, lines, clauses }, collapsedGroupIds),
@@ -69,14 +64,5 @@ const RowList = memo(function RowList({
         />
       }
     />
-  );
-});
-
-/** Keeps `visibleGroupIdRef` at the id of the group in the middle of the viewport. */
-export default function ScopeList({ workingCopy, ...listProps }) {
-  // The rows render at low priority, so a tap or keystroke in a dialog never waits for them.
-  const { groups, sections, lines, clauses } = useDeferredValue(workingCopy);
-  return (
-    <RowList groups={groups} sections={sections} lines={lines} clauses={clauses} {...listProps} />
   );
 }
