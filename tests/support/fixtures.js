@@ -2,7 +2,6 @@
 
 import { expect, test as baseTest } from '@playwright/test';
 
-import { trackFirestoreChannels } from './firestoreChannels.js';
 import { terminateChannelsOnClose } from './firestoreChannels.js';
 import { signIn } from './signIn.js';
 import { STACK } from './stack.js';
@@ -38,12 +37,6 @@ function createErrorMonitor() {
 }
 
 export const test = baseTest.extend({
-  context: async ({ context }, provide) => {
-    const closePagesAndChannels = trackFirestoreChannels(context);
-    await provide(context);
-    await closePagesAndChannels();
-  },
-
   errorMonitor: [
     async ({ context }, provide) => {
       const errorMonitor = createErrorMonitor();
@@ -60,17 +53,17 @@ export const test = baseTest.extend({
 
   /** openPage(user or null, path, contextOptions) opens a page in a browser context of its own. */
   openPage: async ({ browser, errorMonitor }, provide) => {
-    const teardownSteps = [];
+    const contexts = [];
     await provide(async (user, path, contextOptions) => {
       const context = await browser.newContext(contextOptions);
-      teardownSteps.push(trackFirestoreChannels(context), () => context.close());
+      contexts.push(context);
       errorMonitor.watchContext(context);
       terminateChannelsOnClose(context);
       const page = await context.newPage();
       await (user ? signIn(page, user, path) : page.goto(path));
       return page;
     });
-    for (const runStep of teardownSteps) await runStep();
+    await Promise.all(contexts.map((context) => context.close()));
   },
 });
 
