@@ -11,10 +11,9 @@ import {
 } from '../support/closingScenarios.js';
 import { expect, test } from '../support/fixtures.js';
 import { waitForMail } from '../support/inbox.js';
+import { getHeading, openTab, pressButton } from '../support/locators.js';
 import { readPdfPages } from '../support/pdfText.js';
 import { signIn } from '../support/signIn.js';
-
-const getStatus = (page, name) => page.getByRole('heading', { name, exact: true });
 
 async function drawSignature(page) {
   const pad = page.getByRole('img', { name: 'Signature pad' });
@@ -50,7 +49,7 @@ test('closing: the homeowner signs from the mail, and the contractor and the ref
   });
   const { proposal } = await arrangePricedJob({ owner, opportunity });
   const contractorPage = await openPage(owner, `/proposals/${proposal.id}/preview`);
-  await contractorPage.getByRole('button', { name: 'Send', exact: true }).click();
+  await pressButton(contractorPage, 'Send');
 
   await page.goto((await waitForMail(opportunity.clientEmail)).links[0]);
   await page.getByRole('link', { name: 'Review and sign' }).click();
@@ -62,9 +61,9 @@ test('closing: the homeowner signs from the mail, and the contractor and the ref
   await page.getByRole('button', { name: 'Accept for $11,880.00' }).click();
 
   await expect(page.getByRole('status')).toContainText('Accepted. Thank you!');
-  await expect(getStatus(contractorPage, 'Accepted')).toBeVisible();
+  await expect(getHeading(contractorPage, 'Accepted')).toBeVisible();
   const referrerPage = await openPage(referrer, '/pipeline');
-  await referrerPage.getByRole('tab', { name: 'Offered by me' }).click();
+  await openTab(referrerPage, 'Offered by me');
   await expect(referrerPage.getByRole('button', { name: /Jordan Sample/ })).toContainText('Won');
   for (const address of [opportunity.clientEmail, owner.email]) {
     const { attachments } = await waitForMail(address, /signed/i);
@@ -123,7 +122,7 @@ test('closing: a decline, made without scripts, shows its reason to the contract
   await homeownerPage.getByLabel('Reason').fill('We are moving');
   await homeownerPage.getByRole('button', { name: 'Decline this proposal' }).click();
 
-  await expect(getStatus(page, 'Declined')).toBeVisible();
+  await expect(getHeading(page, 'Declined')).toBeVisible();
   await expect(page.getByText('“We are moving”')).toBeVisible();
 });
 
@@ -142,6 +141,6 @@ test('closing: a signature on the contractor’s device is kept offline and then
   await expect(page.getByText('The answer is saved on this device')).toBeVisible();
   await page.context().setOffline(false);
 
-  await expect(getStatus(page, 'Accepted')).toBeVisible();
+  await expect(getHeading(page, 'Accepted')).toBeVisible();
   expect(await readStage(proposal)).toBe('won');
 });

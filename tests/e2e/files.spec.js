@@ -6,6 +6,7 @@ import { arrangeOpportunity, arrangeProposal, arrangeUser } from '../support/arr
 import { arrangeAttachment, arrangeFile } from '../support/arrangeFiles.js';
 import { readStorageText } from '../support/browserData.js';
 import { expect, test } from '../support/fixtures.js';
+import { getButton, pressButton } from '../support/locators.js';
 import { pickFiles } from '../support/pickFiles.js';
 import { createRedPng, createTextPdf } from '../support/printSamples.js';
 import { signIn } from '../support/signIn.js';
@@ -18,7 +19,6 @@ const createPhoto = (name) => ({
   mimeType: 'image/png',
   buffer: createRedPng(PHOTO_WIDTH, 60),
 });
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 function expectPhotoLoaded(scope) {
   return expect(scope.locator('img').first()).toHaveJSProperty('naturalWidth', PHOTO_WIDTH);
@@ -36,7 +36,7 @@ async function openOpportunity(page, uploads = []) {
 
 async function openPlan(page, buffer) {
   await openOpportunity(page, [{ name: 'Plan.pdf', mimeType: 'application/pdf', buffer }]);
-  await getButton(page, 'Plan: Plan.pdf').click();
+  await pressButton(page, 'Plan: Plan.pdf');
 }
 
 // Runs in the page.
@@ -109,23 +109,23 @@ test('files: the grid renders two rows until more are requested', async ({ page 
   const tiles = page.getByRole('button', { name: /^Photo: / });
   await expect(tiles).toHaveCount(6);
 
-  await getButton(page, 'Show more (4)').click();
+  await pressButton(page, 'Show more (4)');
 
   await expect(tiles).toHaveCount(10);
 });
 
 test('files: the full-screen viewer moves to the next photo', async ({ page }) => {
   await openOpportunity(page, [createPhoto('Sink.png'), createPhoto('Range.png')]);
-  await getButton(page, 'Photo: Sink.png').click();
+  await pressButton(page, 'Photo: Sink.png');
 
-  await getButton(page, 'Next photo').click();
+  await pressButton(page, 'Next photo');
 
   await expectPhotoLoaded(page.getByRole('dialog', { name: 'Range.png' }));
 });
 
 test('files: an image can be marked as a design', async ({ page }) => {
   const { path } = await openOpportunity(page, [createPhoto('Rendering.png')]);
-  await getButton(page, 'Photo: Rendering.png').click();
+  await pressButton(page, 'Photo: Rendering.png');
 
   await page.getByRole('radio', { name: 'Design' }).click();
 
@@ -139,7 +139,7 @@ test('files: a video plays', async ({ page }) => {
   const buffer = Buffer.from(await page.evaluate(recordVideoBytes));
   await pickFiles(page, 'Video', [{ name: 'Tour.webm', mimeType: 'video/webm', buffer }]);
 
-  await getButton(page, 'Video: Tour.webm').click();
+  await pressButton(page, 'Video: Tour.webm');
 
   await expect(page.locator('video')).toHaveJSProperty('ended', true);
 });

@@ -1,9 +1,10 @@
 // Message threads, their pushes and their unread badges.
 
+import { buildMessages } from '../../dev/seed/messageBuilder.js';
 import { readCollection } from '../../functions/shared/documents.js';
 import { arrangeAssignment, arrangeUser, writeDocuments } from '../support/arrange.js';
 import { expect, test } from '../support/fixtures.js';
-import { buildMessages } from '../support/messageSamples.js';
+import { openTab } from '../support/locators.js';
 import { pickFiles } from '../support/pickFiles.js';
 import { createTextPdf } from '../support/printSamples.js';
 import { signIn } from '../support/signIn.js';
@@ -26,7 +27,7 @@ async function fetchMessageBodies(proposal) {
 
 async function arrangeTeamAndBidder() {
   const job = await arrangeAssignedJob({ purpose: 'estimate', isAccepted: true });
-  const bidder = await arrangeUser({ name: 'Rosa Plumber' });
+  const bidder = await arrangeUser({ name: 'Rosa Sample' });
   await arrangeAssignment(job.owner, job.proposal, bidder, { purpose: 'bid', isAccepted: true });
   await writeDocuments(buildMessages(job.proposal, bidder, bidder.userId, ['I can do $4,200']));
   return job;
@@ -71,13 +72,13 @@ test('team: a bidder sees neither a rival’s messages nor the team’s', async 
 test('team: a thread’s unread badge clears when the thread is opened', async ({ page }) => {
   const { owner, proposal } = await arrangeTeamAndBidder();
   await signIn(page, owner, `${getMessagesPath(proposal)}?thread=team`);
-  const bidderTab = page.getByRole('tab', { name: 'Rosa Plumber' });
-  await expect(bidderTab).toHaveAccessibleName('Rosa Plumber 1');
+  const bidderTab = page.getByRole('tab', { name: 'Rosa Sample' });
+  await expect(bidderTab).toHaveAccessibleName('Rosa Sample 1');
 
   await bidderTab.click();
 
   await expect(getThread(page)).toContainText('I can do $4,200');
-  await expect(bidderTab).toHaveAccessibleName('Rosa Plumber');
+  await expect(bidderTab).toHaveAccessibleName('Rosa Sample');
 });
 
 test('team: an unsent message stays with its own thread', async ({ page }) => {
@@ -85,10 +86,10 @@ test('team: an unsent message stays with its own thread', async ({ page }) => {
   await signIn(page, owner, `${getMessagesPath(proposal)}?thread=team`);
   await getComposer(page).fill('Rosa is too expensive');
 
-  await page.getByRole('tab', { name: 'Rosa Plumber' }).click();
+  await openTab(page, 'Rosa Sample');
   await expect(getComposer(page)).toHaveValue('');
 
-  await page.getByRole('tab', { name: 'Team' }).click();
+  await openTab(page, 'Team');
   await expect(getComposer(page)).toHaveValue('Rosa is too expensive');
 });
 

@@ -10,15 +10,15 @@ import {
 import { readSendCount, readStage, readVersion } from '../support/closingScenarios.js';
 import { expect, test } from '../support/fixtures.js';
 import { listMails, waitForMail } from '../support/inbox.js';
+import { getButton, getHeading, openTab, pressButton } from '../support/locators.js';
 import { readPdfPages } from '../support/pdfText.js';
 import { signIn } from '../support/signIn.js';
 
 const SCOPE_ONLY = { hiddenPages: DEFAULT_PAGE_ORDER };
 
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 const getOnlyPdfPage = (page) => page.getByRole('group', { name: 'Page 1 of 1' });
 const expectStatus = (page, name) =>
-  expect(page.getByRole('heading', { name, exact: true })).toBeVisible({ timeout: 45_000 });
+  expect(getHeading(page, name)).toBeVisible({ timeout: 45_000 });
 
 async function openProposal(page, { userOptions, screen = 'preview', ...proposalOptions } = {}) {
   const user = await arrangeUser(userOptions);
@@ -32,7 +32,7 @@ test('sending: one tap mails the priced PDF and moves the stage to Sent', async 
     userOptions: { company: { taxRatePct: '8.875' } },
   });
 
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
 
   await expectStatus(page, 'Sent');
   const { attachments } = await waitForMail(recipient);
@@ -52,11 +52,11 @@ test('sending: a client without an address is asked for one, and the message arr
   const message = '36" vanity & top <owner supplies>';
   await signIn(page, user, `/proposals/${proposal.id}/preview`);
 
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
   const dialog = page.getByRole('dialog', { name: 'E-mail the proposal' });
   await dialog.getByLabel('Recipient').fill(` Jordan <${recipient.toUpperCase()}> `);
   await dialog.getByLabel('Message').fill(message);
-  await getButton(dialog, 'Send').click();
+  await pressButton(dialog, 'Send');
 
   expect((await waitForMail(recipient)).text).toContain(message);
 });
@@ -72,7 +72,7 @@ test('sending: a lost reply is retried with one mail and one send counted', asyn
     { times: 1 },
   );
 
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
 
   await expect(page.getByText('E-mailed to Jordan Sample.')).toBeVisible({ timeout: 45_000 });
   expect(await listMails(recipient)).toHaveLength(1);
@@ -88,7 +88,7 @@ test('sending: out of reach, the preview is HTML and the send waits with what wa
     page.getByTitle('Proposal preview').contentFrame().getByText('$25,000.00'),
   ).toBeVisible();
 
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
   await expect(getButton(page, 'Cancel send')).toBeVisible();
   await writeDocuments({ [`proposals/${proposal.id}/prices/proposal`]: { lumpSum: '99.00' } });
   await expect(page.getByText('Edits you made after pressing Send')).toBeVisible();
@@ -102,10 +102,10 @@ test('sending: out of reach, the preview is HTML and the send waits with what wa
 test('sending: Share freezes and counts the version, then offers its PDF', async ({ page }) => {
   const { user } = await openProposal(page);
 
-  await getButton(page, 'Share').click();
+  await pressButton(page, 'Share');
   await expectStatus(page, 'Ready to share');
   const download = page.waitForEvent('download');
-  await getButton(page, 'Share PDF').click();
+  await pressButton(page, 'Share PDF');
 
   expect((await download).suggestedFilename()).toBe('Proposal 270108-K7Q.pdf');
   expect(await readSendCount(user)).toBe(1);
@@ -126,14 +126,14 @@ test('acceptance 5: the none method hides every price in the preview, and switch
     prices: { taxRatePct: '8' },
   });
 
-  await getButton(page, 'No price').click();
-  await getButton(page, 'Preview').click();
+  await pressButton(page, 'No price');
+  await pressButton(page, 'Preview');
   await expect(getOnlyPdfPage(page)).toContainText('Install new cabinets');
   await expect(getOnlyPdfPage(page)).not.toContainText('$');
 
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await page.getByRole('button', { name: /section/i }).click();
-  await getButton(page, 'Preview').click();
+  await pressButton(page, 'Preview');
   await expect(getOnlyPdfPage(page)).toContainText(/\$1,000\.00.*\$2,500\.50.*\$3,780\.54/);
 });
 
@@ -147,7 +147,7 @@ test('acceptance 6: a ballpark whose low end is above its high end is blocked wi
     .getByText('The low end of the range cannot be more than the high end.');
   await expect(rangeError).toBeVisible();
 
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
 
   await expect(page.getByRole('heading', { name: 'Pricing & layout' })).toBeVisible();
   await expect(rangeError.and(page.getByRole('alert'))).toBeVisible();
@@ -158,19 +158,19 @@ test('acceptance 7: editing a sent proposal makes draft version 2 and leaves ver
   page,
 }) => {
   const { proposal } = await openProposal(page, SCOPE_ONLY);
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
   await expectStatus(page, 'Sent');
   const expectedVersion = await readVersion(proposal);
 
-  await getButton(page, 'Edit').click();
-  await getButton(page, 'Pricing').click();
+  await pressButton(page, 'Edit');
+  await pressButton(page, 'Pricing');
   await expect(page.getByRole('main').getByText('Draft version 2')).toBeVisible();
   await page.getByRole('textbox', { name: /lump sum/i }).fill('31,000');
-  await getButton(page, 'Preview').click();
+  await pressButton(page, 'Preview');
   await expect(page.getByRole('button', { name: /What changed.*\+\$6,000\.00/ })).toBeVisible();
 
   await page.goto(`/proposals/${proposal.id}/versions/1`);
-  await page.getByRole('tab', { name: 'PDF' }).click();
+  await openTab(page, 'PDF');
   await expect(getOnlyPdfPage(page)).toContainText('$25,000.00');
   expect(await readVersion(proposal)).toEqual(expectedVersion);
 });
@@ -180,13 +180,13 @@ test('acceptance 11: a fourth send on the free plan shows the upsell, and goes o
 }) => {
   const { proposal, recipient } = await openProposal(page, { userOptions: { sendCount: 3 } });
 
-  await getButton(page, 'Send').click();
+  await pressButton(page, 'Send');
 
   const upsell = page.getByRole('dialog', { name: 'Upgrade to Pro' });
   await expect(upsell).toContainText('You’ve sent this month’s 3 free proposals.');
   expect(await readVersion(proposal)).toBeNull();
 
-  await getButton(upsell, 'Upgrade to Pro').click();
+  await pressButton(upsell, 'Upgrade to Pro');
   await expectStatus(page, 'Sent');
   expect((await waitForMail(recipient)).attachments).toHaveLength(1);
 });

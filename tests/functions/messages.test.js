@@ -3,10 +3,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { buildMessages } from '../../dev/seed/messageBuilder.js';
 import { createFunctions } from '../../functions/createFunctions.js';
 import { getDatabase } from '../../functions/shared/admin.js';
 import { arrangeAssignment, arrangeUser, writeDocuments } from '../support/arrange.js';
-import { buildMessages } from '../support/messageSamples.js';
 import { arrangeAssignedJob } from '../support/teamScenarios.js';
 import { setUpBackend } from './support/backend.js';
 

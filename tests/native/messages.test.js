@@ -6,9 +6,9 @@ import { TEST_ID } from 'react-native-gifted-chat';
 
 import { signOutUser } from '@modules/account';
 
+import { buildMessages } from '../../dev/seed/messageBuilder';
 import { buildProposal } from '../../dev/seed/proposalBuilder';
 import { buildUser } from '../../dev/seed/userBuilder';
-import { buildMessages } from '../support/messageSamples';
 import { renderApp } from './renderApp';
 import { listServerDocuments } from './support/fakeFirestore';
 
