@@ -1,9 +1,11 @@
 // A search box with a clear button. Enter does not submit the surrounding form.
 
+import { memo } from 'react';
+
 import IconButton from './IconButton';
 import TextField from './TextField';
 
-export default function SearchField({ label, value, onChange, onSubmitEditing, ...fieldProps }) {
+function SearchField({ label, value, onChange, onSubmitEditing, ...fieldProps }) {
   const clearButton = <IconButton icon="close-circle" label="Clear" onPress={() => onChange('')} />;
   return (
     <TextField
@@ -22,3 +24,5 @@ export default function SearchField({ label, value, onChange, onSubmitEditing, .
     />
   );
 }
+
+export default memo(SearchField);

@@ -1,6 +1,6 @@
 // Draws toasts above the footer and tab bar. The app has one host, and each open modal its own.
 
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -52,7 +52,7 @@ function renderToast({ isVisible, props }) {
 
 const TOAST_CONFIG = { card: renderToast };
 
-export default function ToastHost({ position = 'bottom' }) {
+function ToastHost({ position = 'bottom' }) {
   const insets = useSafeAreaInsets();
   // The library avoids the keyboard only on iOS, but an edge-to-edge Android window needs it too.
   const keyboardHeight = useKeyboardHeight();
@@ -74,6 +74,8 @@ export default function ToastHost({ position = 'bottom' }) {
     />
   );
 }
+
+export default memo(ToastHost);
 
 const styles = StyleSheet.create({
   region: { width: '100%', alignItems: 'center', pointerEvents: 'box-none' },

@@ -1,6 +1,6 @@
 // A scrolling row of text tabs, each { value, label, badgeCount? }, with a blue underline.
 
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { COLORS, SIZES, SPACING } from '@constants/theme';
@@ -9,7 +9,7 @@ import Badge from './Badge';
 import Text from './Text';
 import Touchable from './Touchable';
 
-export default function TopTabs({ label, tabs, value, onChange }) {
+function TopTabs({ label, tabs, value, onChange }) {
   const scrollViewRef = useRef(null);
   const [offsetsByValue, setOffsetsByValue] = useState({});
   const selectedOffset = offsetsByValue[value] ?? 0;
@@ -41,7 +41,12 @@ export default function TopTabs({ label, tabs, value, onChange }) {
               onPress={() => onChange(tab.value)}
               style={[styles.tab, tab.value === value && styles.selectedTab]}
             >
-              <Text variant="strong" color={tab.value === value ? 'accent' : 'secondary'}>
+              <Text
+                variant="strong"
+                color={tab.value === value ? 'accent' : 'secondary'}
+                numberOfLines={1}
+                style={styles.label}
+              >
                 {tab.label}
               </Text>
               <Badge count={tab.badgeCount} />
@@ -52,6 +57,8 @@ export default function TopTabs({ label, tabs, value, onChange }) {
     </View>
   );
 }
+
+export default memo(TopTabs);
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1, borderBottomColor: COLORS.border, backgroundColor: COLORS.surface },
@@ -65,5 +72,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
     borderBottomColor: COLORS.transparent,
   },
+  label: { maxWidth: 260 },
   selectedTab: { borderBottomColor: COLORS.accent },
 });

@@ -16,7 +16,7 @@ const DISCONNECTION_PATTERNS = [
 // The Auth emulator's own pages, which e-mailed links open, have no icon.
 const AUTH_ICON_PATTERN = new RegExp(`:${STACK.ports.auth}/favicon.ico`);
 
-function createErrorMonitor() {
+export function createErrorMonitor() {
   const messages = [];
   const allowedPatterns = [...DISCONNECTION_PATTERNS, AUTH_ICON_PATTERN];
   return {
