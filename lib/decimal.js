@@ -7,6 +7,7 @@ const DECIMAL_PATTERNS = [
   /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
   /^([1-9]\d{0,2}(?:[ '’]\d{3})+)(?:[.,](\d*))?$/,
   /^(\d*),(\d{0,2})$/,
+  /^(0?),(\d+)$/,
 ];
 
 /** Parses "1,234.5" or "1.234,5" as '1234.5'. Returns null unless `text` is an unsigned number. */

@@ -6,7 +6,9 @@ import { parseDecimal } from './decimal.js';
 import { MAX_AMOUNT, MAX_TAX_RATE_PCT } from './limits.js';
 
 const MAX_INPUT_LENGTH = 40;
-const CURRENCY_PATTERN = /^(?:usd|us)?\s*\$?\s*|\s*(?:\$|usd|dollars?)$/gi;
+const CURRENCY_PATTERN = /^(?:(?:usd?|\$) ?){1,2}|(?: ?(?:usd?|\$|dollars?)){1,2}$/gi;
+// A phone keyboard turns two spaces into a period. After cents, it cannot be a decimal point.
+const TRAILING_PERIOD_PATTERN = /([.,]\d{2}|[a-z$])\.$/i;
 const INVISIBLE_CHARACTER_PATTERN = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 
 // "1.250" is 1250 with a European group separator, or 1.25 with a third decimal.
@@ -16,11 +18,12 @@ function normalizeInput(text) {
   return String(text ?? '')
     .normalize('NFKC')
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replace(/\s+/g, ' ')
     .trim();
 }
 
 function stripCurrency(text) {
-  const input = normalizeInput(text);
+  const input = normalizeInput(text).replace(TRAILING_PERIOD_PATTERN, '$1');
   return input.length > MAX_INPUT_LENGTH ? '' : input.replace(CURRENCY_PATTERN, '');
 }
 

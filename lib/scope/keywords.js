@@ -8,8 +8,11 @@ const MAX_CACHED_TEXT_COUNT = 5000;
 // of their characters.
 const UNSPACED_SCRIPTS =
   '\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3040-\\u30ff\\u3400-\\u9fff\\u{20000}-\\u{323af}';
+// A fraction of an inch or a decimal is one token, so that the keyword 2" does not match 1/2".
+const NUMBER_SOURCE =
+  '(?:(?:\\d+-)?\\d+/(?:2|4|8|16|32)|\\d+(?:,\\d{3})*(?:\\.\\d+)?)(?![\\p{L}\\p{N}])';
 const TOKEN_PATTERN = new RegExp(
-  `(?:(?![${UNSPACED_SCRIPTS}])[\\p{L}\\p{N}]\\p{M}*)+|\\S\\p{M}*| `,
+  `${NUMBER_SOURCE}|(?:(?![${UNSPACED_SCRIPTS}])[\\p{L}\\p{N}]\\p{M}*)+|\\S\\p{M}*| `,
   'gu',
 );
 // The comma in "1,000" groups digits and does not separate spellings.
@@ -20,9 +23,18 @@ function foldCase(text) {
   return text.toUpperCase().toLowerCase().replaceAll('ς', 'σ').replaceAll('i\u0307', 'i');
 }
 
-/** Splits `text` into words, single punctuation marks and single spaces. */
+// NFKC applies only to fractions and width variants, because it would turn "Trex™" into "TrexTM".
+function foldCompatibilityForms(text) {
+  return text
+    .replace(/(\d)(?=[¼-¾⅐-⅞])/g, '$1-')
+    .replace(/[¼-¾⅐-⅞\uff01-\uffef]+/g, (characters) => characters.normalize('NFKC'))
+    .replace(/(\d)×(?=\d)/g, '$1x');
+}
+
+/** Splits `text` into words, numbers, single punctuation marks and single spaces. */
 function splitTokens(text) {
-  return foldCase(normalizePunctuation(text)).normalize('NFC').match(TOKEN_PATTERN) ?? [];
+  const plainText = normalizePunctuation(foldCompatibilityForms(text));
+  return foldCase(plainText).normalize('NFC').match(TOKEN_PATTERN) ?? [];
 }
 
 function indexByFirstToken(keywords) {

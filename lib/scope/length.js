@@ -6,11 +6,15 @@ const INCHES_PER_FOOT = 12;
 const SIXTEENTHS_PER_INCH = 16;
 
 // Captures the feet and the optional inches of 12', 12' 6, 12'-6" or 12 feet and 6 inches.
-const FEET_PATTERN = /^([^'"]+?) ?'(?: ?(?:[-,]|and)? ?([^'"]+?) ?"?)?$/;
+const FEET_PATTERN = /^([^'"]+?) ?'(?: ?(?:[-,&+]|and)? ?([^'"]+?) ?"?)?$/;
+// Captures the same from 12-6, 12-6 1/2 or 12 6", where the inches are below 12.
+const UNMARKED_FEET_PATTERN = /^(\d+)(?: ?- ?| (?=.*"))((?:\d|1[01])(?:\.\d+|[ -]\d+\/\d+)?) ?"?$/;
 const INCHES_PATTERN = /^([^'"]+?) ?"$/;
 
 function replaceUnitWords(text) {
-  return text.replace(/(?:feet|foot|ft)\.?/g, "'").replace(/(?:inches|inch|ins?)\.?/g, '"');
+  return text
+    .replace(/-?(?:feet|foot|ft)\.?|'\.$/g, "'")
+    .replace(/-?(?:inches|inch|ins?)\.?|"\.$/g, '"');
 }
 
 function sumFeetAndInches(feetText, inchesText = '0') {
@@ -22,7 +26,7 @@ function sumFeetAndInches(feetText, inchesText = '0') {
 /** Returns the length in `text` in feet, or null. A number without a unit is in feet. */
 export function parseLength(text) {
   const input = replaceUnitWords(normalizeNumericText(text));
-  const feetMatch = FEET_PATTERN.exec(input);
+  const feetMatch = FEET_PATTERN.exec(input) ?? UNMARKED_FEET_PATTERN.exec(input);
   if (feetMatch) return sumFeetAndInches(feetMatch[1], feetMatch[2]);
   const inchesMatch = INCHES_PATTERN.exec(input);
   return inchesMatch ? sumFeetAndInches('0', inchesMatch[1]) : sumFeetAndInches(input);
