@@ -88,6 +88,22 @@ test('a tile backsplash excludes tile sealing', () => {
   );
 });
 
+test('only Tile and Stone lines exclude tile sealing', () => {
+  const otherLines = CATALOG_LINES.filter(({ path }) => !path.startsWith('tile-and-stone/'));
+  const triggeringLines = otherLines.filter((line) =>
+    listIds(listTriggeredRules([line])).includes('tile-sealing'),
+  );
+  assert.deepEqual(
+    triggeringLines.map((line) => line.text),
+    [],
+  );
+});
+
+test('a sealer line adds a note that limits the sealing exclusion', () => {
+  const lines = CATALOG_LINES.filter(({ item }) => item.label === 'Stone and grout sealer');
+  assert.ok(listIds(listTriggeredRules(lines)).includes('listed-sealer'));
+});
+
 test('only the free-text rules are unreachable from catalog lines', () => {
   const triggeredRules = listTriggeredRules(CATALOG_LINES);
   const unreachableRules = BUILT_IN_RULES.filter((rule) => !triggeredRules.includes(rule));
