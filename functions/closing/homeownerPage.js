@@ -4,7 +4,6 @@ import * as logger from 'firebase-functions/logger';
 import * as v from 'valibot';
 
 import { REJECTION_SCHEMA, SIGNED_ACCEPTANCE_SCHEMA } from '../../lib/schemas/closing.js';
-import { getInitialUpgradeIds } from '../../lib/sending/acceptance.js';
 import { recoverExpiredSends } from '../sending/sendRecords.js';
 import {
   acceptThroughLink,
@@ -77,8 +76,7 @@ function handleGet(request, context) {
   if (query.has('totals'))
     return createJsonResponse(renderTotalsUpdate(context.document, upgradeIds));
 
-  const initialIds = query.has('selection') ? upgradeIds : getInitialUpgradeIds(context);
-  const values = { ...readFormValues(new URLSearchParams()), upgradeIds: initialIds };
+  const values = { ...readFormValues(new URLSearchParams()), upgradeIds };
   return serveProposal(request, context, { values });
 }
 

@@ -2,6 +2,7 @@
 
 import * as v from 'valibot';
 
+import { calculateTotals } from '../../lib/pricing/totals.js';
 import {
   PAPER_ACCEPTANCE_SCHEMA,
   REJECTION_SCHEMA,
@@ -39,13 +40,14 @@ function createBlockerRefusal(blocker) {
   return createRefusal('failed-precondition', BLOCKER_MESSAGES[blocker], blocker);
 }
 
-function isRepeatedAcceptance({ status, decision }, input, method) {
+function isRepeatedAcceptance({ status, decision, documentJson }, input, method) {
+  if (status !== 'accepted') return false;
+  const { upgrades } = calculateTotals(JSON.parse(documentJson), input.upgradeIds);
   return (
-    status === 'accepted' &&
     decision.method === method &&
     decision.signerName === input.signerName &&
-    decision.upgradeIds.length === input.upgradeIds.length &&
-    decision.upgradeIds.every((id) => input.upgradeIds.includes(id))
+    decision.upgradeIds.length === upgrades.length &&
+    upgrades.every(({ id }) => decision.upgradeIds.includes(id))
   );
 }
 

@@ -25,6 +25,11 @@ export async function loadVersionContext(proposalId, versionNumber, transaction)
   return opportunity && { proposal, opportunity, version };
 }
 
+// A deleted proposal can be restored after its opportunity was offered to, or taken by, another.
+function canChangeStage(proposal, opportunity) {
+  return proposal.ownerId === opportunity.ownerId && opportunity.stage !== 'offered';
+}
+
 function getNextStage(stage, previousStatus, status) {
   if (status === 'accepted' || stage === 'won') return 'won';
   return UNDELIVERED_STATUSES.includes(previousStatus) ? 'sent' : stage;
@@ -57,7 +62,8 @@ export function saveVersion(transaction, { proposal, opportunity, version }, fie
   writeDocument(transaction, getVersionPath(proposal.id, version.version), fields);
   if (version.version >= (proposal.version ?? 0))
     updateProposal(transaction, proposal, savedVersion);
-  if (status !== version.status && !UNDELIVERED_STATUSES.includes(status)) {
+  const affectsStage = status !== version.status && !UNDELIVERED_STATUSES.includes(status);
+  if (affectsStage && canChangeStage(proposal, opportunity)) {
     const stage = getNextStage(opportunity.stage, version.status, status);
     updateOpportunity(transaction, opportunity, stage);
   }

@@ -54,13 +54,15 @@ export function listUpgrades(prices) {
     .sort((left, right) => left.sort - right.sort);
 }
 
-function buildUpgrades(prices) {
+function buildUpgrades(prices, { pricingMethod, acceptedUpgradeIds = [] }) {
+  const isAccepted = (id) => hasFixedPrice(pricingMethod) && acceptedUpgradeIds.includes(id);
   return listUpgrades(prices)
     .map(({ id, title = '', description = '', amount = null }) => ({
       id,
       title: title.trim(),
       description: description.trim(),
       amount,
+      ...(isAccepted(id) && { isAccepted: true }),
     }))
     .filter(({ title, description, amount }) => title || description || amount);
 }
@@ -77,7 +79,7 @@ function buildPricing({ proposal, prices }, proposalPrices, companyTaxRatePct) {
     ballparkLow: method === 'ballpark' ? ballparkLow : null,
     ballparkHigh: method === 'ballpark' ? ballparkHigh : null,
     taxRatePct: method === 'none' ? null : taxRatePct,
-    upgrades: method === 'none' ? [] : buildUpgrades(prices),
+    upgrades: method === 'none' ? [] : buildUpgrades(prices, proposal),
     payments: hasFixedPrice(method)
       ? payments.map(({ label, basis, value }) => ({ label, basis, value }))
       : [],

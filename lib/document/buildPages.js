@@ -42,7 +42,11 @@ function buildIntro({ customPage }, { clientName, baseVersion }) {
 function buildChanges(page, { content, baseVersion }) {
   if (!baseVersion) return null;
 
-  const { entries, price } = compareDocuments(JSON.parse(baseVersion.documentJson), content);
+  const { entries, price } = compareDocuments(
+    JSON.parse(baseVersion.documentJson),
+    content,
+    baseVersion.decision?.upgradeIds,
+  );
   if (entries.length === 0 && (price === null || price.difference === '0.00')) return null;
   return {
     baseVersion: baseVersion.version,

@@ -2,7 +2,7 @@
 
 import { indexById } from '../collections.js';
 import { subtractAmounts } from '../money.js';
-import { calculateTotals } from '../pricing/totals.js';
+import { calculateTotals, formatPrice } from '../pricing/totals.js';
 import { listLineMarks } from './labels.js';
 import { listLines } from './traversal.js';
 
@@ -13,7 +13,17 @@ function describeLine({ text, supply, allowance }, includesAmounts) {
   return marks.length > 0 ? `${text} (${marks.join('; ')})` : text;
 }
 
-function listItems(document, includesAmounts) {
+function listUpgradeItems({ pricing }, upgradeIds) {
+  return pricing.upgrades
+    .filter(({ id }) => upgradeIds.includes(id))
+    .map(({ id, title, description, amount }) => ({
+      id,
+      location: 'Accepted upgrades',
+      text: [`${title} (${formatPrice(amount)})`, description].filter(Boolean).join('\n'),
+    }));
+}
+
+function listItems(document, { includesAmounts, acceptedUpgradeIds }) {
   const toClauseItem = (location) => (text) => ({ id: `${location}:${text}`, location, text });
   return [
     ...listLines(document).map(({ group, section, line }) => ({
@@ -23,6 +33,7 @@ function listItems(document, includesAmounts) {
     })),
     ...document.notes.map(toClauseItem('Notes')),
     ...document.exclusions.map(toClauseItem('Exclusions')),
+    ...(includesAmounts ? listUpgradeItems(document, acceptedUpgradeIds) : []),
   ];
 }
 
@@ -44,20 +55,22 @@ function compareItems(itemsBefore, itemsAfter) {
   return [...addedOrAltered, ...removed];
 }
 
-function comparePrices(documentBefore, documentAfter) {
-  const before = calculateTotals(documentBefore)?.grandTotal;
+function comparePrices(documentBefore, documentAfter, acceptedUpgradeIds) {
+  const before = calculateTotals(documentBefore, acceptedUpgradeIds)?.grandTotal;
   const after = calculateTotals(documentAfter)?.grandTotal;
   return before && after ? { before, after, difference: subtractAmounts(after, before) } : null;
 }
 
 /**
  * Returns { entries: [{ kind, location, before, after }], price: { before, after, difference } }.
- * `price` compares grand totals without upgrades, and is null unless both documents have one.
+ * `price` compares grand totals, and is null unless both documents have one. `acceptedUpgradeIds`
+ * are the upgrades with which the client accepted `before`.
  */
-export function compareDocuments(before, after) {
+export function compareDocuments(before, after, acceptedUpgradeIds = []) {
   const includesAmounts = [before, after].every(({ pricing }) => pricing.method !== 'none');
+  const options = { includesAmounts, acceptedUpgradeIds };
   return {
-    entries: compareItems(listItems(before, includesAmounts), listItems(after, includesAmounts)),
-    price: comparePrices(before, after),
+    entries: compareItems(listItems(before, options), listItems(after, options)),
+    price: comparePrices(before, after, acceptedUpgradeIds),
   };
 }

@@ -65,6 +65,7 @@ const UPGRADE = v.strictObject({
   title: NAME,
   description: TEXT,
   amount: OPTIONAL_AMOUNT,
+  isAccepted: v.optional(v.literal(true)),
 });
 
 const PAYMENT = v.strictObject({

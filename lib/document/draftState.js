@@ -20,9 +20,11 @@ const COMPANY_TAX_RATE_PLACEHOLDER = 'company';
 
 /** Hashes what `workingCopy` prints. Costs, stamps and other methods' prices have no effect. */
 export function hashWorkingCopy(workingCopy) {
+  // An acceptance sets `acceptedUpgradeIds`, and must not turn the accepted version into a draft.
+  const proposal = { ...workingCopy.proposal, acceptedUpgradeIds: [] };
   const json = JSON.stringify([
-    PRINTED_PROPOSAL_FIELDS.map((field) => workingCopy.proposal[field]),
-    buildContent(workingCopy, COMPANY_TAX_RATE_PLACEHOLDER),
+    PRINTED_PROPOSAL_FIELDS.map((field) => proposal[field]),
+    buildContent({ ...workingCopy, proposal }, COMPANY_TAX_RATE_PLACEHOLDER),
   ]);
   return `${new MurmurHash3(json).result().toString(16)}-${json.length}`;
 }

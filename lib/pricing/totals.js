@@ -25,23 +25,31 @@ export function listRequiredPrices({ pricing, groups }) {
   }
 }
 
+/** Returns the upgrades that the client can choose: those not accepted with an earlier version. */
+export function listOptionalUpgrades({ pricing }) {
+  return pricing.upgrades.filter((upgrade) => !upgrade.isAccepted);
+}
+
 /**
- * Returns { subtotal, upgrades, taxRatePct, tax, grandTotal, payments }, or null for the ballpark
- * and none methods. Blank prices count as zero. `upgrades` are those in `upgradeIds`: they are
- * outside `subtotal`, and inside the tax, the grand total and the payments.
+ * Returns { subtotal, upgrades, totalBeforeTax, taxRatePct, tax, grandTotal, payments }, or null
+ * for the ballpark and none methods. Blank prices count as zero. `upgrades` are those in
+ * `upgradeIds` and those accepted with an earlier version. Every amount but `subtotal` has them.
  */
 export function calculateTotals(document, upgradeIds = []) {
   const { method, taxRatePct, payments } = document.pricing;
   if (!hasFixedPrice(method)) return null;
 
   const subtotal = sumAmounts(listRequiredPrices(document).map((price) => price.amount));
-  const upgrades = document.pricing.upgrades.filter(({ id }) => upgradeIds.includes(id));
+  const upgrades = document.pricing.upgrades.filter(
+    ({ id, isAccepted }) => isAccepted || upgradeIds.includes(id),
+  );
   const totalBeforeTax = sumAmounts([subtotal, ...upgrades.map((upgrade) => upgrade.amount)]);
   const total = grandTotal(totalBeforeTax, taxRatePct);
 
   return {
     subtotal,
     upgrades,
+    totalBeforeTax,
     taxRatePct,
     tax: subtractAmounts(total, totalBeforeTax),
     grandTotal: total,

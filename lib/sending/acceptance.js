@@ -29,9 +29,3 @@ export function describeAcceptance({ decision, timeZone }) {
     : formatInstantInZone(decision.decidedAt, timeZone);
   return { ...decision, acceptedOn };
 }
-
-/** Returns the upgrades that start checked: for a change order, those accepted before. */
-export function getInitialUpgradeIds({ proposal, document }) {
-  const upgradeIds = document.pricing.upgrades.map((upgrade) => upgrade.id);
-  return upgradeIds.filter((id) => proposal.acceptedUpgradeIds?.includes(id));
-}

@@ -11,7 +11,7 @@ import {
 import { PAGE_TITLES } from '@lib/document/pages';
 import { formatMoney } from '@lib/money';
 import { formatAllowance, summarizeAllowances } from '@lib/pricing/allowances';
-import { calculateTotals, formatPrice } from '@lib/pricing/totals';
+import { calculateTotals, formatPrice, listOptionalUpgrades } from '@lib/pricing/totals';
 
 function buildBlock(title, type, rows) {
   if (rows.length === 0) return [];
@@ -61,7 +61,7 @@ export function buildAmountRows(content) {
     label,
     value: formatMoney(amount),
   }));
-  const upgrades = content.pricing.upgrades.map(({ title, amount }) => ({
+  const upgrades = listOptionalUpgrades(content).map(({ title, amount }) => ({
     label: title,
     value: formatPrice(amount),
   }));

@@ -3,9 +3,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
+import { captureDraft } from '../../dev/seed/sendingArrangers.js';
 import { deliverSignedCopy } from '../../functions/closing/signedCopy.js';
 import { closeBrowser } from '../../functions/printing/printHtml.js';
-import { arrangeUser } from '../support/arrange.js';
+import { arrangeSentVersion, arrangeUser, writeDocuments } from '../support/arrange.js';
 import { arrangeSentJob, readStage, readVersion } from '../support/closingScenarios.js';
 import { readPdfPages } from '../support/pdfText.js';
 import { assertRefusal, setUpBackend } from './support/backend.js';
@@ -50,6 +51,49 @@ for (const input of [SIGN, PAPER]) {
     await callAction(job, input);
     assert.equal((await readVersion(job.proposal)).decision.grandTotal, '11880.00');
     assert.equal(await readStage(job.proposal), 'won');
+  });
+}
+
+test('a repeated signature on a change order changes nothing', async () => {
+  const job = await arrangeSentJob();
+  await callAction(job, SIGN);
+  await arrangeSentVersion(job.proposal);
+  const input = { ...SIGN, versionNumber: 2, upgradeIds: [] };
+  await callAction(job, input);
+  const expectedVersion = await readVersion(job.proposal, 2);
+
+  await callAction(job, input);
+
+  assert.deepEqual(await readVersion(job.proposal, 2), expectedVersion);
+});
+
+test('a draft captured before upgrades were accepted is not sent', async () => {
+  const job = await arrangeSentJob();
+  const draft = await captureDraft(job.proposal);
+  await callAction(job, SIGN);
+
+  const request = {
+    ...draft,
+    kind: 'share',
+    sendId: 'queued',
+    proposalId: job.proposal.id,
+    pdf: null,
+  };
+
+  await assertRefusal(call('sendProposal', job.user, request), 'version-conflict');
+});
+
+for (const [description, fields] of [
+  ['has a new owner', { stage: 'new', ownerId: 'other-user' }],
+  ['is on offer', { stage: 'offered' }],
+]) {
+  test(`an acceptance leaves the stage of an opportunity that ${description}`, async () => {
+    const job = await arrangeSentJob();
+    await writeDocuments({ [`opportunities/${job.proposal.opportunityId}`]: fields });
+
+    await callAction(job, PAPER);
+
+    assert.equal(await readStage(job.proposal), fields.stage);
   });
 }
 

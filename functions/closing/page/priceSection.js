@@ -5,6 +5,7 @@ import { renderPayments, renderPrice, renderUpgrades } from '../../../lib/docume
 import { summarizePrice } from '../../../lib/document/labels.js';
 import { html } from '../../../lib/html.js';
 import { formatSignedMoney } from '../../../lib/money.js';
+import { listOptionalUpgrades } from '../../../lib/pricing/totals.js';
 
 // The hidden inputs arrive with the total, so the upgrades accepted are those of the total shown.
 function renderSelectedTotals(document, upgradeIds) {
@@ -34,10 +35,9 @@ function renderUpgradeChoice({ id, title, description, amount }, isChecked) {
 }
 
 // Autocomplete is off, because a browser would restore the checks on reload but not their total.
-function renderUpgradeForm({ upgrades }, upgradeIds) {
+function renderUpgradeForm(upgrades, upgradeIds) {
   return html`<form id="upgrades" class="block" action="#decision" autocomplete="off">
     ${renderHeading('Optional upgrades', 'Check any you would like; prices are before any tax')}
-    <input type="hidden" name="selection" />
     ${upgrades.map((upgrade) => renderUpgradeChoice(upgrade, upgradeIds.includes(upgrade.id)))}
     <noscript><button class="button spaced">Update the total</button></noscript>
     <p id="totals-error" class="error" role="alert" hidden>
@@ -48,8 +48,8 @@ function renderUpgradeForm({ upgrades }, upgradeIds) {
 }
 
 export function renderSelectablePrice(document, upgradeIds) {
-  const { pricing } = document;
-  return html`${pricing.upgrades.length > 0 && renderUpgradeForm(pricing, upgradeIds)}
+  const upgrades = listOptionalUpgrades(document);
+  return html`${upgrades.length > 0 && renderUpgradeForm(upgrades, upgradeIds)}
     <div id="totals" aria-live="polite">${renderSelectedTotals(document, upgradeIds)}</div>`;
 }
 

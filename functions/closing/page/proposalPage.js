@@ -3,7 +3,7 @@
 import { renderHeading, renderParagraphs } from '../../../lib/document/html/blocks.js';
 import { renderChanges } from '../../../lib/document/html/changesPage.js';
 import { renderLetterhead } from '../../../lib/document/html/letterhead.js';
-import { renderAllowances } from '../../../lib/document/html/prices.js';
+import { renderAcceptedUpgrades, renderAllowances } from '../../../lib/document/html/prices.js';
 import { renderClauses, renderScope } from '../../../lib/document/html/scope.js';
 import { renderFacts } from '../../../lib/document/html/scopePage.js';
 import { renderAcceptance } from '../../../lib/document/html/signaturePage.js';
@@ -53,6 +53,7 @@ const PAGE_RENDERERS = {
     renderScope(document),
     renderClauses(document),
     renderAllowances(document),
+    renderAcceptedUpgrades(document),
   ],
   photos: renderPhotos,
   standardInfo: renderStandardInfoPage,

@@ -2,6 +2,7 @@
 
 import { html } from '../../html.js';
 import { formatMoney, formatSignedMoney } from '../../money.js';
+import { listOptionalUpgrades } from '../../pricing/totals.js';
 import { CHANGE_KIND_LABELS } from '../changes.js';
 import { getChangesTitle } from '../labels.js';
 import {
@@ -24,13 +25,14 @@ function renderEntry({ kind, location, before, after }) {
   </div>`;
 }
 
-function renderPriceChange({ baseVersion, price }, { pricing }) {
+function renderPriceChange({ baseVersion, price }, document) {
+  const hasOptionalUpgrades = listOptionalUpgrades(document).length > 0;
   const rows = [
     { label: `Total of version ${baseVersion}`, value: formatMoney(price.before) },
     { label: 'Difference', value: formatSignedMoney(price.difference) },
   ];
   return html`<section class="block unbreakable">
-    ${renderHeading('Change in price', pricing.upgrades.length > 0 && 'Without optional upgrades')}
+    ${renderHeading('Change in price', hasOptionalUpgrades && 'Without optional upgrades')}
     ${renderTotals({ rows, total: { label: 'New total', value: formatMoney(price.after) } })}
   </section>`;
 }

@@ -3,7 +3,7 @@
 import { html } from '../../html.js';
 import { formatMoney, formatPercent } from '../../money.js';
 import { formatAllowance, summarizeAllowances } from '../../pricing/allowances.js';
-import { calculateTotals, formatPrice } from '../../pricing/totals.js';
+import { calculateTotals, formatPrice, listOptionalUpgrades } from '../../pricing/totals.js';
 import { summarizePrice } from '../labels.js';
 import {
   renderAmountRow,
@@ -59,17 +59,29 @@ export function renderAllowances(document) {
   );
 }
 
-export function renderUpgrades({ pricing }, upgradeIds = []) {
-  const caption =
-    upgradeIds.length > 0
-      ? 'Chosen upgrades are included in the total'
-      : 'Not included in the price; before any tax';
-  const rows = pricing.upgrades.map(({ id, title, description, amount }) => ({
+function describeUpgrade({ title, description, amount }) {
+  return {
     label: html`<b>${title}</b>`,
     details: description && renderParagraphs(description),
-    note: upgradeIds.includes(id) && 'Chosen',
     value: formatPrice(amount),
-    className: upgradeIds.includes(id) ? 'upgrade chosen' : 'upgrade',
+  };
+}
+
+export function renderAcceptedUpgrades({ pricing }) {
+  const rows = pricing.upgrades.filter((upgrade) => upgrade.isAccepted).map(describeUpgrade);
+  return renderTable(renderHeading('Accepted upgrades', 'Included in the total'), rows);
+}
+
+export function renderUpgrades(document, upgradeIds = []) {
+  const upgrades = listOptionalUpgrades(document);
+  const isChosen = ({ id }) => upgradeIds.includes(id);
+  const caption = upgrades.some(isChosen)
+    ? 'Chosen upgrades are included in the total'
+    : 'Not included in the price; before any tax';
+  const rows = upgrades.map((upgrade) => ({
+    ...describeUpgrade(upgrade),
+    note: isChosen(upgrade) && 'Chosen',
+    className: isChosen(upgrade) ? 'upgrade chosen' : 'upgrade',
   }));
   return renderTable(renderHeading('Optional upgrades', caption), rows);
 }

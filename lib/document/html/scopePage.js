@@ -5,7 +5,13 @@ import { html } from '../../html.js';
 import { formatProposalNumber, getDocumentKind, listScheduleFacts } from '../labels.js';
 import { renderFact, renderTitle } from './blocks.js';
 import { renderLetterhead } from './letterhead.js';
-import { renderAllowances, renderPayments, renderPrice, renderUpgrades } from './prices.js';
+import {
+  renderAcceptedUpgrades,
+  renderAllowances,
+  renderPayments,
+  renderPrice,
+  renderUpgrades,
+} from './prices.js';
 import { renderClauses, renderScope } from './scope.js';
 
 export function renderFacts(document) {
@@ -32,6 +38,7 @@ export function renderScopePage(page, { document, images, acceptance }) {
     renderScope(document),
     renderClauses(document),
     renderAllowances(document),
+    renderAcceptedUpgrades(document),
     renderPrice(document, upgradeIds),
     renderPayments(document, upgradeIds),
     renderUpgrades(document, upgradeIds),

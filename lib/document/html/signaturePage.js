@@ -2,7 +2,7 @@
 
 import { html } from '../../html.js';
 import { formatMoney } from '../../money.js';
-import { calculateTotals } from '../../pricing/totals.js';
+import { calculateTotals, listOptionalUpgrades } from '../../pricing/totals.js';
 import { formatProposalNumber } from '../labels.js';
 import { renderFact, renderHeading } from './blocks.js';
 
@@ -66,7 +66,7 @@ export function renderSignaturePage(page, { document, acceptance }) {
   const totals = calculateTotals(document);
   if (!totals) return null;
 
-  const upgradeClause = document.pricing.upgrades.length > 0 && ', plus checked upgrades';
+  const upgradeClause = listOptionalUpgrades(document).length > 0 && ', plus checked upgrades';
   return html`<section class="block unbreakable">
     ${renderHeading('Acceptance')}
     <p class="spaced">

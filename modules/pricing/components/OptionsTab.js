@@ -30,7 +30,11 @@ export default function OptionsTab({ workingCopy, content, problems }) {
       {method !== 'none' && (
         <>
           <AllowancesCard content={content} scopeLines={workingCopy.lines} problems={problems} />
-          <UpgradesCard upgrades={listUpgrades(workingCopy.prices)} problems={problems} />
+          <UpgradesCard
+            upgrades={listUpgrades(workingCopy.prices)}
+            acceptedIds={totals?.upgrades.map(({ id }) => id)}
+            problems={problems}
+          />
         </>
       )}
       <DatesCard proposal={workingCopy.proposal} />

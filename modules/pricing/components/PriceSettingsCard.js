@@ -41,7 +41,7 @@ function TaxRow({ totals, ownTaxRatePct }) {
     <CollapsibleRow
       icon="receipt-outline"
       title="Tax"
-      subtitle={`${formatPercent(totals.taxRatePct)} of ${formatMoney(totals.subtotal)}`}
+      subtitle={`${formatPercent(totals.taxRatePct)} of ${formatMoney(totals.totalBeforeTax)}`}
       value={formatMoney(totals.tax)}
       isOpen={isOpen}
       onOpenChange={setIsOpen}

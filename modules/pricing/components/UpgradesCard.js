@@ -12,7 +12,7 @@ import OptionCard from './OptionCard';
 import { optionStyles } from './optionStyles';
 import { useProblemInputRef } from '../problemFocus';
 
-function UpgradeRow({ upgrade, number, problems }) {
+function UpgradeRow({ upgrade, number, isAccepted, problems }) {
   const { savePrice, deletePrice } = usePricingActions();
   const { id } = upgrade;
   const titleField = `upgradeTitle:${id}`;
@@ -24,6 +24,7 @@ function UpgradeRow({ upgrade, number, problems }) {
       <Row style={optionStyles.entryHeading}>
         <Text variant="strong" style={optionStyles.fill}>
           Upgrade {number}
+          {isAccepted && ' (accepted, in the total)'}
         </Text>
         <IconButton
           icon="trash-outline"
@@ -56,7 +57,7 @@ function UpgradeRow({ upgrade, number, problems }) {
   );
 }
 
-export default function UpgradesCard({ upgrades, problems }) {
+export default function UpgradesCard({ upgrades, acceptedIds = [], problems }) {
   const { addUpgrade } = usePricingActions();
   return (
     <OptionCard
@@ -67,7 +68,13 @@ export default function UpgradesCard({ upgrades, problems }) {
       onAdd={addUpgrade}
     >
       {upgrades.map((upgrade, index) => (
-        <UpgradeRow key={upgrade.id} upgrade={upgrade} number={index + 1} problems={problems} />
+        <UpgradeRow
+          key={upgrade.id}
+          upgrade={upgrade}
+          number={index + 1}
+          isAccepted={acceptedIds.includes(upgrade.id)}
+          problems={problems}
+        />
       ))}
     </OptionCard>
   );

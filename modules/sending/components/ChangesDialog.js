@@ -35,7 +35,7 @@ function PriceChange({ price, baseVersionNumber }) {
       />
       <AmountRow label="Difference" value={formatSignedMoney(price.difference)} />
       <AmountRow label="New total" value={formatMoney(price.after)} isTotal />
-      <Text variant="caption">With tax, without optional upgrades.</Text>
+      <Text variant="caption">With tax and any upgrades already accepted.</Text>
     </View>
   );
 }

@@ -26,9 +26,10 @@ export default function ChangesRow({ proposalId, document }) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const baseVersion = findBaseVersion(useVersions(proposalId).versions, document.version);
   const baseJson = baseVersion?.documentJson;
+  const acceptedUpgradeIds = baseVersion?.decision?.upgradeIds;
   const changes = useMemo(
-    () => baseJson && compareDocuments(JSON.parse(baseJson), document),
-    [baseJson, document],
+    () => baseJson && compareDocuments(JSON.parse(baseJson), document, acceptedUpgradeIds),
+    [baseJson, document, acceptedUpgradeIds],
   );
   if (!changes) return null;
 

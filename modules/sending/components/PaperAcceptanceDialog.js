@@ -4,7 +4,6 @@ import { DateField, Dialog, FormField } from '@components/common';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { getToday } from '@lib/dates';
 import { PAPER_ACCEPTANCE_SCHEMA } from '@lib/schemas/closing';
-import { getInitialUpgradeIds } from '@lib/sending/acceptance';
 
 import { enqueueAnswer } from '../versionService';
 import UpgradesField from './UpgradesField';
@@ -16,7 +15,7 @@ export default function PaperAcceptanceDialog({ context, onClose }) {
     defaultValues: {
       signerName: document.client.name,
       signedOn: getToday(),
-      upgradeIds: getInitialUpgradeIds(context),
+      upgradeIds: [],
     },
     onSubmit(values) {
       enqueueAnswer(context, { action: 'recordAcceptance', ...values });

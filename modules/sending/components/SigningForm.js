@@ -18,7 +18,7 @@ import { useLeaveGuard } from '@hooks/useLeaveGuard';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { summarizePrice } from '@lib/document/labels';
 import { SIGNED_ACCEPTANCE_SCHEMA } from '@lib/schemas/closing';
-import { CONSENT_TEXT, getInitialUpgradeIds } from '@lib/sending/acceptance';
+import { CONSENT_TEXT } from '@lib/sending/acceptance';
 import { getSignedCopyAddress } from '@lib/sending/versionStatus';
 
 import { enqueueAnswer } from '../versionService';
@@ -33,7 +33,7 @@ export default function SigningForm({ context, screenProps }) {
   const { control, formState, submit } = useSchemaForm({
     schema: SIGNED_ACCEPTANCE_SCHEMA,
     defaultValues: {
-      upgradeIds: getInitialUpgradeIds(context),
+      upgradeIds: [],
       signerName: '',
       signature: BLANK_SIGNATURE,
       hasConsented: false,

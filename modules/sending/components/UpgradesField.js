@@ -3,13 +3,13 @@
 import { Checkbox, Divider, Text } from '@components/common';
 import { summarizePrice } from '@lib/document/labels';
 import { formatMoney, formatSignedMoney } from '@lib/money';
-import { calculateTotals } from '@lib/pricing/totals';
+import { calculateTotals, listOptionalUpgrades } from '@lib/pricing/totals';
 
 import AmountRow from './AmountRow';
 
 /** `value` is the array of chosen upgrade ids. */
 export default function UpgradesField({ document, value, onChange }) {
-  const { upgrades } = document.pricing;
+  const upgrades = listOptionalUpgrades(document);
   const { rows, total } = summarizePrice(document, value);
   const { payments } = calculateTotals(document, value);
 
