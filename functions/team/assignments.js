@@ -15,7 +15,6 @@ import { buildAssignmentNotice } from './notices.js';
 import { buildOwnerFields } from './ownerFields.js';
 
 const PRO_REQUIRED_MESSAGE = 'Assigning a proposal needs Miterline Pro.';
-const UNANSWERED_FIELDS = { acceptedAt: null, bid: null };
 
 function requireScopeForTakeoff(terms) {
   if (hasRequiredPerms(terms)) return;
@@ -27,6 +26,18 @@ async function loadAssignableProposal(proposalId, userId, transaction) {
   // An assignment also opens the opportunity, which an accepted offer may have given to another.
   await loadOwnedDocument(`opportunities/${proposal.opportunityId}`, userId, transaction);
   return proposal;
+}
+
+/** A submission for another purpose moves to `retainedBids`, and returns with that purpose. */
+function carryOverAnswer(previous, purpose) {
+  if (!previous) return { acceptedAt: null, bid: null, retainedBids: {} };
+  const bidsByPurpose = { ...previous.retainedBids, [previous.purpose]: previous.bid };
+  const { [purpose]: bid = null, ...retainedBids } = bidsByPurpose;
+  return {
+    acceptedAt: previous.purpose === purpose ? previous.acceptedAt : null,
+    bid,
+    retainedBids,
+  };
 }
 
 /**
@@ -41,7 +52,7 @@ export async function writeAssignment(
   const inviteId = getInviteId({ kind: 'assignment', targetId: proposalId, email });
   const id = assigneeId ?? inviteId;
   const previous = await readDocument(getAssignmentPath(proposalId, id), transaction);
-  const { acceptedAt, bid } = previous?.purpose === terms.purpose ? previous : UNANSWERED_FIELDS;
+  const answer = carryOverAnswer(previous, terms.purpose);
 
   await saveAssignment(transaction, proposal, {
     ...terms,
@@ -51,10 +62,9 @@ export async function writeAssignment(
     assigneeEmail: email,
     // The name is filled in when they answer, so that assigning an address does not disclose it.
     assigneeName: previous?.assigneeName ?? email,
-    status: getLiveStatus({ acceptedAt, bid }),
+    status: getLiveStatus(answer),
     assignedAt: Date.now(),
-    acceptedAt,
-    bid,
+    ...answer,
   });
   if (assigneeId) deleteDocument(transaction, getAssignmentPath(proposalId, inviteId));
 }

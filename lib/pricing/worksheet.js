@@ -3,11 +3,15 @@
 import { groupByField, indexById } from '../collections.js';
 import {
   addPercentage,
+  compareAmounts,
   isWithinAmountLimit,
   multiplyAmount,
   splitAmount,
   sumAmounts,
 } from '../money.js';
+
+/** The id of an awarded bid's cost is this prefix and the id of its assignment. */
+export const AWARD_ID_PREFIX = 'bid-';
 
 function calculateProductCost(line, unitPrice) {
   const quantity = line.quantity ?? (line.unit === 'LS' ? '1' : null);
@@ -36,11 +40,11 @@ function splitBid(bid, sections) {
   }));
 }
 
-function summarizeCosts({ costs, blankCount, hasBid, markupPct }) {
+function summarizeCosts({ costs, blankCount, hasBid, hasOverlap, markupPct }) {
   const cost = costs.some(Boolean) ? sumAmounts(costs) : null;
   const price = cost && addPercentage(cost, markupPct ?? 0);
   const suggestedPrice = price && isWithinAmountLimit(price) ? price : null;
-  return { cost, suggestedPrice, blankCount, hasBid };
+  return { cost, suggestedPrice, blankCount, hasBid, hasOverlap };
 }
 
 function mergeSummaries(summaries, markupPct) {
@@ -48,16 +52,19 @@ function mergeSummaries(summaries, markupPct) {
     costs: summaries.map((summary) => summary.cost),
     blankCount: summaries.reduce((count, summary) => count + summary.blankCount, 0),
     hasBid: summaries.some((summary) => summary.hasBid),
+    hasOverlap: summaries.some((summary) => summary.hasOverlap),
     markupPct,
   });
 }
 
 function buildSectionCosts({ section, lines, bids, markupPct }) {
   const hasBid = bids.length > 0;
+  const costs = [...lines, ...bids].map((entry) => entry.cost);
   const summary = summarizeCosts({
-    costs: [...lines, ...bids].map((entry) => entry.cost),
+    costs,
     blankCount: hasBid ? 0 : lines.filter((line) => line.cost === null).length,
     hasBid,
+    hasOverlap: hasBid && costs.filter((cost) => compareAmounts(cost ?? 0, 0) > 0).length > 1,
     markupPct,
   });
   return { id: section.id, name: section.name, lines, bids, ...summary };
@@ -67,6 +74,7 @@ function buildSectionCosts({ section, lines, bids, markupPct }) {
  * Returns { markupPct, groups: [{ id, name, sections: [{ id, name, lines, bids }] }] }. The
  * worksheet, each group and each section also have `cost` and `suggestedPrice` (null when nothing
  * is entered), `hasBid`, and `blankCount`: the number of lines with neither a cost nor a bid.
+ * `hasOverlap` is true where a bid adds to another cost of its section, which may be the same work.
  */
 export function buildWorksheet({ groups, sections, lines, costs }) {
   const costsById = indexById(costs);

@@ -3,7 +3,7 @@
 import { indexById } from '../collections.js';
 import { formatCount } from '../counts.js';
 import { MAX_PROPOSAL_LINE_COUNT } from '../limits.js';
-import { deriveFollowingPrices } from '../pricing/worksheet.js';
+import { AWARD_ID_PREFIX, deriveFollowingPrices } from '../pricing/worksheet.js';
 import { applyChanges, invertChanges, isScopeChange, resolveMissingTargets } from './changes.js';
 import { reconcileClauses } from './clauses.js';
 import { computeMeasuredQuantity } from './room.js';
@@ -37,9 +37,10 @@ function affectsLines(change) {
 }
 
 function affectsFollowingPrices(change) {
-  const { collection, fields } = change;
+  const { collection, id, fields } = change;
+  const isCostEdit = collection === 'costs' && !id.startsWith(AWARD_ID_PREFIX);
   const isPriceReleased = collection === 'prices' && (fields.isTyped === false || fields.deleted);
-  return affectsLines(change) || collection === 'costs' || isPriceReleased;
+  return affectsLines(change) || isCostEdit || isPriceReleased;
 }
 
 /**

@@ -1,15 +1,26 @@
 // Compares the bids for the same work, and awards one into the owner's costs.
 
+import { dequal } from 'dequal';
+
 import { groupByField } from '../collections.js';
 import { compareAmounts, subtractAmounts } from '../money.js';
+import { AWARD_ID_PREFIX } from '../pricing/worksheet.js';
 import { buildDeletion } from '../scope/changes.js';
-import { findById } from '../scope/workingCopy.js';
-import { describeSections, hashAssignedScope } from './assignedScope.js';
+import { collectIds, findById } from '../scope/workingCopy.js';
+import { describeSections, hashAssignedScope, selectSections } from './assignedScope.js';
 import { isLive } from './assignments.js';
 
 const PRICED_PURPOSES = ['bid', 'estimate'];
 
-const getAwardId = (assignment) => `bid-${assignment.id}`;
+const getAwardId = (assignment) => `${AWARD_ID_PREFIX}${assignment.id}`;
+
+// A bid, and so its award, stays in the comparison after its author is assigned for other work.
+function restorePricedPurpose(assignment) {
+  const purpose = PRICED_PURPOSES.find((candidate) => assignment.retainedBids?.[candidate]);
+  if (!purpose || PRICED_PURPOSES.includes(assignment.purpose)) return assignment;
+  const status = isLive(assignment) ? 'submitted' : assignment.status;
+  return { ...assignment, purpose, status, bid: assignment.retainedBids[purpose] };
+}
 
 function buildEntry(assignment, workingCopy) {
   const { bid, purpose } = assignment;
@@ -55,6 +66,7 @@ export function hasScopeChanged({ bid, sectionIds }, workingCopy) {
  */
 export function compareBids(assignments, workingCopy) {
   const entries = assignments
+    .map(restorePricedPurpose)
     .filter(({ purpose }) => PRICED_PURPOSES.includes(purpose))
     .map((assignment) => buildEntry(assignment, workingCopy))
     .filter(({ assignment, awardedAmount }) => isLive(assignment) || awardedAmount !== null);
@@ -67,15 +79,17 @@ export function removeAward({ assignment }) {
   return [buildDeletion('costs', getAwardId(assignment))];
 }
 
-/** Returns the changes that award `entry`, in place of any other award in its `comparison`. */
-export function awardBid(comparison, entry) {
-  const { assignment, amount, sectionIds } = entry;
+/** Returns the changes that award `entry`, in place of any other award for the same sections. */
+export function awardBid(workingCopy, { assignment, amount, sectionIds }) {
+  const id = getAwardId(assignment);
   const fields = { kind: 'bid', amount, label: assignment.assigneeName, sectionIds };
-  const replacedEntries = comparison.entries.filter(
-    (other) => other !== entry && other.awardedAmount !== null,
-  );
+  const collectSectionIds = (award) =>
+    collectIds(selectSections(workingCopy, award.sectionIds).sections);
+  const replacedAwards = workingCopy.costs
+    .filter((cost) => cost.kind === 'bid' && cost.id !== id)
+    .filter((award) => dequal(collectSectionIds(award), collectSectionIds(fields)));
   return [
-    ...replacedEntries.flatMap(removeAward),
-    { collection: 'costs', id: getAwardId(assignment), fields },
+    ...replacedAwards.map((award) => buildDeletion('costs', award.id)),
+    { collection: 'costs', id, fields },
   ];
 }

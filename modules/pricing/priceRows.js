@@ -3,9 +3,9 @@
 import { indexById } from '@lib/collections';
 import { canFollowWorksheet } from '@lib/pricing/worksheet';
 
-function buildCostRows({ lines, bids }) {
+function buildCostRows({ lines, bids, hasOverlap }) {
   return [
-    ...bids.map((bid) => ({ ...bid, type: 'bid', key: `${bid.id}:${bid.sectionId}` })),
+    ...bids.map((bid) => ({ ...bid, hasOverlap, type: 'bid', key: `${bid.id}:${bid.sectionId}` })),
     ...lines.map((line) => ({ ...line, type: 'lineCost', key: line.id })),
   ];
 }
@@ -18,7 +18,7 @@ export function buildPriceRows({ worksheet, prices, method, isWorksheetOpen, pro
   const problemFields = new Set(problems.map((problem) => problem.field));
 
   function buildPriceRow(kind, node) {
-    const { id, name, suggestedPrice, blankCount } = node;
+    const { id, name, suggestedPrice, blankCount, hasOverlap } = node;
     const field = `price:${id}`;
     return {
       type: 'price',
@@ -29,6 +29,7 @@ export function buildPriceRows({ worksheet, prices, method, isWorksheetOpen, pro
       name,
       suggestedPrice,
       blankCount,
+      hasOverlap,
       amount: pricesById.get(id)?.amount ?? null,
       isTyped: Boolean(pricesById.get(id)?.isTyped),
       canFollow: kind === 'group' && canFollowWorksheet(node),

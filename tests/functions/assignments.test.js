@@ -120,6 +120,15 @@ for (const [purpose, expectedStatus] of [
   });
 }
 
+test('a bid survives an assignment for another purpose', async () => {
+  const { owner, assignee, proposal } = await arrangeAssignedJob({ bid: { amount: '10.00' } });
+  await assignProposal(owner, proposal, [assignee], { purpose: 'consult' });
+
+  await assignProposal(owner, proposal, [assignee], { purpose: 'bid' });
+
+  assert.equal((await readAssignment(proposal, assignee)).bid.amount, '10.00');
+});
+
 test('assigning needs Pro', async () => {
   const { owner, assignee, proposal } = await arrangeJob();
   await downgradePlan(owner);

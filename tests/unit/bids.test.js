@@ -18,6 +18,10 @@ function createAssignment(id, amount, overrides) {
   return { id, assigneeName: id, bid, ...terms };
 }
 
+function createAward(assignmentId, sectionIds) {
+  return { id: `bid-${assignmentId}`, kind: 'bid', amount: '9.00', sectionIds };
+}
+
 test('bids run from the lowest amount to those outstanding, each with its difference', () => {
   const assignments = [
     createAssignment('outstanding', null),
@@ -71,10 +75,10 @@ test('a revoked bid is listed only while it is awarded', () => {
 
 test('an award changes only costs, and replaces the rival’s award', () => {
   const assignments = [createAssignment('low', '5.00'), createAssignment('high', '9.00')];
-  const workingCopy = createWorkingCopy({ costs: [{ id: 'bid-high', amount: '9.00' }] });
+  const workingCopy = createWorkingCopy({ costs: [createAward('high', ['tile'])] });
   const [comparison] = compareBids(assignments, workingCopy);
 
-  assert.deepEqual(awardBid(comparison, comparison.entries[0]), [
+  assert.deepEqual(awardBid(workingCopy, comparison.entries[0]), [
     { collection: 'costs', id: 'bid-high', fields: { deleted: true } },
     {
       collection: 'costs',
@@ -82,6 +86,34 @@ test('an award changes only costs, and replaces the rival’s award', () => {
       fields: { kind: 'bid', amount: '5.00', label: 'low', sectionIds: ['tile'] },
     },
   ]);
+});
+
+for (const [description, sectionIds, expectedIds] of [
+  ['replaces one that names every section', ['tile', 'demolition'], ['bid-earlier', 'bid-later']],
+  ['keeps one for a single section', ['tile'], ['bid-later']],
+]) {
+  test(`an award for the whole scope ${description}`, () => {
+    const workingCopy = createWorkingCopy({ costs: [createAward('earlier', sectionIds)] });
+    const estimate = createAssignment('later', '5.00', { purpose: 'estimate', sectionIds: [] });
+    const [{ entries }] = compareBids([estimate], workingCopy);
+
+    assert.deepEqual(
+      awardBid(workingCopy, entries[0]).map(({ id }) => id),
+      expectedIds,
+    );
+  });
+}
+
+test('a bid is still compared after its author is assigned to consult', () => {
+  const { bid } = createAssignment('bidder', '5.00');
+  const assignment = createAssignment('bidder', null, {
+    purpose: 'consult',
+    retainedBids: { bid },
+  });
+
+  const [{ entries }] = compareBids([assignment], WORKING_COPY);
+
+  assert.equal(entries[0].amount, '5.00');
 });
 
 for (const [description, lines, expected] of [

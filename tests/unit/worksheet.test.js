@@ -4,6 +4,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { buildWorksheet, deriveFollowingPrices } from '../../lib/pricing/worksheet.js';
+import { applyEdit } from '../../lib/scope/derivedChanges.js';
 import { createWorkingCopy } from './support/sampleDocuments.js';
 
 const MARKUP = { id: 'proposal', markupPct: '20' };
@@ -47,6 +48,21 @@ describe('buildWorksheet', () => {
     );
   });
 
+  for (const [description, otherCost, expected] of [
+    ['a line cost in its section', HAUL_COST, true],
+    [
+      'another award that covers its section',
+      { ...DEMOLITION_BID, id: 'bid-rival', sectionIds: [] },
+      true,
+    ],
+    ['a line cost of zero', { ...HAUL_COST, amount: '0.00' }, false],
+    ['a line cost in another section', TILE_COST, false],
+  ]) {
+    test(`an awarded bid ${expected ? 'overlaps' : 'does not overlap'} ${description}`, () => {
+      assert.equal(buildGroup([DEMOLITION_BID, otherCost]).hasOverlap, expected);
+    });
+  }
+
   test('a price over the amount limit is not suggested', () => {
     assert.equal(
       buildGroup([MARKUP, { ...HAUL_COST, amount: '99999999.99' }]).suggestedPrice,
@@ -82,4 +98,14 @@ describe('deriveFollowingPrices', () => {
   test('keeps the price when a bid is awarded', () => {
     assert.deepEqual(deriveAmounts([HAUL_COST, TILE_COST, DEMOLITION_BID], [FOLLOWING_PRICE]), []);
   });
+});
+
+test('removing an award changes no selling price', () => {
+  const workingCopy = createWorkingCopy({
+    costs: [TILE_COST, DEMOLITION_BID],
+    prices: [FOLLOWING_PRICE],
+  });
+  const removal = { collection: 'costs', id: DEMOLITION_BID.id, fields: { deleted: true } };
+
+  assert.deepEqual(applyEdit(workingCopy, [removal], []).workingCopy.prices, [FOLLOWING_PRICE]);
 });

@@ -62,6 +62,7 @@ function LumpSumFields({ pricing, problems, worksheet }) {
         amount={pricing.lumpSum}
         suggestedPrice={worksheet.suggestedPrice}
         blankCount={worksheet.blankCount}
+        hasOverlap={worksheet.hasOverlap}
         onAccept={(lumpSum) => saveProposalPrices({ lumpSum })}
       />
     </>

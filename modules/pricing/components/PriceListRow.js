@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, Row, Text } from '@components/common';
 import { COLORS, SPACING } from '@constants/theme';
+import { useHasLargeText } from '@hooks/useHasLargeText';
 import { formatMoney } from '@lib/money';
 
 import { usePricingActions } from '../PricingContext';
@@ -14,10 +15,10 @@ import MoneyField from './MoneyField';
 import PriceSuggestion from './PriceSuggestion';
 import { useProblemInputRef } from '../problemFocus';
 
+// With large text, the field takes a line of its own, so that its whole amount shows.
 function RowField(fieldProps) {
-  return (
-    <MoneyField isLabelHidden style={styles.field} inputStyle={styles.input} {...fieldProps} />
-  );
+  const style = useHasLargeText() ? styles.fullWidthField : styles.field;
+  return <MoneyField isLabelHidden style={style} inputStyle={styles.input} {...fieldProps} />;
 }
 
 function GroupHeading({ row }) {
@@ -49,9 +50,11 @@ function SellingPrice({ row }) {
   const inputRef = useProblemInputRef(row.field);
   return (
     <View style={styles.row}>
-      <Row gap="md">
+      <Row wrap gap="md">
         <View style={styles.label}>
-          <Text variant={kind === 'group' ? 'header' : 'strong'}>{name}</Text>
+          <Text variant={kind === 'group' ? 'header' : 'strong'} numberOfLines={3}>
+            {name}
+          </Text>
           {canFollow && !row.isTyped && <Text variant="caption">Follows the worksheet</Text>}
         </View>
         <RowField
@@ -67,6 +70,7 @@ function SellingPrice({ row }) {
         amount={row.amount}
         suggestedPrice={row.suggestedPrice}
         blankCount={row.blankCount}
+        hasOverlap={row.hasOverlap}
         onAccept={(amount) => savePrice(id, { kind, amount, isTyped: !canFollow })}
       />
     </View>
@@ -76,7 +80,7 @@ function SellingPrice({ row }) {
 function LineCost({ row }) {
   const { saveLineCost } = usePricingActions();
   return (
-    <Row gap="md" style={styles.row}>
+    <Row wrap gap="md" style={styles.row}>
       <Text variant="caption" numberOfLines={3} style={styles.label}>
         {row.text}
       </Text>
@@ -92,10 +96,14 @@ function LineCost({ row }) {
 
 function AwardedBid({ row }) {
   const share = row.cost === row.amount ? '' : `, a share of ${formatMoney(row.amount)}`;
+  const overlapNote = row.hasOverlap ? ', on top of this section’s other costs' : '';
   return (
     <Row style={styles.row}>
       <Icon name="ribbon-outline" size={18} color="success" />
-      <Text variant="caption" style={styles.label}>{`Awarded bid: ${row.label}${share}`}</Text>
+      <Text
+        variant="caption"
+        style={styles.label}
+      >{`Awarded bid: ${row.label}${share}${overlapNote}`}</Text>
       <Text isTabular>{formatMoney(row.cost)}</Text>
     </Row>
   );
@@ -127,5 +135,6 @@ const styles = StyleSheet.create({
   sectionHeading: { backgroundColor: COLORS.background },
   label: { flex: 1 },
   field: { width: '46%', maxWidth: 200 },
+  fullWidthField: { width: '100%' },
   input: { textAlign: 'right' },
 });

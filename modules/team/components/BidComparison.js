@@ -30,7 +30,9 @@ export default function BidComparison({ proposalId, comparison }) {
           <BidCard
             key={entry.assignment.id}
             entry={entry}
-            onAward={() => applyChanges(awardBid(comparison, entry), 'Added to your costs.')}
+            onAward={() =>
+              applyChanges((workingCopy) => awardBid(workingCopy, entry), 'Added to your costs.')
+            }
             onRemoveAward={() => applyChanges(removeAward(entry), 'Removed from your costs.')}
             style={styles.card}
           />

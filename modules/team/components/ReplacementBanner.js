@@ -1,4 +1,4 @@
-// Warns in the Assign sheet that a new purpose would discard what someone has already submitted.
+// Warns in the Assign sheet that a new purpose replaces one that someone has already answered.
 
 import { useWatch } from 'react-hook-form';
 
@@ -21,7 +21,7 @@ export default function ReplacementBanner({ control, proposalId }) {
         key={assignment.id}
         tone="warning"
         title={`${assignment.assigneeName} has submitted ${PURPOSE_PHRASES[assignment.purpose]}`}
-        message="Assigning them for another purpose deletes it."
+        message="It is kept, but they can’t see or revise it until you assign them for that purpose again."
       />
     ));
 }
