@@ -1,26 +1,14 @@
 // Reads delimited text into rows of cells.
 
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { detect } from 'chardet';
 import Papa from 'papaparse';
 
 import { cleanCellText } from './cells.js';
 import { findBestTableIndex } from './columns.js';
+import { decodeText } from './textEncoding.js';
 
 // The empty delimiter is Papa's own guess, which a title above the header can mislead.
 const DELIMITERS = ['', ',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 16 * 1024;
-
-function decodeText(bytes) {
-  // Detection takes seconds for each megabyte on Hermes, and ASCII bytes give it no evidence.
-  const startIndex = Math.max(
-    0,
-    bytes.findIndex((byte) => byte > 0x7f),
-  );
-  const isUtf8 = detect(bytes.subarray(startIndex, startIndex + SAMPLE_LENGTH)) === 'UTF-8';
-  // chardet confuses the Latin code pages in short lists. A byte-order mark overrides the label.
-  return legacyHookDecode(bytes, isUtf8 ? 'utf-8' : 'windows-1252');
-}
 
 function guessDelimiter(text) {
   const sample = text.slice(0, SAMPLE_LENGTH);
@@ -39,7 +27,10 @@ function findUnclosedQuote({ data, errors }) {
 
 /** Returns { sheets } or { problem }. */
 export function readCsvSheet(bytes, fileName) {
-  const text = decodeText(bytes).normalize('NFC').replace(/\r\n?/g, '\n');
+  const text = decodeText(bytes)?.normalize('NFC').replace(/\r\n?/g, '\n');
+  if (text === undefined) {
+    return { problem: `The text in “${fileName}” can’t be read. Save it as .xlsx or “CSV UTF-8”.` };
+  }
   if (text.includes('\0') || /^\s*(%PDF|<[!?a-z])/i.test(text)) {
     return { problem: `“${fileName}” isn’t a CSV or .xlsx file. Save it as one and try again.` };
   }

@@ -13,6 +13,9 @@ import { detectDecimalSeparator, readPriceCell } from './prices.js';
 const FIELDS = Object.keys(FIELD_LABELS);
 const TOTAL_PATTERN = /^(grand |sub-?)?totals?:?$/i;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
+const ERROR_VALUE_PATTERN = /^#(N\/A|NAME\?|DIV\/0!|[A-Z]+!)$/;
+// readPriceCell reports an error value in the price.
+const TEXT_FIELDS = ['name', 'sku', 'unit'];
 
 export function createFileProblem(message) {
   return { products: [], problems: [{ rowNumber: null, message }] };
@@ -41,6 +44,10 @@ function findCellProblem({ cells, hasExtraCells }) {
   if (cells.name === '') return 'It has no name.';
   if (SCIENTIFIC_NOTATION_PATTERN.test(cells.sku)) {
     return `A spreadsheet has shortened its SKU to “${cells.sku}”. Format that column as text.`;
+  }
+  const errorField = TEXT_FIELDS.find((field) => ERROR_VALUE_PATTERN.test(cells[field]));
+  if (errorField) {
+    return `Its ${FIELD_LABELS[errorField]} cell has the spreadsheet error “${cells[errorField]}”.`;
   }
   const dateField = FIELDS.find((field) => cells[field] instanceof Date);
   if (dateField) return `A spreadsheet has turned its ${FIELD_LABELS[dateField]} cell into a date.`;

@@ -5,6 +5,7 @@ import readXlsxFile from 'read-excel-file/universal';
 
 import { BYTES_PER_MEGABYTE } from '../limits.js';
 import { cleanCellText } from './cells.js';
+import { preserveCellText } from './xlsxTextCells.js';
 
 const MAX_INFLATED_BYTES = 100 * BYTES_PER_MEGABYTE;
 
@@ -21,9 +22,10 @@ function measureInflatedBytes(bytes) {
   return byteCount;
 }
 
-// read-excel-file inflates an entry over 512 KB in a Worker, which Hermes does not have.
-function removeCompression(bytes) {
-  return zipSync(unzipSync(bytes, { filter: isXmlEntry }), { level: 0 });
+function repackWorkbook(bytes) {
+  const entries = preserveCellText(unzipSync(bytes, { filter: isXmlEntry }));
+  // read-excel-file inflates an entry over 512 KB in a Worker, which Hermes does not have.
+  return zipSync(entries, { level: 0 });
 }
 
 function cleanCell(cell) {
@@ -38,7 +40,7 @@ export async function readXlsxSheets(bytes, fileName) {
     if (measureInflatedBytes(bytes) > MAX_INFLATED_BYTES) {
       return { problem: `“${fileName}” is too large to open. Save only its price sheet as CSV.` };
     }
-    const sheets = await readXlsxFile(removeCompression(bytes));
+    const sheets = await readXlsxFile(repackWorkbook(bytes));
     return {
       sheets: sheets.map(({ sheet, data }) => ({
         name: sheet,

@@ -70,6 +70,7 @@ const UNREADABLE_FILES = [
   ['a truncated workbook', readFixture('workbook.xlsx').subarray(0, 2000), /is damaged/],
   ['an unclosed quotation mark', 'name,price\nTape,1\n"Door,2\nGrout,3', /Row 3 .* never closed/],
   ['a list without a name column', 'sku,price\nA-1,2.00', /No column of product names/],
+  ['Windows-1251', Buffer.from('name\n\xcf\xeb\xe8\xf2\xea\xe0', 'latin1'), /CSV UTF-8/],
   ['a header alone', 'name,price\n', /no rows/],
   ['too many rows', createLongList(MAX_PRICE_LIST_ROW_COUNT + 1), /up to 20,000 rows/],
 ];
@@ -102,4 +103,55 @@ for (const encoding of ['latin1', 'utf8']) {
       assert.equal(products.at(-1).name, 'Baño valve ½"');
     });
   }
+}
+
+const ENCODED_NAMES = [
+  ['Baño valve', { 'Windows-1252': 'Ba\xf1o valve', 'Mac Roman': 'Ba\x96o valve' }],
+  ['Café door 36”', { 'Windows-1252': 'Caf\xe9 door 36\x94', 'Mac Roman': 'Caf\x8e door 36\xd3' }],
+  ['45° elbow', { 'Windows-1252': '45\xb0 elbow', 'Mac Roman': '45\xa1 elbow' }],
+  [
+    'Trex® board – gray',
+    { 'Windows-1252': 'Trex\xae board \x96 gray', 'Mac Roman': 'Trex\xa8 board \xd0 gray' },
+  ],
+  ['Owner’s décor', { 'Windows-1252': 'Owner\x92s d\xe9cor', 'Mac Roman': 'Owner\xd5s d\x8ecor' }],
+  ['Oak—natural™', { 'Windows-1252': 'Oak\x97natural\x99', 'Mac Roman': 'Oak\xd1natural\xaa' }],
+];
+
+for (const [expected, namesByEncoding] of ENCODED_NAMES) {
+  for (const [encoding, name] of Object.entries(namesByEncoding)) {
+    test(`readPriceList decodes ${expected} from ${encoding}`, async () => {
+      const { products } = await readPriceList(Buffer.from(`name\n${name}`, 'latin1'), 'list');
+
+      assert.equal(products[0].name, expected);
+    });
+  }
+}
+
+const readWorkbookRow = (row) => readPriceList(createWorkbook({ Prices: [HEADER, row] }), 'list');
+
+for (const [number, format, expected] of [
+  [123, '00000', '00123'],
+  [1234567, '00000', '1234567'],
+  [12345, '000\\-0000', '001-2345'],
+]) {
+  test(`a workbook's SKU ${number} in the format ${format} is ${expected}`, async () => {
+    const { products } = await readWorkbookRow([
+      'Tape',
+      { number, format },
+      'roll',
+      { number: 7, format: '0.00' },
+    ]);
+
+    assert.deepEqual(products, [{ name: 'Tape', sku: expected, unit: 'roll', unitPrice: '7.00' }]);
+  });
+}
+
+for (const [index, heading] of HEADER.entries()) {
+  test(`a workbook's error cell under "${heading}" makes a problem row`, async () => {
+    const { problems } = await readWorkbookRow(
+      ['Tape', 'T-1', 'roll', 7].with(index, { error: '#REF!' }),
+    );
+
+    assert.match(problems[0].message, /#REF!/);
+  });
 }
