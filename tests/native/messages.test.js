@@ -1,5 +1,6 @@
 // The Messages screen and notifications on a phone.
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { TEST_ID } from 'react-native-gifted-chat';
@@ -63,6 +64,18 @@ test('a typed message is sent to the open thread', async () => {
   await waitFor(() =>
     expect(listServerDocuments(job.messagesPath)).toContainEqual(expect.objectContaining(expected)),
   );
+});
+
+test('unsent text is stored on the device', async () => {
+  const job = buildJob();
+  await renderApp({ ...job, path: `/${job.messagesPath}` });
+  await layOutChat();
+
+  fireEvent.changeText(screen.getByLabelText('Message'), 'It is');
+
+  const [, proposalId] = job.messagesPath.split('/');
+  const key = `miterline:${job.user.userId}:draft:${proposalId}/team`;
+  expect(await AsyncStorage.getItem(key)).toBe('It is');
 });
 
 test('a tap on a notification opens its thread', async () => {
