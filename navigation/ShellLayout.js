@@ -13,9 +13,17 @@ import { navigateToTab } from '@utils/navigateToTab';
 import { schedulePreload } from '@utils/preloadModule';
 
 import NavigationRail from './NavigationRail';
+import { DETAIL_ROUTES, TAB_ROUTES } from './routeTable';
 import SessionHosts from './SessionHosts';
 
 const SCREEN_SLOTS = { indicator: <SyncIndicator />, banner: <SyncBanners /> };
+
+// After a link or a reload, no tab has been opened yet, so the top screen's path names its tab.
+function getSelectedTabName({ routes }) {
+  const topRoute = DETAIL_ROUTES.find(({ name }) => name === routes.at(-1).name);
+  const parentTab = TAB_ROUTES.find(({ path }) => topRoute?.path.startsWith(`${path}/`));
+  return parentTab?.name ?? getFocusedRouteNameFromRoute(routes[0]) ?? ROUTES.PIPELINE;
+}
 
 export default function ShellLayout({ state, navigation, children }) {
   const isWide = useIsWide();
@@ -27,7 +35,7 @@ export default function ShellLayout({ state, navigation, children }) {
     <SafeAreaView edges={['left', 'right']} style={styles.shell}>
       {isWide && (
         <NavigationRail
-          selectedName={getFocusedRouteNameFromRoute(state.routes[0]) ?? ROUTES.PIPELINE}
+          selectedName={getSelectedTabName(state)}
           onSelect={(routeName) => navigateToTab(navigation, routeName)}
         />
       )}

@@ -36,7 +36,7 @@ export default function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={COLORS[color]} />}
       {!isBusy && icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant="strong" color={color} align="center" style={styles.label}>
+      <Text variant="strong" color={color} align="center" numberOfLines={3} style={styles.label}>
         {label}
       </Text>
     </Touchable>

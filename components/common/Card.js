@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '@constants/theme';
 
 import Icon from './Icon';
+import Row from './Row';
 import Text from './Text';
 
 export default function Card({ title, icon, action, isList, style, children, ...viewProps }) {
@@ -13,10 +14,18 @@ export default function Card({ title, icon, action, isList, style, children, ...
     <View style={[styles.card, style]} {...viewProps}>
       {Boolean(title) && (
         <View style={styles.header}>
-          {icon && <Icon name={icon} size={18} />}
-          <Text role="heading" aria-level={2} variant="strong" style={styles.title}>
-            {title}
-          </Text>
+          <Row style={styles.heading}>
+            {icon && <Icon name={icon} size={18} />}
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="strong"
+              numberOfLines={2}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+          </Row>
           {action}
         </View>
       )}
@@ -45,14 +54,18 @@ const styles = StyleSheet.create({
   header: {
     minHeight: SIZES.control,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: SPACING.sm,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.xs,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
     borderBottomWidth: 1,
     borderBottomColor: COLORS.border,
   },
-  title: { flex: 1, paddingVertical: SPACING.sm },
+  heading: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
+  title: { flexShrink: 1 },
   body: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
   dividedRow: { borderTopWidth: 1, borderTopColor: COLORS.border },
 });

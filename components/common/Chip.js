@@ -19,7 +19,7 @@ export default function Chip({ label, icon, role = 'button', isSelected, disable
       style={[styles.chip, isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="strong" color={color} style={styles.label}>
+      <Text variant="strong" color={color} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
     </Touchable>

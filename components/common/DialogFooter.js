@@ -8,7 +8,7 @@ import { useIsWide } from '@hooks/useIsWide';
 import Button from './Button';
 
 export default function DialogFooter({ primaryAction, secondaryAction, children }) {
-  const buttonStyle = !useIsWide() && styles.growingButton;
+  const buttonStyle = useIsWide() ? styles.wideButton : styles.growingButton;
   if (!primaryAction && !secondaryAction && !children) return null;
   return (
     <View style={styles.footer}>
@@ -34,5 +34,6 @@ const styles = StyleSheet.create({
     borderTopColor: COLORS.border,
   },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm },
+  wideButton: { minWidth: 104 },
   growingButton: { flexGrow: 1 },
 });

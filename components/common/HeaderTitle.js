@@ -2,14 +2,14 @@
 
 import Text from './Text';
 
-export default function HeaderTitle({ title, subtitle, ...titleProps }) {
+export default function HeaderTitle({ title, subtitle, numberOfLines = 1, ...titleProps }) {
   return (
     <>
-      <Text role="heading" variant="header" numberOfLines={1} {...titleProps}>
+      <Text role="heading" variant="header" numberOfLines={numberOfLines} {...titleProps}>
         {title}
       </Text>
       {Boolean(subtitle) && (
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={numberOfLines}>
           {subtitle}
         </Text>
       )}

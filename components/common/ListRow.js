@@ -3,8 +3,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, SIZES, SPACING } from '@constants/theme';
+import { useHasLargeText } from '@hooks/useHasLargeText';
 
 import Icon from './Icon';
+import Row from './Row';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -25,9 +27,15 @@ export default function ListRow({
   ...contentProps
 }) {
   const Content = onPress ? Touchable : View;
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.row, isSelected && styles.selected, style]}>
-      <Content onPress={onPress && (() => onPress())} style={styles.content} {...contentProps}>
+      <Content
+        onPress={onPress && (() => onPress())}
+        aria-current={isSelected || undefined}
+        style={[styles.content, actions && styles.contentBesideActions]}
+        {...contentProps}
+      >
         {leading}
         {icon && <Icon name={icon} color={color} />}
         <View style={styles.texts}>
@@ -40,8 +48,9 @@ export default function ListRow({
             </Text>
           )}
           {children}
+          {hasLargeText && Boolean(trailing) && <Row wrap>{trailing}</Row>}
         </View>
-        {trailing}
+        {!hasLargeText && trailing}
         {hasChevron && <Icon name="chevron-forward" size={16} color="muted" />}
       </Content>
       {actions && <View style={styles.actions}>{actions}</View>}
@@ -61,6 +70,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  contentBesideActions: { paddingRight: SPACING.sm },
   texts: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
 });

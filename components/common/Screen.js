@@ -5,7 +5,8 @@ import { use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLORS, SPACING } from '@constants/theme';
+import { COLORS, SIZES, SPACING } from '@constants/theme';
+import { useIsWide } from '@hooks/useIsWide';
 
 import BlueprintBackdrop from './BlueprintBackdrop';
 import { FooterHeightContext, ScreenSlotsContext, SubmitContext } from './contexts';
@@ -18,6 +19,7 @@ import ScrollPane from './ScrollPane';
 /**
  * With `scroll`, the children are laid out in a ScrollPane; otherwise they fill the body.
  * `backTo` is the { name, params } to which Back leads when the screen was opened by a link.
+ * Under a TwoPane, `footerSpan` is 'bothPanes', 'primaryPane' or 'listPane'.
  */
 export default function Screen({
   title,
@@ -27,12 +29,14 @@ export default function Screen({
   scroll,
   hasBackdrop,
   footer,
+  footerSpan,
   onSubmit = null,
   leaveGuard,
   children,
 }) {
   const { banner } = use(ScreenSlotsContext);
   const tabBarHeight = use(BottomTabBarHeightContext);
+  const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const isTab = tabBarHeight !== undefined;
@@ -64,7 +68,7 @@ export default function Screen({
         >
           <View
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={[layoutStyles.column, styles.footerContent]}
+            style={[layoutStyles.column, styles.footerContent, isWide && styles[footerSpan]]}
           >
             {footer}
           </View>
@@ -80,4 +84,7 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   footer: { borderTopWidth: 1, borderTopColor: COLORS.border, backgroundColor: COLORS.surface },
   footerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  bothPanes: { maxWidth: '100%' },
+  primaryPane: { alignSelf: 'flex-start', maxWidth: '50%' },
+  listPane: { alignSelf: 'flex-start', maxWidth: SIZES.listPane },
 });

@@ -16,7 +16,6 @@ export default function Toggle({ label, value, onChange, disabled }) {
       disabled={disabled}
       trackColor={TRACK_COLORS}
       thumbColor={COLORS.surface}
-      activeThumbColor={COLORS.surface}
     />
   );
 }

@@ -5,7 +5,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { COLORS } from '@constants/theme';
 
 // The activation keys that Pressable does not handle in a browser.
-const UNHANDLED_KEYS_BY_ROLE = { checkbox: ' ', radio: ' ', tab: ' ', link: 'Enter' };
+const UNHANDLED_KEYS_BY_ROLE = { checkbox: ' ', radio: ' ', switch: ' ', tab: ' ', link: 'Enter' };
 
 export default function Touchable({
   role = 'button',

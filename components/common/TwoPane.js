@@ -8,16 +8,23 @@ import { useIsWide } from '@hooks/useIsWide';
 /**
  * With `isList`, the primary pane is a narrow list; otherwise the panes share the width.
  * With `isSecondaryOpen`, a narrow window shows `secondary`, so a form in it survives a rotation.
+ * With `isSecondaryHidden`, the primary pane fills a wide window too.
  */
-export default function TwoPane({ primary, secondary, isList, isSecondaryOpen }) {
-  const isWide = useIsWide();
+export default function TwoPane({
+  primary,
+  secondary,
+  isList,
+  isSecondaryOpen,
+  isSecondaryHidden,
+}) {
+  const isSplit = useIsWide() && !isSecondaryHidden;
   return (
     <View style={styles.panes}>
-      {(isWide || !isSecondaryOpen) && (
-        <View style={isWide && isList ? styles.listPane : styles.pane}>{primary}</View>
+      {(isSplit || !isSecondaryOpen) && (
+        <View style={isSplit && isList ? styles.listPane : styles.pane}>{primary}</View>
       )}
-      {(isWide || isSecondaryOpen) && (
-        <View style={[styles.pane, isWide && styles.secondaryPane]}>{secondary}</View>
+      {(isSplit || isSecondaryOpen) && (
+        <View style={[styles.pane, isSplit && styles.secondaryPane]}>{secondary}</View>
       )}
     </View>
   );

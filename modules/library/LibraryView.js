@@ -89,8 +89,11 @@ export default function LibraryView({ tabId, onTabChange }) {
           <TwoPane
             isList
             isSecondaryOpen={itemId !== null}
+            isSecondaryHidden={
+              itemId === null && source.status === 'ready' && source.items.length === 0
+            }
             primary={renderList(source)}
-            secondary={itemId ? renderEditor(source) : source.items.length > 0 && placeholder}
+            secondary={itemId ? renderEditor(source) : placeholder}
           />
         )}
       </ItemSource>

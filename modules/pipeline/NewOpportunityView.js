@@ -67,7 +67,7 @@ export default function NewOpportunityView({ isOffer }) {
   const footer = hasRecipient ? (
     <Button label="Send offer" disabled={isSaved} onPress={form.submit} />
   ) : (
-    <Row>
+    <Row align="stretch">
       <Button
         variant="secondary"
         label="Save"

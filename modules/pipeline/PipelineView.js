@@ -3,7 +3,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { EmptyState, Screen, TopTabs, TwoPane } from '@components/common';
+import { Button, EmptyState, Screen, TopTabs } from '@components/common';
 import { ROUTES } from '@constants/routes';
 import { useIsWide } from '@hooks/useIsWide';
 import { useAccount } from '@modules/account';
@@ -43,6 +43,10 @@ export default function PipelineView({ tab: requestedTab, selectedId }) {
     [isStatusTab, isWide, navigation],
   );
 
+  const openForm = () =>
+    navigation.navigate(ROUTES.NEW_OPPORTUNITY, isStatusTab ? { isOffer: true } : undefined);
+  const newButton = <Button label="New opportunity" icon="add" isCompact onPress={openForm} />;
+
   const detailPane = selectedId ? (
     <OpportunityPane
       key={selectedId}
@@ -53,30 +57,26 @@ export default function PipelineView({ tab: requestedTab, selectedId }) {
     <EmptyState
       icon="albums-outline"
       title="Nothing selected"
-      hint="Choose an opportunity from the list to see it here."
+      hint="Choose an opportunity to see it here."
     />
   );
 
   return (
-    <Screen title="Pipeline" hasBackdrop>
+    <Screen title="Pipeline" hasBackdrop actions={isWide && newButton}>
       <TopTabs
         label="Pipeline"
         tabs={tabs}
         value={tab}
         onChange={(value) => navigation.setParams({ tab: value, selectedId: undefined })}
       />
-      <TwoPane
-        isList
-        primary={
-          <PipelineTab
-            key={tab}
-            tab={tab}
-            selectedId={isWide ? selectedId : undefined}
-            onOpen={openOpportunity}
-          />
-        }
+      <PipelineTab
+        key={tab}
+        tab={tab}
+        selectedId={isWide ? selectedId : undefined}
         // Under the builder, the pane would render again on every edit to its proposal.
-        secondary={isFocused && detailPane}
+        detailPane={isFocused && detailPane}
+        onOpen={openOpportunity}
+        onCreate={openForm}
       />
     </Screen>
   );

@@ -39,6 +39,7 @@ export default function PricingView({ proposalId, showProblems }) {
         `${workingCopy.proposal.title} · ${isDraft ? 'Draft' : 'Sent'} version ${version}`
       }
       backTo={{ name: ROUTES.SCOPE_BUILDER, params: { proposalId } }}
+      footerSpan="bothPanes"
       footer={content && <TotalFooter content={content} onPreview={openPreview} />}
     >
       <QueryState status={status} subject="proposal" isMissing={!workingCopy}>

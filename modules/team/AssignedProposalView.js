@@ -55,6 +55,7 @@ function LiveAssignmentScreen({ proposal, assignment, unreadCount }) {
       subtitle="Assigned to you"
       actions={messagesButton}
       footer={canAnswer && answerButton}
+      footerSpan={scope ? 'primaryPane' : undefined}
     >
       <AssignedContent scope={scope} sectionIds={sectionIds}>
         <RequestCard assignment={assignment} opportunityId={proposal.opportunityId} scope={scope}>

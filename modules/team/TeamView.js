@@ -61,7 +61,7 @@ export default function TeamView() {
           <EmptyState
             icon="people-outline"
             title="It’s just you so far"
-            hint="Invite the people who sell and estimate with you."
+            hint="Invite your salespeople and estimators."
           />
         )}
         {!isWide && <TeamRolesCard />}

@@ -81,7 +81,7 @@ export default function FilePickerButtons({
           action={{ label: 'Open Settings', onPress: () => Linking.openSettings() }}
         />
       )}
-      <Row align="stretch" role="group" aria-label="Add a file">
+      <Row wrap align="stretch" role="group" aria-label="Add a file">
         {sources.map((source) => (
           <Touchable key={source.id} onPress={() => run(source)} style={styles.button}>
             {isBusy && attempt.source === source ? (
@@ -89,7 +89,7 @@ export default function FilePickerButtons({
             ) : (
               <Icon name={source.icon} color="heading" />
             )}
-            <Text variant="label" color="heading">
+            <Text variant="label" color="heading" align="center" style={styles.label}>
               {source.label}
             </Text>
           </Touchable>
@@ -101,13 +101,14 @@ export default function FilePickerButtons({
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.md },
+  label: { minWidth: 48 },
   button: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: 58,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingVertical: SPACING.xs,
+    padding: SPACING.xs,
     borderRadius: RADII.control,
     borderWidth: 1,
     borderColor: COLORS.borderStrong,

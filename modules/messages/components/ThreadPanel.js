@@ -63,7 +63,7 @@ export default function ThreadPanel({ threads, threadId, onSelectThread, ...chat
       {hasChoice && !isWide && <ThreadTabs {...choiceProps} />}
       <Row justify="center" style={styles.readers}>
         <Icon name={getThreadIcon(thread)} size={16} />
-        <Text variant="caption" style={styles.readersText}>
+        <Text variant="caption" numberOfLines={4} style={styles.readersText}>
           {describeReaders(thread)}
         </Text>
       </Row>

@@ -5,14 +5,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListRow, Text } from '@components/common';
 import { SPACING } from '@constants/theme';
+import { useHasLargeText } from '@hooks/useHasLargeText';
 import { formatRecentInstant } from '@lib/dates';
 import { formatJobSummary } from '@lib/projectTypes';
 
 import StageChip from './StageChip';
 
 function OpportunityRow({ opportunity, today, isSelected, onOpen, children }) {
+  const hasLargeText = useHasLargeText();
   const trailing = (
-    <View style={styles.trailing}>
+    <View style={hasLargeText ? styles.trailingRow : styles.trailing}>
       <View>
         <StageChip stage={opportunity.stage} />
       </View>
@@ -38,5 +40,12 @@ function OpportunityRow({ opportunity, today, isSelected, onOpen, children }) {
 export default memo(OpportunityRow);
 
 const styles = StyleSheet.create({
+  trailingRow: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
   trailing: { alignItems: 'flex-end', gap: SPACING.xs },
 });

@@ -1,12 +1,11 @@
-// One tab of the Pipeline: its offers, follow-ups, stage filter, search and list.
+// One tab of the Pipeline: its offers, follow-ups, stage filter, search and list, beside `detailPane`.
 
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, Icon, SearchField, Touchable } from '@components/common';
-import { ROUTES } from '@constants/routes';
-import { COLORS, RADII, SHADOWS, SPACING } from '@constants/theme';
+import { EmptyState, Icon, SearchField, Touchable, TwoPane } from '@components/common';
+import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '@constants/theme';
+import { useIsWide } from '@hooks/useIsWide';
 import { VerificationBanner } from '@modules/account';
 
 import { listTabStages } from '../pipelineQueries';
@@ -46,16 +45,14 @@ const EMPTY_STATES = {
   },
 };
 
-export default function PipelineTab({ tab, selectedId, onOpen }) {
-  const navigation = useNavigation();
+export default function PipelineTab({ tab, selectedId, detailPane, onOpen, onCreate }) {
+  const isWide = useIsWide();
   const [stage, setStage] = useState(null);
   const [searchText, setSearchText] = useState('');
   const list = useOpportunityList({ tab, stage, searchText });
   const { counts, isEmpty } = useStageCounts(tab);
 
   const { actionLabel, ...emptyStateProps } = EMPTY_STATES[tab];
-  const openForm = () =>
-    navigation.navigate(ROUTES.NEW_OPPORTUNITY, tab === 'offered' ? { isOffer: true } : undefined);
 
   function clearFilters() {
     setStage(null);
@@ -65,7 +62,7 @@ export default function PipelineTab({ tab, selectedId, onOpen }) {
   const emptyState = isEmpty ? (
     <EmptyState
       {...emptyStateProps}
-      action={actionLabel && { label: actionLabel, onPress: openForm }}
+      action={actionLabel && { label: actionLabel, onPress: onCreate }}
     />
   ) : (
     <EmptyState
@@ -99,7 +96,7 @@ export default function PipelineTab({ tab, selectedId, onOpen }) {
     </View>
   );
 
-  return (
+  const listPane = (
     <>
       <OpportunityList
         list={list}
@@ -110,16 +107,32 @@ export default function PipelineTab({ tab, selectedId, onOpen }) {
         onOpen={onOpen}
         contentContainerStyle={styles.listContent}
       />
-      <Touchable aria-label="New opportunity" onPress={openForm} style={styles.addButton}>
-        <Icon name="add" size={28} color="onDark" />
-      </Touchable>
+      {!isWide && (
+        <Touchable aria-label="New opportunity" onPress={onCreate} style={styles.addButton}>
+          <Icon name="add" size={28} color="onDark" />
+        </Touchable>
+      )}
     </>
+  );
+
+  return (
+    <TwoPane
+      isList
+      isSecondaryHidden={isEmpty && !selectedId}
+      primary={listPane}
+      secondary={detailPane}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
-  listContent: { paddingBottom: ADD_BUTTON_SIZE + 2 * SPACING.lg },
+  listContent: {
+    width: '100%',
+    maxWidth: SIZES.content,
+    alignSelf: 'center',
+    paddingBottom: ADD_BUTTON_SIZE + 2 * SPACING.lg,
+  },
   addButton: {
     position: 'absolute',
     right: SPACING.lg,

@@ -34,7 +34,7 @@ export default function StageBar({ opportunity }) {
                 index <= steps.indexOf(stage) && { backgroundColor: COLORS[color] },
               ]}
             />
-            <Text variant="label" color={step === stage ? color : 'muted'}>
+            <Text variant="label" color={step === stage ? color : 'muted'} style={styles.stepLabel}>
               {STAGE_LABELS[step]}
             </Text>
           </View>
@@ -65,7 +65,9 @@ export default function StageBar({ opportunity }) {
 
 const styles = StyleSheet.create({
   steps: { padding: SPACING.lg, paddingBottom: SPACING.md },
-  step: { flex: 1, gap: SPACING.sm },
+  step: { flexGrow: 1, flexShrink: 1, gap: SPACING.sm },
+  // The steps are equally wide until large text needs more room for one of them.
+  stepLabel: { minWidth: 66 },
   bar: { height: 4, borderRadius: 2, backgroundColor: COLORS.border },
   actions: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm },
   referrer: { flex: 1 },

@@ -63,7 +63,7 @@ export default function PaymentRow({
   return (
     <View role="group" aria-label={name} style={optionStyles.entry}>
       <Row style={optionStyles.entryHeading}>
-        <Text variant="label" style={optionStyles.fill}>
+        <Text variant="strong" style={optionStyles.fill}>
           {isLast ? balanceLabel : name}
         </Text>
         <Text variant="strong" isTabular>

@@ -15,7 +15,7 @@ export default function TotalFooter({ content, onPreview }) {
   const isPartial =
     isFixedPrice && listRequiredPrices(content).some(({ amount }) => amount === null);
   return (
-    <Row gap="md">
+    <Row wrap gap="md" justify="flex-end">
       <View role="status" aria-label="Running total" style={styles.total}>
         <Text variant="label">{isPartial ? 'Total so far' : label}</Text>
         <Text variant={isFixedPrice ? 'title' : 'strong'} isTabular={isFixedPrice}>
@@ -28,5 +28,5 @@ export default function TotalFooter({ content, onPreview }) {
 }
 
 const styles = StyleSheet.create({
-  total: { flex: 1 },
+  total: { flexGrow: 1, flexShrink: 1 },
 });

@@ -37,7 +37,7 @@ const BuilderScreen = memo(function BuilderScreen({
   }
 
   const footer = (
-    <Row>
+    <Row align="stretch">
       <Button
         label="Add line"
         icon="add"
@@ -74,6 +74,7 @@ const BuilderScreen = memo(function BuilderScreen({
       backTo={{ name: ROUTES.OPPORTUNITY, params: { opportunityId: proposal.opportunityId } }}
       actions={<ProposalMenu proposal={proposal} groupCount={groups.length} />}
       footer={footer}
+      footerSpan="bothPanes"
     >
       <TwoPane primary={scopePane} secondary={sidePane} />
     </Screen>

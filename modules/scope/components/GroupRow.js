@@ -2,7 +2,8 @@
 
 import { View } from 'react-native';
 
-import { ActionMenu, Button, Icon, Touchable } from '@components/common';
+import { ActionMenu, Button, Icon, IconButton, Touchable } from '@components/common';
+import { useHasLargeText } from '@hooks/useHasLargeText';
 
 import { useBuilder } from '../BuilderContext';
 import GroupTitle from './GroupTitle';
@@ -11,6 +12,9 @@ import { rowStyles } from './rowStyles';
 export default function GroupRow({ group, sectionCount, lineCount, isCollapsed }) {
   const { commands, openDialog, toggleGroup } = useBuilder();
   const groupId = group.id;
+  const hasLargeText = useHasLargeText();
+  const measureLabel = `Measure ${group.name}`;
+  const openRoom = () => openDialog('room', { groupId });
   const actions = [
     {
       label: 'Rename',
@@ -46,12 +50,11 @@ export default function GroupRow({ group, sectionCount, lineCount, isCollapsed }
         <Icon name={isCollapsed ? 'chevron-forward' : 'chevron-down'} size={16} color="muted" />
         <GroupTitle group={group} lineCount={lineCount} />
       </Touchable>
-      <Button
-        label="Measure"
-        aria-label={`Measure ${group.name}`}
-        variant="link"
-        onPress={() => openDialog('room', { groupId })}
-      />
+      {hasLargeText ? (
+        <IconButton icon="resize-outline" color="accent" label={measureLabel} onPress={openRoom} />
+      ) : (
+        <Button label="Measure" aria-label={measureLabel} variant="link" onPress={openRoom} />
+      )}
       <ActionMenu label={`${group.name} room actions`} title={group.name} actions={actions} />
     </View>
   );

@@ -6,7 +6,7 @@ import { Row, Text } from '@components/common';
 
 export default function AmountRow({ label, value, isTotal }) {
   return (
-    <Row gap="lg" align="baseline">
+    <Row wrap justify="flex-end" align="baseline">
       <Text variant={isTotal ? 'strong' : 'body'} style={styles.label}>
         {label}
       </Text>
@@ -18,5 +18,5 @@ export default function AmountRow({ label, value, isTotal }) {
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: '25%' },
 });

@@ -78,6 +78,7 @@ export default function VersionDetails({ context, hasDoneButton }) {
       backTo={{ name: ROUTES.OPPORTUNITY, params: { opportunityId: proposal.opportunityId } }}
       actions={editAction && <Button variant="link" {...editAction} />}
       footer={renderFooter()}
+      footerSpan="listPane"
     >
       {!isWide && <TopTabs label="Version" tabs={TABS} value={tab} onChange={setTab} />}
       <TwoPane

@@ -12,8 +12,8 @@ const CHIPS_BY_STATUS = {
   revoked: { label: 'Revoked', tone: 'grey' },
 };
 
-export default function AssignmentChip({ assignment }) {
+export default function AssignmentChip({ assignment, style }) {
   const dayCount = countDaysLate(assignment, useToday());
-  if (dayCount === 0) return <StatusChip {...CHIPS_BY_STATUS[assignment.status]} />;
-  return <StatusChip tone="red" label={`${formatCount(dayCount, 'day')} late`} />;
+  if (dayCount === 0) return <StatusChip {...CHIPS_BY_STATUS[assignment.status]} style={style} />;
+  return <StatusChip tone="red" label={`${formatCount(dayCount, 'day')} late`} style={style} />;
 }

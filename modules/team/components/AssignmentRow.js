@@ -1,8 +1,6 @@
 // An assignment as its proposal's owner sees it, with its actions.
 
-import { StyleSheet, View } from 'react-native';
-
-import { ListRow, Row, showError, showUndo, Text } from '@components/common';
+import { ListRow, showError, showUndo, Text } from '@components/common';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { formatShortDate } from '@lib/dates';
 import { formatPerms, PURPOSE_LABELS } from '@lib/team/assignments';
@@ -41,21 +39,16 @@ export default function AssignmentRow({ proposalId, assignment, onEdit }) {
   ];
 
   return (
-    <ListRow title={assigneeName} actions={<RequestMenu name={assigneeName} actions={actions} />}>
-      <Row>
-        <View style={styles.terms}>
-          <Text variant="caption">
-            {PURPOSE_LABELS[purpose]}
-            {dueAt && ` · Due ${formatShortDate(dueAt)}`}
-          </Text>
-          <Text variant="caption">{formatPerms(perms)}</Text>
-        </View>
-        <AssignmentChip assignment={assignment} />
-      </Row>
+    <ListRow
+      title={assigneeName}
+      trailing={<AssignmentChip assignment={assignment} />}
+      actions={<RequestMenu name={assigneeName} actions={actions} />}
+    >
+      <Text variant="caption">
+        {PURPOSE_LABELS[purpose]}
+        {dueAt && ` · Due ${formatShortDate(dueAt)}`}
+      </Text>
+      <Text variant="caption">{formatPerms(perms)}</Text>
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  terms: { flex: 1, gap: 2 },
-});

@@ -1,6 +1,9 @@
 // An assignee's take-off, which the owner applies to the scope in one tap.
 
+import { StyleSheet } from 'react-native';
+
 import { Button, Card, showUndo, Text } from '@components/common';
+import { SPACING } from '@constants/theme';
 import { formatCount } from '@lib/counts';
 import { formatShortDate } from '@lib/dates';
 import { applyTakeoff, compareTakeoff } from '@lib/team/takeoffs';
@@ -20,7 +23,10 @@ export default function TakeoffCard({ assignment, workingCopy }) {
   }
 
   return (
-    <Card title={assigneeName} action={<AssignmentChip assignment={assignment} />}>
+    <Card
+      title={assigneeName}
+      action={<AssignmentChip assignment={assignment} style={styles.chip} />}
+    >
       {!bid && (
         <Text color="secondary">
           No quantities yet.{dueAt && ` They are due ${formatShortDate(dueAt)}.`}
@@ -36,3 +42,7 @@ export default function TakeoffCard({ assignment, workingCopy }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { margin: SPACING.sm },
+});

@@ -23,7 +23,7 @@ const ROLES = [
 
 export default function TeamRolesCard() {
   return (
-    <Card title="Who sees what" icon="eye-outline" isList>
+    <Card title="Who sees what" isList>
       {ROLES.map((role) => (
         <ListRow key={role.title} numberOfLines={0} {...role} />
       ))}
