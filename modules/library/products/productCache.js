@@ -59,11 +59,8 @@ export function createProductCache({ userId, origin, where, cacheKey }, onChange
     return toProduct(isInOtherList ? { ...document, deleted: true } : document, origin);
   }
 
-  function applyPage({ documents, nextPageToken }) {
+  function applyDocuments(documents) {
     if (documents.length === 0) return;
-    const { updatedAt } = documents.at(-1);
-    // The next page can start with further documents of the same instant.
-    cursor = Math.max(cursor, nextPageToken ? updatedAt - 1 : updatedAt);
     products = upsertProducts(products, documents.map(decodeProduct));
     publishState({ products });
   }
@@ -73,13 +70,17 @@ export function createProductCache({ userId, origin, where, cacheKey }, onChange
     const initialCursor = cursor;
     const updatedAfter = Math.max(0, cursor - CURSOR_OVERLAP_MS);
     let pageToken = null;
+    let newestUpdatedAt = cursor;
     publishState({ isLoading: true });
     try {
       do {
         const page = await fetchProductPage({ where, updatedAfter, pageToken });
-        applyPage(page);
+        applyDocuments(page.documents);
         onPage?.(page.documents.length);
         pageToken = page.nextPageToken;
+        newestUpdatedAt = page.documents.at(-1)?.updatedAt ?? newestUpdatedAt;
+        // The next page can start with further documents of the same instant.
+        cursor = Math.max(cursor, pageToken ? newestUpdatedAt - 1 : newestUpdatedAt);
       } while (pageToken && !isClosed);
       return products;
     } finally {
