@@ -3,7 +3,8 @@
 import { readCollection } from '../../functions/shared/documents.js';
 import { arrangeOpportunity, arrangeUser } from '../support/arrange.js';
 import { expect, test } from '../support/fixtures.js';
-import { getScope, openBuilder, pressButton, readStoredValues } from '../support/scopeBuilder.js';
+import { pressButton } from '../support/locators.js';
+import { getScope, openBuilder, readStoredValues } from '../support/scopeBuilder.js';
 
 const ITEM_LABELS = ['Kitchen cabinets', 'Kitchen demolition'];
 

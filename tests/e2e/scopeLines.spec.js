@@ -4,7 +4,8 @@ import { randomUUID } from 'node:crypto';
 
 import { arrangeUser, writeDocuments } from '../support/arrange.js';
 import { expect, test } from '../support/fixtures.js';
-import { getScope, openBuilder, pressButton, readStoredValues } from '../support/scopeBuilder.js';
+import { openTab, pressButton } from '../support/locators.js';
+import { getScope, openBuilder, readStoredValues } from '../support/scopeBuilder.js';
 import { startTapCounter } from '../support/tapCounter.js';
 
 const BACKSPLASH = 'Tile and Stone – backsplash';
@@ -51,7 +52,7 @@ test('scope: the dropdowns advance by themselves and add several lines', async (
   const proposal = await openBuilder(page, { sections: [] });
 
   await pressButton(page, 'Add line');
-  await page.getByRole('tab', { name: 'By trade' }).click();
+  await openTab(page, 'By trade');
   await chooseOption(page, 'Flooring');
   await chooseOption(page, 'Luxury vinyl plank');
   await chooseOption(page, 'glue-down');

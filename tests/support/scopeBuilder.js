@@ -2,14 +2,10 @@
 
 import { readCollection } from '../../functions/shared/documents.js';
 import { arrangeProposal, arrangeUser } from './arrange.js';
+import { pressButton } from './locators.js';
 import { signIn } from './signIn.js';
 
 export const getScope = (page) => page.getByRole('region', { name: 'Scope of work' });
-
-/** Presses the button named `name` in `parent`, a page or a locator. */
-export function pressButton(parent, name) {
-  return parent.getByRole('button', { name, exact: true }).click();
-}
 
 /** `options` are those of arrangeProposal, with an optional `user`. Resolves to the proposal. */
 export async function openBuilder(page, { user, ...options } = {}) {
@@ -27,4 +23,12 @@ export async function readStoredValues(proposalId, collection, field) {
     .filter(({ deleted }) => !deleted)
     .map((document) => document[field])
     .sort();
+}
+
+export async function addCustomLine(page, text) {
+  await pressButton(page, 'Add line');
+  await page.getByRole('searchbox').fill(text);
+  await pressButton(page, /as a custom line/);
+  await pressButton(page, 'Add custom line');
+  await pressButton(page, 'Done');
 }
