@@ -1,10 +1,11 @@
 // Reads delimited text into rows of cells.
 
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import chardet from 'chardet';
 import Papa from 'papaparse';
 
 import { cleanCellText } from './cells.js';
 import { findBestTableIndex } from './columns.js';
-import { decodeText } from './textEncoding.js';
 
 // The empty delimiter is Papa's own guess, which a title above the header can mislead.
 const DELIMITERS = ['', ',', ';', '\t', '|'];
@@ -27,10 +28,13 @@ function findUnclosedQuote({ data, errors }) {
 
 /** Returns { sheets } or { problem }. */
 export function readCsvSheet(bytes, fileName) {
-  const text = decodeText(bytes)?.normalize('NFC').replace(/\r\n?/g, '\n');
-  if (text === undefined) {
+  let decodedText;
+  try {
+    decodedText = legacyHookDecode(bytes, chardet.detect(bytes));
+  } catch {
     return { problem: `The text in “${fileName}” can’t be read. Save it as .xlsx or “CSV UTF-8”.` };
   }
+  const text = decodedText.normalize('NFC').replace(/\r\n?/g, '\n');
   if (text.includes('\0') || /^\s*(%PDF|<[!?a-z])/i.test(text)) {
     return { problem: `“${fileName}” isn’t a CSV or .xlsx file. Save it as one and try again.` };
   }
