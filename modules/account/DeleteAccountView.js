@@ -23,7 +23,7 @@ function listConsequences({ company, isCompanyOwner }) {
       icon: 'people-outline',
       title: isCompanyOwner ? 'Teammates keep their work' : 'Your team keeps its work',
       subtitle: isCompanyOwner
-        ? `${company.name} is closed. Anyone on your team returns to their own company with everything they made.`
+        ? `${company.name} closes on Miterline. Anyone on your team returns to their own company with everything they made.`
         : `What you made for ${company.name} passes to its owner.`,
     },
     {

@@ -31,7 +31,7 @@ export function createEditQueue() {
   function addEntry(entry) {
     writeCountByEntryId.set(entry.id, entry.writes.length);
     for (const { path, fields, isNew, dependsOn } of entry.writes) {
-      const write = { ...stampFields(fields, entry.id), entryId: entry.id, isNew, dependsOn };
+      const write = { ...stampFields(fields, entry.id), entryId: entry.id, path, isNew, dependsOn };
       writesByPath.set(path, [...getWrites(path), write]);
       // The new edit may correct the value that was refused.
       refusalsByPath.delete(path);

@@ -8,19 +8,13 @@ import { listMails, waitForMail } from '../support/inbox.js';
 import { getButton, getField, getHeading, openTab, pressButton } from '../support/locators.js';
 import { pickFiles } from '../support/pickFiles.js';
 import { createRedPng } from '../support/printSamples.js';
-import { signIn } from '../support/signIn.js';
+import { signIn, submitSignIn } from '../support/signIn.js';
 import { STACK } from '../support/stack.js';
 
 const readCompany = (user) => readDocument(`companies/${user.companyId}`);
 
 async function waitForLink({ email }, subjectPattern) {
   return (await waitForMail(email, subjectPattern)).links[0];
-}
-
-async function submitSignIn(page, { email, password }) {
-  await getField(page, 'E-mail').fill(email);
-  await getField(page, 'Password').fill(password);
-  await pressButton(page, 'Sign in');
 }
 
 async function requestSignInLink(page, user, path = '/') {

@@ -8,10 +8,12 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { buildStoredDocument } from './support/fixtures.js';
 import {
   createSiblingAs,
+  deleteAsServer,
   filterAllowed,
   getAs,
   listAs,
   postMessageAs,
+  setAs,
   updateAs,
   updateAsServer,
 } from './support/rulesHarness.js';
@@ -136,4 +138,9 @@ test('a signed-out caller cannot get a missing document', async () => {
 
 test('an assignee can get a missing message, as sync does before posting it', async () => {
   await assertSucceeds(getAs('bidder', 'proposals/draft/messages/missing'));
+});
+
+test('a user whose account was deleted cannot create state', async () => {
+  await deleteAsServer('users/owner');
+  await assertFails(setAs('owner', 'users/owner/state/push-device', { value: null }));
 });

@@ -1,7 +1,8 @@
-// Signs a browser in without the sign-in screen, by storing the session as Firebase Auth would.
+// Signs a browser in, by storing the session as Firebase Auth would or through the sign-in screen.
 
 import { requestJson } from '../../dev/requestJson.js';
 import { FIREBASE_CONFIG } from '../../dev/stackConfig.js';
+import { getField, pressButton } from './locators.js';
 import { STACK } from './stack.js';
 
 const { apiKey } = FIREBASE_CONFIG;
@@ -43,19 +44,31 @@ function storeSessionRecord(record) {
   });
 }
 
-/** Signs `user` in for the life of the browser `context`. */
-export async function storeSession(context, user) {
-  // Storage can be written only from a document of the app's origin. A separate page keeps that
-  // document out of the history of the context's other pages.
+/**
+ * Runs `pageFunction` in a document of the app's origin, from which alone its storage can be
+ * written. A separate page keeps that document out of the history of the context's other pages.
+ */
+export async function evaluateInOrigin(context, pageFunction, argument) {
   const blankPage = await context.newPage();
   await blankPage.route(BLANK_PAGE_URL, (route) => route.fulfill({ contentType: 'text/html' }));
   await blankPage.goto(BLANK_PAGE_URL);
-  await blankPage.evaluate(storeSessionRecord, await createSessionRecord(user));
+  await blankPage.evaluate(pageFunction, argument);
   await blankPage.close();
+}
+
+/** Signs `user` in for the life of the browser `context`. */
+export async function storeSession(context, user) {
+  await evaluateInOrigin(context, storeSessionRecord, await createSessionRecord(user));
 }
 
 /** Opens the app at `path` as `user`. The session lasts for the page's browser context. */
 export async function signIn(page, user, path = '/pipeline') {
   await storeSession(page.context(), user);
   await page.goto(path);
+}
+
+export async function submitSignIn(page, { email, password }) {
+  await getField(page, 'E-mail').fill(email);
+  await getField(page, 'Password').fill(password);
+  await pressButton(page, 'Sign in');
 }

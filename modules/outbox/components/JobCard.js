@@ -2,7 +2,7 @@
 
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, Row } from '@components/common';
+import { Button } from '@components/common';
 import { ROUTES } from '@constants/routes';
 import { getOpportunityPath, getProposalPath } from '@modules/proposal';
 import { JobStatus } from '@modules/team';
@@ -21,7 +21,7 @@ const APPEARANCES_BY_TYPE = {
     routeName: ROUTES.PREVIEW,
     cancelLabel: 'Cancel send',
   },
-  assign: { icon: 'person-add-outline', routeName: ROUTES.BIDS, cancelLabel: 'Cancel invite' },
+  assign: { icon: 'person-add-outline', routeName: ROUTES.BIDS, cancelLabel: 'Cancel invitation' },
   offer: { icon: 'hand-right-outline', cancelLabel: 'Cancel offer' },
   recordAnswer: { icon: 'create-outline' },
   acceptAssignment: { icon: 'checkmark-circle-outline', routeName: ROUTES.ASSIGNED_PROPOSAL },
@@ -73,17 +73,7 @@ export default function JobCard({ job, isBlocked }) {
       detail={isBlocked ? BLOCKED_DETAIL : detail}
       progress={job.progress}
       route={route}
-    >
-      {isWaiting && cancelLabel && (
-        <Row justify="flex-end">
-          <Button
-            variant="secondary"
-            isCompact
-            label={cancelLabel}
-            onPress={() => discardJob(job.id)}
-          />
-        </Row>
-      )}
-    </WaitingCard>
+      action={isWaiting && cancelLabel && { label: cancelLabel, onPress: () => discardJob(job.id) }}
+    />
   );
 }
