@@ -26,7 +26,10 @@ export async function recordTraffic(page) {
 
   session.on('Network.responseReceived', ({ requestId, type }) => {
     if (!DATA_RESOURCE_TYPES.includes(type)) return;
-    bodiesByRequestId.set(requestId, [readBufferedBody(requestId)]);
+    const chunks = [readBufferedBody(requestId)];
+    // The read fails if the page closes first. That is an error only for a later readTraffic().
+    Promise.allSettled(chunks);
+    bodiesByRequestId.set(requestId, chunks);
   });
   session.on('Network.dataReceived', ({ requestId, data }) => {
     if (data) bodiesByRequestId.get(requestId).push(Buffer.from(data, 'base64'));

@@ -1,6 +1,6 @@
 // The whole editable scope as one virtualized list of memoized rows.
 
-import { memo, useCallback, useDeferredValue, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 
 import { Button, EmptyState, VirtualList } from '@components/common';
 
