@@ -10,6 +10,12 @@ import Row from './Row';
 import Text from './Text';
 import Touchable from './Touchable';
 
+// `isExpanded` is undefined for a row that opens something else instead of expanding.
+function getChevronIcon(isExpanded) {
+  if (isExpanded === undefined) return 'chevron-forward';
+  return isExpanded ? 'chevron-up' : 'chevron-down';
+}
+
 export default function ListRow({
   title,
   subtitle,
@@ -21,6 +27,7 @@ export default function ListRow({
   onPress,
   hasChevron = Boolean(onPress) && !actions,
   isSelected,
+  isExpanded,
   numberOfLines = 2,
   style,
   children,
@@ -32,6 +39,7 @@ export default function ListRow({
     <View style={[styles.row, isSelected && styles.selected, style]}>
       <Content
         onPress={onPress && (() => onPress())}
+        aria-expanded={isExpanded}
         aria-current={isSelected || undefined}
         style={[styles.content, actions && styles.contentBesideActions]}
         {...contentProps}
@@ -51,7 +59,7 @@ export default function ListRow({
           {hasLargeText && Boolean(trailing) && <Row wrap>{trailing}</Row>}
         </View>
         {!hasLargeText && trailing}
-        {hasChevron && <Icon name="chevron-forward" size={16} color="muted" />}
+        {hasChevron && <Icon name={getChevronIcon(isExpanded)} size={16} color="muted" />}
       </Content>
       {actions && <View style={styles.actions}>{actions}</View>}
     </View>

@@ -32,7 +32,7 @@ export default function ProgressCard({
             {title}
           </Text>
           {Boolean(detail) && (
-            <Text variant="caption" color="onDarkMuted">
+            <Text variant="caption" color="onDarkMuted" numberOfLines={4}>
               {detail}
             </Text>
           )}

@@ -15,19 +15,20 @@ export function useDraftSend({ proposalId, document, contentHash }) {
   const navigation = useNavigation();
   const { remainingSendCount } = usePlan();
   const problems = useMemo(() => findSendProblems(document), [document]);
+  const scopeProblem = problems.find(({ field }) => field === 'scope');
   // Stays set from the tap until the sent version arrives, so that a second tap queues nothing.
   const isSendingRef = useRef(false);
 
   function openProblems() {
-    if (problems.some(({ field }) => field === 'scope'))
-      navigation.popTo(ROUTES.SCOPE_BUILDER, { proposalId });
+    if (scopeProblem) navigation.popTo(ROUTES.SCOPE_BUILDER, { proposalId });
     else navigation.popTo(ROUTES.PRICING, { proposalId, showProblems: true });
   }
 
   /** Runs `action` if the document can be sent, and otherwise leads to its problems. */
   function runIfSendable(action) {
     if (problems.length === 0) return action();
-    showError(`Not sent. ${problems[0].message}`);
+    // Pricing names its own problems, and a toast there would cover their fields.
+    if (scopeProblem) showError(`Not sent. ${scopeProblem.message}`);
     return openProblems();
   }
 

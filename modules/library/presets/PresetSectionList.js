@@ -2,7 +2,7 @@
 
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Divider, Icon, IconButton, ListRow, Text } from '@components/common';
+import { Card, Divider, IconButton, ListRow, Text } from '@components/common';
 import { COLORS } from '@constants/theme';
 import { formatCount } from '@lib/counts';
 import { composeLineText } from '@lib/scope/lineText';
@@ -46,14 +46,8 @@ export default function PresetSectionList({
           <View key={tradeModuleId}>
             <ListRow
               title={name}
-              trailing={
-                <>
-                  <Text variant="caption">{formatCount(lines.length, 'line')}</Text>
-                  <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} />
-                </>
-              }
-              hasChevron={false}
-              aria-expanded={isExpanded}
+              trailing={<Text variant="caption">{formatCount(lines.length, 'line')}</Text>}
+              isExpanded={isExpanded}
               onPress={() => onExpand(isExpanded ? null : tradeModuleId)}
               style={isExpanded && styles.expanded}
             />

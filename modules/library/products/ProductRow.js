@@ -17,7 +17,7 @@ function ProductRow({ item, isSelected, onSelect }) {
       title={item.name}
       subtitle={[item.sku, describeSharing(item)].filter(Boolean).join(' · ')}
       trailing={
-        <Text color="secondary" align="right" isTabular numberOfLines={2} style={styles.price}>
+        <Text color="secondary" isTabular numberOfLines={2} style={styles.price}>
           {formatUnitPrice(item)}
         </Text>
       }
@@ -31,5 +31,5 @@ function ProductRow({ item, isSelected, onSelect }) {
 export default memo(ProductRow);
 
 const styles = StyleSheet.create({
-  price: { maxWidth: 200 },
+  price: { maxWidth: '70%' },
 });

@@ -3,7 +3,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Icon, ListRow, Text } from '@components/common';
+import { Card, ListRow, Text } from '@components/common';
 import { SPACING } from '@constants/theme';
 import { MAX_MARKUP_PCT, MAX_TAX_RATE_PCT } from '@lib/limits';
 import { formatMoney, formatPercent } from '@lib/money';
@@ -13,18 +13,11 @@ import { usePricingActions } from '../PricingContext';
 import PercentField from './PercentField';
 
 function CollapsibleRow({ value, isOpen, onOpenChange, children, ...rowProps }) {
-  const trailing = (
-    <>
-      {Boolean(value) && <Text isTabular>{value}</Text>}
-      <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} color="muted" />
-    </>
-  );
   return (
     <>
       <ListRow
-        aria-expanded={isOpen}
-        hasChevron={false}
-        trailing={trailing}
+        isExpanded={isOpen}
+        trailing={Boolean(value) && <Text isTabular>{value}</Text>}
         onPress={() => onOpenChange(!isOpen)}
         {...rowProps}
       />
