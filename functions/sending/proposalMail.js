@@ -18,9 +18,11 @@ export function buildProposalMail({ version, mail, sender, pdfBytes }) {
   const document = JSON.parse(version.documentJson);
   const { title, company, client, pricing } = document;
   const kind = getDocumentKind(document);
+  // A pending version already names the recipient of its first mail, which is this one.
+  const isRepeatedMail = version.status !== 'pending' && wasMailed(version);
   const subjectNotes = [
     document.version > 1 && `version ${document.version}`,
-    wasMailed(version) && 'resent',
+    isRepeatedMail && 'resent',
   ];
   const subjectSuffix = subjectNotes.filter(Boolean).join(', ');
 

@@ -85,6 +85,11 @@ test('a repeated request mails once and counts once', async () => {
   assert.equal(await readSendCount(user), 1);
 });
 
+test('the first mail of a version is not labelled as resent', async () => {
+  const { recipient } = await arrangeCompletedSend();
+  assert.doesNotMatch(smtp.listMails(recipient)[0].subject, /resent/);
+});
+
 test('a resend at the free limit is mailed, labelled and not counted', async () => {
   const { user, request, recipient } = await arrangeCompletedSend({
     userOptions: { sendCount: 2 },
