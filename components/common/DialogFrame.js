@@ -9,6 +9,7 @@ import { useIsWide } from '@hooks/useIsWide';
 import { useFocusRestore } from './focusHooks';
 import { KeyboardAvoidingView } from './keyboardViews';
 import ModalWindow from './ModalWindow';
+import { detectRepeatedTap } from './repeatedTaps';
 import SlideInView from './SlideInView';
 import ToastHost from './ToastHost';
 
@@ -40,7 +41,7 @@ export default function DialogFrame({ label, isTall, onRequestClose, children })
           <Pressable
             accessible={false}
             tabIndex={-1}
-            onPress={onRequestClose}
+            onPress={(event) => !detectRepeatedTap(event) && onRequestClose()}
             style={StyleSheet.absoluteFill}
           />
         </View>

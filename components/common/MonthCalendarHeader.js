@@ -14,11 +14,21 @@ export default function MonthCalendarHeader({ month, addMonth }) {
   return (
     <View>
       <View style={styles.row}>
-        <IconButton icon="chevron-back" label="Previous month" onPress={() => addMonth(-1)} />
+        <IconButton
+          icon="chevron-back"
+          label="Previous month"
+          isRepeatable
+          onPress={() => addMonth(-1)}
+        />
         <Text aria-live="polite" variant="strong" align="center" style={styles.cell}>
           {format(new Date(month.getFullYear(), month.getMonth()), 'MMMM yyyy')}
         </Text>
-        <IconButton icon="chevron-forward" label="Next month" onPress={() => addMonth(1)} />
+        <IconButton
+          icon="chevron-forward"
+          label="Next month"
+          isRepeatable
+          onPress={() => addMonth(1)}
+        />
       </View>
       <View aria-hidden style={styles.row}>
         {WEEKDAY_NAMES.map((name) => (

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '@constants/theme';
 
+import { detectRepeatedTap } from './repeatedTaps';
 import Text from './Text';
 import Toggle from './Toggle';
 
@@ -14,7 +15,7 @@ export default function SwitchRow({ label, hint, value, onChange, disabled, styl
         accessible={false}
         tabIndex={-1}
         disabled={disabled}
-        onPress={() => onChange(!value)}
+        onPress={(event) => !detectRepeatedTap(event) && onChange(!value)}
         style={styles.texts}
       >
         <Text variant="strong">{label}</Text>

@@ -4,16 +4,27 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { COLORS } from '@constants/theme';
 
+import { detectRepeatedTap } from './repeatedTaps';
+
 // The activation keys that Pressable does not handle in a browser.
 const UNHANDLED_KEYS_BY_ROLE = { checkbox: ' ', radio: ' ', switch: ' ', tab: ' ', link: 'Enter' };
 
+/**
+ * The second tap of a double tap is ignored, since it lands on whatever the first one opened.
+ * `isRepeatable` accepts it, for a control that users press in quick succession.
+ */
 export default function Touchable({
   role = 'button',
   disabled,
+  isRepeatable,
   onPress,
   style,
   ...pressableProps
 }) {
+  function handlePress(event) {
+    if (!detectRepeatedTap(event) || isRepeatable) onPress?.(event);
+  }
+
   function pressOnKey(event) {
     if (event.key !== UNHANDLED_KEYS_BY_ROLE[role] || disabled) return;
     event.preventDefault();
@@ -24,7 +35,7 @@ export default function Touchable({
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={onPress}
+      onPress={handlePress}
       onKeyDown={pressOnKey}
       style={({ pressed }) => [
         styles.focusRing,

@@ -142,3 +142,14 @@ test('scope: room measurements fill in measured lines and leave a typed quantity
     .poll(() => readStoredValues(proposal.id, 'lines', 'text'))
     .toEqual(['Baseboard, 20 LF', 'Floor tile, 110 SF', 'Paint walls, 316 SF']);
 });
+
+test('scope: a double tap on a search result adds its line once', async ({ page }) => {
+  await openBuilder(page, { sections: [] });
+  await pressButton(page, 'Add line');
+  await page.getByRole('searchbox').fill('backsplash');
+
+  await page.getByRole('checkbox').getByText(BACKSPLASH, { exact: true }).dblclick();
+  await pressButton(page, 'Done');
+
+  await expect(getScope(page).getByRole('button', { name: BACKSPLASH })).toHaveCount(1);
+});

@@ -58,6 +58,9 @@ jest.mock('@components/common/modalQueue', () => ({
   useModalQueue: () => ({ canPresent: true }),
 }));
 
+// Simulated presses have no real coordinates. repeatedTaps.test.js covers double taps.
+jest.mock('@components/common/repeatedTaps', () => ({ detectRepeatedTap: () => false }));
+
 // This library takes a global Buffer to mean that TextDecoder is Node's. A phone has no Buffer.
 jest.mock('@exodus/bytes/encoding-lite.js', () => {
   const { Buffer: nodeBuffer } = globalThis;

@@ -50,6 +50,7 @@ export default function ButtonGallery({
             <IconButton
               icon="chevron-back"
               label="Previous photo"
+              isRepeatable
               isFilled
               onPress={() => onIndexChange(index - 1)}
               style={styles.previous}
@@ -57,6 +58,7 @@ export default function ButtonGallery({
             <IconButton
               icon="chevron-forward"
               label="Next photo"
+              isRepeatable
               isFilled
               onPress={() => onIndexChange(index + 1)}
               style={styles.next}
