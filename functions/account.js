@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import * as v from 'valibot';
 
+import { resolveTimeZone } from '../lib/dates.js';
 import { DEFAULT_BRAND_COLOR } from '../lib/document/brandColor.js';
 import { PROFILE_SCHEMA } from '../lib/schemas/account.js';
 import {
@@ -12,19 +13,7 @@ import {
   writeStampedDocument,
 } from './shared/documents.js';
 
-const FALLBACK_TIME_ZONE = 'UTC';
-
 export const NEW_ACCOUNT_SCHEMA = v.object({ ...PROFILE_SCHEMA.entries, timeZone: v.string() });
-
-// A device can report a zone that this runtime lacks, which must not prevent signing up.
-function resolveTimeZone(timeZone) {
-  try {
-    return new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone;
-  } catch (error) {
-    if (error instanceof RangeError) return FALLBACK_TIME_ZONE;
-    throw error;
-  }
-}
 
 function buildCompany({ ownerId, name, email, timeZone }) {
   return {

@@ -5,6 +5,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
+const FALLBACK_TIME_ZONE = 'UTC';
+
 export function toCalendarDate(instant) {
   return format(instant, 'yyyy-MM-dd');
 }
@@ -37,17 +39,32 @@ export function formatInstant(instant) {
   return format(instant, 'MMM d, yyyy, h:mm a');
 }
 
+/** Returns the IANA `timeZone`, or UTC if this runtime's time zone database lacks it. */
+export function resolveTimeZone(timeZone) {
+  try {
+    return new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone;
+  } catch (error) {
+    if (error instanceof RangeError) return FALLBACK_TIME_ZONE;
+    throw error;
+  }
+}
+
+function formatInZone(instant, timeZone, options) {
+  const zonedOptions = { ...options, timeZone: resolveTimeZone(timeZone) };
+  return new Intl.DateTimeFormat('en-US', zonedOptions).format(instant);
+}
+
 /** Returns the calendar date of `instant` in the IANA `timeZone`. */
 export function toCalendarDateInZone(instant, timeZone) {
-  const options = { year: 'numeric', month: '2-digit', day: '2-digit', timeZone };
-  const [month, day, year] = new Intl.DateTimeFormat('en-US', options).format(instant).split('/');
+  const options = { year: 'numeric', month: '2-digit', day: '2-digit' };
+  const [month, day, year] = formatInZone(instant, timeZone, options).split('/');
   return `${year}-${month}-${day}`;
 }
 
 /** Formats an instant as "March 14, 2027 at 3:05 PM PDT". */
 export function formatInstantInZone(instant, timeZone) {
-  const options = { hour: 'numeric', minute: '2-digit', timeZoneName: 'short', timeZone };
-  const time = new Intl.DateTimeFormat('en-US', options).format(instant);
+  const options = { hour: 'numeric', minute: '2-digit', timeZoneName: 'short' };
+  const time = formatInZone(instant, timeZone, options);
   return `${formatLongDate(toCalendarDateInZone(instant, timeZone))} at ${time}`;
 }
 
