@@ -6,6 +6,23 @@ import { MAX_QUANTITY } from '../limits.js';
 import { normalizeNumericText, parseMixedNumber } from './mixedNumber.js';
 
 const DECIMAL_PLACES = 4;
+const UNIT_SPELLINGS = new Map([
+  ['EA', ['each', 'pc', 'pcs']],
+  ['LF', ["'", 'ft', 'feet', 'linft', 'linearft', 'linearfeet']],
+  ['SF', ['sqft', 'squarefeet']],
+  ['SY', ['sqyd', 'squareyards']],
+  ['SQ', ['square', 'squares']],
+  ['HR', ['hrs', 'hour', 'hours']],
+  ['DAY', ['days']],
+]);
+
+/** Returns `text` without a trailing spelling of `unit`: "30 lin. ft." in LF gives "30". */
+export function removeUnitSuffix(text, unit) {
+  if (!unit) return text;
+  const [, numberText, suffix] = /^(.*\d)(\D+)$/.exec(normalizeNumericText(text)) ?? [];
+  const spellings = [unit.toLowerCase(), ...(UNIT_SPELLINGS.get(unit) ?? [])];
+  return spellings.includes(suffix?.replace(/[ .]/g, '')) ? numberText : text;
+}
 
 /** Parses "1,200", "12,5" or "1 1/2". Returns null if `text` is blank, invalid or too large. */
 export function parseQuantity(text) {

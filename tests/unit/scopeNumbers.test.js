@@ -6,7 +6,12 @@ import { describe, test } from 'node:test';
 import fc from 'fast-check';
 
 import { formatLength, parseLength } from '../../lib/scope/length.js';
-import { describeQuantityError, formatQuantity, parseQuantity } from '../../lib/scope/quantity.js';
+import {
+  describeQuantityError,
+  formatQuantity,
+  parseQuantity,
+  removeUnitSuffix,
+} from '../../lib/scope/quantity.js';
 import { PROPERTY_OPTIONS } from './support/scopeFixtures.js';
 
 const LENGTH_CASES = [
@@ -89,3 +94,18 @@ test('every formatted quantity parses back to itself', () => {
 test('the message for an oversized quantity names the limit', () => {
   assert.equal(describeQuantityError('100000000'), 'A quantity can be at most 9,999,999.');
 });
+
+for (const [text, unit, expected] of [
+  ['30 LF', 'LF', '30'],
+  ['30’', 'LF', '30'],
+  ['12 1/2 lin. ft.', 'LF', '12.5'],
+  ['1,200 sq ft', 'SF', '1200'],
+  ['2ea', 'EA', '2'],
+  ['30 SF', 'LF', null],
+  ['30"', 'LF', null],
+  ['30 LF', null, null],
+]) {
+  test(`the quantity ${text} on a line with unit ${unit} parses as ${expected}`, () => {
+    assert.equal(parseQuantity(removeUnitSuffix(text, unit)), expected);
+  });
+}

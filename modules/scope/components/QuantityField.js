@@ -1,7 +1,12 @@
 // A line's quantity. Typing fixes it; clearing it returns a measured line to its room.
 
 import { ParsedField } from '@components/common';
-import { describeQuantityError, formatQuantity, parseQuantity } from '@lib/scope/quantity';
+import {
+  describeQuantityError,
+  formatQuantity,
+  parseQuantity,
+  removeUnitSuffix,
+} from '@lib/scope/quantity';
 
 import { useBuilder } from '../BuilderContext';
 
@@ -14,9 +19,9 @@ export default function QuantityField({ line, ...fieldProps }) {
       value={isMeasured ? null : line.quantity}
       placeholder={isMeasured ? formatQuantity(line.quantity) : 'Qty'}
       onChange={(quantity) => commands.setLineQuantity(line.id, quantity)}
-      parse={parseQuantity}
+      parse={(text) => parseQuantity(removeUnitSuffix(text, line.unit))}
       format={formatQuantity}
-      invalidMessage={describeQuantityError}
+      invalidMessage={(text) => describeQuantityError(removeUnitSuffix(text, line.unit))}
       {...fieldProps}
     />
   );
