@@ -16,9 +16,9 @@ import { applyEdit } from '../../lib/scope/derivedChanges.js';
 import {
   buildInitialScope,
   buildProposalNumber,
-  buildProposalTitle,
   listContentDocuments,
 } from '../../lib/scope/newProposal.js';
+import { buildProposalTitle } from '../../lib/scope/proposalTitle.js';
 import { findById } from '../../lib/scope/workingCopy.js';
 import { buildStageChange } from '../../lib/stages.js';
 import { writeDocuments } from './arrangers.js';

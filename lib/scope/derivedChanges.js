@@ -1,4 +1,4 @@
-// Completes an edit with all that follows from it: quantities, line text, clauses and prices.
+// Completes an edit with what follows from it: quantities, line text, clauses, prices and title.
 
 import { indexById } from '../collections.js';
 import { formatCount } from '../counts.js';
@@ -6,6 +6,7 @@ import { MAX_PROPOSAL_LINE_COUNT } from '../limits.js';
 import { AWARD_ID_PREFIX, deriveFollowingPrices } from '../pricing/worksheet.js';
 import { applyChanges, invertChanges, isScopeChange, resolveMissingTargets } from './changes.js';
 import { reconcileClauses } from './clauses.js';
+import { deriveTitle } from './proposalTitle.js';
 import { computeMeasuredQuantity } from './room.js';
 import { buildOutline, collectIds } from './workingCopy.js';
 
@@ -64,6 +65,7 @@ export function applyEdit(workingCopy, requestedChanges, rules) {
     appendChanges(reconcileClauses(next, rules));
   }
   if (primaryChanges.some(affectsFollowingPrices)) appendChanges(deriveFollowingPrices(next));
+  appendChanges(deriveTitle(workingCopy, next));
 
   // Undo derives everything again, except a deleted clause's stored text and `removed` flag.
   const clauseDeletions = changes.filter(

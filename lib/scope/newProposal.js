@@ -1,14 +1,12 @@
 // The contents, title and number of a new proposal.
 
-import { MAX_NAME_LENGTH } from '../limits.js';
 import { PROJECT_TYPE_LABELS } from '../projectTypes.js';
 import { applyEdit } from './derivedChanges.js';
 import { addGroup } from './edits.js';
 import { addPreset } from './presets.js';
+import { GENERAL_GROUP } from './proposalTitle.js';
 import { CONTENT_COLLECTIONS, EMPTY_WORKING_COPY, getContentFields } from './workingCopy.js';
 
-const GENERAL_GROUP = { name: 'Scope of work', projectType: 'other' };
-const MAX_TITLE_GROUP_COUNT = 3;
 const NUMBER_SUFFIX_LENGTH = 4;
 
 function listBlankGroups(projectTypes, presets) {
@@ -46,14 +44,6 @@ export function listContentDocuments(proposalPath, workingCopy) {
       fields: getContentFields(document),
     })),
   );
-}
-
-/** Returns a title such as "Kitchen and Bathroom project". */
-export function buildProposalTitle(groups) {
-  const names = groups.map(({ name }) => name).filter((name) => name !== GENERAL_GROUP.name);
-  if (names.length === 0 || names.length > MAX_TITLE_GROUP_COUNT) return 'Remodeling project';
-  const subject = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
-  return `${subject} project`.slice(0, MAX_NAME_LENGTH);
 }
 
 /** Returns a number such as "270108-3F9A". It needs no counter, so it can be made offline. */

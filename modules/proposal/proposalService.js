@@ -9,9 +9,9 @@ import { describeLimitError } from '@lib/scope/derivedChanges';
 import {
   buildInitialScope,
   buildProposalNumber,
-  buildProposalTitle,
   listContentDocuments,
 } from '@lib/scope/newProposal';
+import { buildProposalTitle } from '@lib/scope/proposalTitle';
 import { assembleScope, CONTENT_COLLECTIONS, EMPTY_WORKING_COPY } from '@lib/scope/workingCopy';
 import { buildStageChange } from '@lib/stages';
 import { getAccount, getUserState } from '@modules/account';

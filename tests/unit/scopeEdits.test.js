@@ -195,3 +195,30 @@ test('a typed quantity does not carry over to an option with another unit', () =
   const changes = setLineOption(scope, scope.lines[0], choice);
   assert.deepEqual(listLineTexts(editScope(scope, changes)), ['Trim – kit']);
 });
+
+function createTitledScope(title) {
+  return { ...createScope(), proposal: { id: 'proposal', title } };
+}
+
+test('a default title follows the names of the groups', () => {
+  const scope = createTitledScope('Kitchen project');
+  const { proposal } = updateDocument(scope, 'groups', scope.groups[0].id, { name: 'Pantry' });
+  assert.equal(proposal.title, 'Pantry project');
+});
+
+test('a typed title stays when the groups change', () => {
+  const scope = createTitledScope('Oak Street');
+  const { proposal } = editScope(scope, deleteSubtree(scope, scope.groups[0].id));
+  assert.equal(proposal.title, 'Oak Street');
+});
+
+test('undoing the deletion of a group restores the default title', () => {
+  const scope = createTitledScope('Kitchen project');
+  const { workingCopy, undoChanges } = applyEdit(
+    scope,
+    deleteSubtree(scope, scope.groups[0].id),
+    [],
+  );
+  assert.equal(workingCopy.proposal.title, 'Remodeling project');
+  assert.equal(editScope(workingCopy, undoChanges).proposal.title, 'Kitchen project');
+});
