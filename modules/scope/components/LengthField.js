@@ -27,6 +27,7 @@ export default function LengthField(fieldProps) {
       format={formatLength}
       invalidMessage={describeLengthError}
       style={styles.field}
+      inputStyle={styles.input}
       {...fieldProps}
     />
   );
@@ -34,4 +35,6 @@ export default function LengthField(fieldProps) {
 
 const styles = StyleSheet.create({
   field: { flex: 1 },
+  // Tabular digits would clip a length with a fraction in the narrow fields of an opening.
+  input: { fontVariant: ['proportional-nums'] },
 });

@@ -21,7 +21,7 @@ export default function OpeningFields({ opening, onChange, onRemove }) {
   });
 
   return (
-    <Row role="group" aria-label={label} align="flex-start">
+    <Row role="group" aria-label={label} align="flex-start" gap="xs">
       <ParsedField
         label={`${label}s`}
         inputMode="numeric"
@@ -43,6 +43,6 @@ export default function OpeningFields({ opening, onChange, onRemove }) {
 }
 
 const styles = StyleSheet.create({
-  count: { width: 72 },
+  count: { width: 60 },
   remove: { marginTop: SPACING.xl },
 });

@@ -1,6 +1,7 @@
 // A group's room measurements. Each valid keystroke is saved, and measured lines follow it.
 
 import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button, Dialog, ParsedField, Row, Text } from '@components/common';
 import { parsePercent } from '@lib/money';
@@ -82,7 +83,18 @@ export default function RoomDialog({ workingCopy, groupId }) {
           onNext={() => heightRef.current.focus()}
           {...bindField('widthFt')}
         />
+      </Row>
+      <Row align="flex-start">
         <LengthField label="Height" ref={heightRef} {...bindField('heightFt')} />
+        <ParsedField
+          label="Waste"
+          suffix="%"
+          hint="For tile, plank and trim."
+          parse={parseWastePct}
+          invalidMessage="Enter a percentage from 0 to 100."
+          style={styles.waste}
+          {...bindField('wastePct')}
+        />
       </Row>
       <RoomTotals room={room} />
 
@@ -106,15 +118,10 @@ export default function RoomDialog({ workingCopy, groupId }) {
           />
         ))}
       </Row>
-
-      <ParsedField
-        label="Waste"
-        suffix="%"
-        hint="Added to cut materials, such as tile, plank and trim."
-        parse={parseWastePct}
-        invalidMessage="Enter a percentage from 0 to 100."
-        {...bindField('wastePct')}
-      />
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  waste: { flex: 1 },
+});
