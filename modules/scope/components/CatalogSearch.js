@@ -18,7 +18,19 @@ import { useBuilder } from '../BuilderContext';
 import CatalogRow from './CatalogRow';
 import SearchableList from './SearchableList';
 
+const BEST_MATCH_COUNT = 5;
+const CUSTOM_LINE_ITEM = Symbol('custom line');
+
 const getRowKey = (catalogRow) => getCatalogKey(getCatalogIds(catalogRow));
+
+// The custom line follows the best matches, since nobody scrolls to the end of 50 results.
+function buildMatchSections(matches) {
+  return [
+    { title: 'Best matches', data: matches.slice(0, BEST_MATCH_COUNT) },
+    { title: null, data: [CUSTOM_LINE_ITEM] },
+    { title: 'More matches', data: matches.slice(BEST_MATCH_COUNT) },
+  ];
+}
 
 function buildSuggestionSections({ group, ...options }) {
   const presets = getPresets().filter(({ projectType }) => projectType === group.projectType);
@@ -65,7 +77,17 @@ export default function CatalogSearch({
     else setLineIdsByKey({ ...lineIdsByKey, [key]: onAdd(catalogRow) });
   });
 
+  const customLineRow = (
+    <ListRow
+      icon="create-outline"
+      title={`Write “${searchText}” as a custom line`}
+      subtitle={matches.length === 0 ? 'Nothing in the catalog matches.' : null}
+      onPress={() => onCustom(searchText)}
+    />
+  );
+
   function renderRow({ item: catalogRow }) {
+    if (catalogRow === CUSTOM_LINE_ITEM) return customLineRow;
     const key = getRowKey(catalogRow);
     return (
       <CatalogRow
@@ -77,18 +99,6 @@ export default function CatalogSearch({
     );
   }
 
-  const customLineRow = (
-    <>
-      <Divider />
-      <ListRow
-        icon="create-outline"
-        title={`Write “${searchText}” as a custom line`}
-        subtitle={matches.length === 0 ? 'Nothing in the catalog matches.' : null}
-        onPress={() => onCustom(searchText)}
-      />
-    </>
-  );
-
   return (
     <SearchableList
       searchProps={{
@@ -98,9 +108,8 @@ export default function CatalogSearch({
         autoFocus: true,
         selectTextOnFocus: true,
       }}
-      sections={searchText ? [{ title: 'Best matches', data: matches }] : suggestionSections}
+      sections={searchText ? buildMatchSections(matches) : suggestionSections}
       renderItem={renderRow}
-      ListFooterComponent={searchText ? customLineRow : null}
     />
   );
 }

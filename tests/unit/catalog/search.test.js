@@ -11,6 +11,7 @@ const FIRST_ITEM_CASES = [
   ['a prefix that is a stop word', 'to', 'plumbing/toilet'],
   ['a spaced dimension', '2 x 4 partition', 'framing/interior-wall-framing'],
   ['slang', 'can lights', 'electrical/recessed-lights'],
+  ['a fixture that a rough-in also names', 'freestanding tub', 'plumbing/bathtub'],
   ['a plural', 'vanities', 'cabinets/vanity'],
   ['an inflection', 'painted ceilings', 'painting/paint-ceilings'],
   ['a missing letter', 'dishwaser', 'appliances/dishwasher'],
