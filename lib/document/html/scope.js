@@ -5,6 +5,9 @@ import { formatPrice } from '../../pricing/totals.js';
 import { listLineMarks } from '../labels.js';
 import { renderHeadedBlocks, renderHeading, renderParagraphs } from './blocks.js';
 
+// A longer list may span pages, since moving it whole could leave much of a page blank.
+const MAX_UNBROKEN_CLAUSE_COUNT = 5;
+
 // A section with at most this many paragraphs moves to the next page whole.
 const MAX_UNBREAKABLE_PARAGRAPH_COUNT = 5;
 
@@ -68,7 +71,8 @@ export function renderScope({ groups, pricing }) {
 function renderClauseList({ title, texts, className }) {
   if (texts.length === 0) return null;
   const clauses = texts.map((text) => html`<div class="clause">${renderParagraphs(text)}</div>`);
-  return html`<section class="block ${className}">
+  const breakClassName = texts.length <= MAX_UNBROKEN_CLAUSE_COUNT ? 'unbreakable' : '';
+  return html`<section class="block ${className} ${breakClassName}">
     ${renderHeadedBlocks(renderHeading(title), clauses)}
   </section>`;
 }

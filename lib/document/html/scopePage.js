@@ -2,7 +2,7 @@
 
 import { formatLongDate } from '../../dates.js';
 import { html } from '../../html.js';
-import { formatProposalNumber, getDocumentKind, listScheduleFacts } from '../labels.js';
+import { getDocumentKind, listScheduleFacts } from '../labels.js';
 import { renderFact, renderTitle } from './blocks.js';
 import { renderLetterhead } from './letterhead.js';
 import {
@@ -16,8 +16,9 @@ import { renderClauses, renderScope } from './scope.js';
 
 export function renderFacts(document) {
   const { name, address, phone, email } = document.client;
+  const versionDetails = document.version > 1 ? [`Version ${document.version}`] : [];
   const facts = [
-    { label: 'Proposal no.', value: formatProposalNumber(document) },
+    { label: 'Proposal no.', value: document.number, details: versionDetails },
     { label: 'Date', value: formatLongDate(document.date) },
     ...listScheduleFacts(document),
   ];
