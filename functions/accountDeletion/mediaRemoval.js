@@ -23,8 +23,9 @@ const REFERENCE_QUERIES = [
 
 const getQueuePath = (userId) => `users/${userId}/mediaRemovals`;
 
-function listStorageKeys({ logo, file, attachment, bid, mediaKeys = [] }) {
-  const fileKeys = [logo, file, attachment, bid?.file].map((fileRef) => fileRef?.storageKey);
+function listStorageKeys({ logo, file, attachment, bid, retainedBids = {}, mediaKeys = [] }) {
+  const bidFiles = [bid, ...Object.values(retainedBids)].map((submission) => submission?.file);
+  const fileKeys = [logo, file, attachment, ...bidFiles].map((fileRef) => fileRef?.storageKey);
   return [...fileKeys, ...mediaKeys].filter(Boolean);
 }
 

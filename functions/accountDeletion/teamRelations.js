@@ -10,6 +10,10 @@ import { readByField, readInvites } from './queries.js';
 
 const getParentId = ({ path }) => path.split('/')[1];
 
+function hasSubmission({ bid, retainedBids = {} }) {
+  return [bid, ...Object.values(retainedBids)].some(Boolean);
+}
+
 /** The user's team work passes to the team's owner, as it does on leaving. */
 export async function leaveOtherTeams(user, ownCompanyId, context) {
   const where = [['email', '==', user.email]];
@@ -40,7 +44,7 @@ export async function closeOpenRequests(context) {
   }
   const where = [['assigneeId', '==', userId]];
   for (const assignment of await readCollection({ collectionGroup: 'assignments', where })) {
-    if (!assignment.bid) await revokeUserAssignment(getParentId(assignment), userId);
+    if (!hasSubmission(assignment)) await revokeUserAssignment(getParentId(assignment), userId);
   }
   await deleteInBatches(await readByField('invites', 'recipientId', userId));
 }

@@ -105,6 +105,17 @@ test('deleting removes the user’s logo, attachments and sent PDFs', async () =
   assert.deepEqual([pdf, photo, logo].filter(isStored), []);
 });
 
+test('deleting removes the file of a bid retained on the user’s proposal', async () => {
+  const { owner, assignee, proposal } = await arrangeAssignedJob({ purpose: 'consult' });
+  const file = await storeFile();
+  const assignmentPath = `proposals/${proposal.id}/assignments/${assignee.userId}`;
+  await writeDocuments({ [assignmentPath]: { retainedBids: { bid: { file } } } });
+
+  await deleteAccount(owner);
+
+  assert.equal(isStored(file), false);
+});
+
 test('a file that another user’s attachment also refers to is kept', async () => {
   const [user, otherUser] = await Promise.all([arrangeUser(), arrangeUser()]);
   const file = await storeFile();
