@@ -3,6 +3,8 @@
 // A collection's `answeredQueries` maps each query whose complete results the device holds to the
 // revision at which it was prefetched, or to null.
 
+import { dequal } from 'dequal';
+
 import { applyStampedWrite } from '../../lib/stamps.js';
 import { getRootPath, isWithinPath, splitDocumentPath } from './paths.js';
 import { compareInQueryOrder, matchesQuery, serializeQuery } from './queries.js';
@@ -79,11 +81,14 @@ export function createReplica({ cache, hasUnsyncedEdits, onChange }) {
   }
 
   function setDocument(path, document) {
-    if (document === getDocument(path)) return;
+    const known = getDocument(path);
+    if (document === known) return;
     const { collectionPath, id } = splitDocumentPath(path);
     const { documents } = collections.get(collectionPath);
     if (document) documents.set(id, document);
     else documents.delete(id);
+    // A listener repeats each acknowledged write, which must not store the whole row again.
+    if (dequal(document, known)) return;
     markUnsaved(collectionPath);
     onChange(path, document);
   }
