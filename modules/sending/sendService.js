@@ -21,7 +21,6 @@ import {
   updateDocument,
   useJobs,
 } from '@services/sync';
-import { playSuccessHaptic } from '@utils/haptics';
 
 import { describeOmissions, loadPdf } from './pdfService';
 
@@ -77,7 +76,6 @@ async function runSend(payload, { jobId, services }) {
   await callFunction('sendProposal', request, { timeoutMs: SEND_TIMEOUT_MS });
   // The notice names the client, so it must not reach the next user of the device.
   if (userId !== getSyncUserId()) return;
-  playSuccessHaptic();
   const { title, client } = payload.document;
   showNotice(payload.mail ? `E-mailed to ${client.name}.` : `“${title}” can be shared now.`);
 }

@@ -8,6 +8,7 @@ import { ROUTES } from '@constants/routes';
 import { findSendProblems } from '@lib/document/sendChecks';
 import { requirePro, usePlan } from '@modules/plan';
 import { retryJob, waitForJob } from '@services/sync';
+import { playSuccessHaptic } from '@utils/haptics';
 
 import { enqueueSend, saveClientEmail } from './sendService';
 
@@ -39,6 +40,7 @@ export function useDraftSend({ proposalId, document, contentHash }) {
     if (fields.mail && !document.client.email) saveClientEmail(proposalId, fields.mail.recipient);
     const { status, failure } = await waitForJob(jobId);
     isSendingRef.current = status === 'done';
+    if (status === 'done') playSuccessHaptic();
     // The device's copy of the month's count can be behind the server's.
     if (failure?.reason === 'send-limit' && navigation.isFocused())
       requirePro('sends', () => retryJob(jobId));
