@@ -121,3 +121,9 @@ export function findFileProblem(file, acceptedCategories = FILE_CATEGORIES) {
   const size = formatFileSize(file.sizeBytes);
   return `“${file.name}” is ${size}. ${subject} can be up to ${formatFileSize(maxBytes)}.`;
 }
+
+/** Returns the file name `name` without its extension. */
+export function getNameStem(name) {
+  const extension = getNameExtension(name);
+  return extension ? name.slice(0, name.lastIndexOf('.')) : name;
+}

@@ -117,6 +117,15 @@ test('library: a custom page refuses a truncated or locked PDF, and uploads an i
     .toMatchObject([{ file: { sizeBytes: pdf.length, storageKey: expect.any(String) } }]);
 });
 
+test('library: an untitled custom page is named after its file', async ({ page }) => {
+  await openLibrary(page, 'customPages');
+  await pressButton(page, 'New page');
+
+  await pickPdf(page, await createTextPdf(['Five stars']));
+
+  await expect(page.getByLabel('Title')).toHaveValue('reviews');
+});
+
 test('library: unsaved text beside the list survives a tap on another row and a rotation', async ({
   page,
 }) => {

@@ -9,14 +9,16 @@ import { FilePickerButtons } from '@modules/files';
 import { findPageFileProblem } from './customPageService';
 import PageFileSummary from './PageFileSummary';
 
-export default function PageFileField({ label, hint, accept, value, error, onChange }) {
+export default function PageFileField({ label, hint, accept, value, error, onChange, onPick }) {
   const services = useServices();
   const [problem, setProblem] = useState(null);
 
   async function acceptFile([file]) {
     const fileProblem = await findPageFileProblem(file, services);
     setProblem(fileProblem);
-    if (!fileProblem) onChange(file);
+    if (fileProblem) return;
+    onChange(file);
+    onPick(file);
   }
 
   return (

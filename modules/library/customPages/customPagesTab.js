@@ -3,6 +3,7 @@
 import { useWatch } from 'react-hook-form';
 
 import { Card, ChipGroup, FormField } from '@components/common';
+import { getNameStem } from '@lib/files';
 import { PAGE_KIND_LABELS, summarizeBody, toOptions } from '@lib/library/labels';
 import { CUSTOM_PAGE_SCHEMA } from '@lib/schemas/library';
 
@@ -34,7 +35,7 @@ const FILE_FIELD_PROPS = {
   },
 };
 
-function PageFields({ form: { control, setValue, clearErrors }, item }) {
+function PageFields({ form: { control, getValues, setValue, clearErrors }, item }) {
   const kind = useWatch({ control, name: 'kind' });
 
   function changeKind(nextKind) {
@@ -43,6 +44,11 @@ function PageFields({ form: { control, setValue, clearErrors }, item }) {
     // Each kind accepts other files.
     setValue('file', null);
     clearErrors();
+  }
+
+  function fillBlankTitle(file) {
+    if (getValues('title').trim()) return;
+    setValue('title', getNameStem(file.name), { shouldValidate: true });
   }
 
   return (
@@ -67,6 +73,7 @@ function PageFields({ form: { control, setValue, clearErrors }, item }) {
           as={PageFileField}
           control={control}
           name="file"
+          onPick={fillBlankTitle}
           {...FILE_FIELD_PROPS[kind]}
         />
       )}
