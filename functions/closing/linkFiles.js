@@ -1,6 +1,6 @@
 // The files of a version, served through its link so that the page requests no other origin.
 
-import { listDocumentFiles } from '../../lib/document/traversal.js';
+import { isPdfFile, listDocumentFiles } from '../../lib/document/traversal.js';
 import { getFileCategory, sanitizeFileName } from '../../lib/files.js';
 import { buildPdfName, PDF_MIME_TYPE } from '../../lib/sending/proposalMail.js';
 import { readStoredFile } from '../shared/media.js';
@@ -27,15 +27,24 @@ export function buildFileUrls(context) {
   return Object.fromEntries(listServedFiles(context).map(toEntry));
 }
 
+async function servePdf(file, services) {
+  const encodedName = encodeURIComponent(sanitizeFileName(file.name)).replace(/'/g, '%27');
+  const headers = {
+    'Content-Disposition': `attachment; filename*=UTF-8''${encodedName}`,
+    'Content-Type': PDF_MIME_TYPE,
+  };
+  return createResponse(200, headers, await readStoredFile(services, file.storageKey));
+}
+
+async function serveImage(file, document, services) {
+  const { loadScaledImage } = await import('./scaledImage.js');
+  const { bytes, mimeType } = await loadScaledImage(services, document, file);
+  const headers = { 'Cache-Control': 'private, max-age=3600', 'Content-Type': mimeType };
+  return createResponse(200, headers, bytes);
+}
+
 export async function serveFile(context, fileId, services) {
   const file = listServedFiles(context).find(({ id }) => id === fileId);
   if (!file || !services.media) return createResponse(404);
-
-  const encodedName = encodeURIComponent(sanitizeFileName(file.name)).replace(/'/g, '%27');
-  const headers =
-    file.mimeType === PDF_MIME_TYPE
-      ? { 'Content-Disposition': `attachment; filename*=UTF-8''${encodedName}` }
-      : { 'Cache-Control': 'private, max-age=3600' };
-  const bytes = await readStoredFile(services, file.storageKey);
-  return createResponse(200, { ...headers, 'Content-Type': file.mimeType }, bytes);
+  return isPdfFile(file) ? servePdf(file, services) : serveImage(file, context.document, services);
 }
