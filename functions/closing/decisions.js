@@ -3,24 +3,24 @@
 import { createHash } from 'node:crypto';
 
 import { calculateTotals } from '../../lib/pricing/totals.js';
-import { CONSENT_TEXT } from '../../lib/sending/acceptance.js';
+import { getConsentText } from '../../lib/sending/acceptance.js';
 import { saveVersion } from '../sending/versionStore.js';
 import { requestSignedCopy } from './signedCopy.js';
 
 /**
  * `input` is the output of SIGNED_ACCEPTANCE_SCHEMA or PAPER_ACCEPTANCE_SCHEMA. `source` holds the
- * `method`, and what is known about who made the request.
+ * `method`, the `decidedAt` timestamp, and what is known about who made the request.
  */
 export function saveAcceptance(transaction, context, input, source) {
   const { documentJson } = context.version;
-  const { upgrades, grandTotal } = calculateTotals(JSON.parse(documentJson), input.upgradeIds);
+  const document = JSON.parse(documentJson);
+  const { upgrades, grandTotal } = calculateTotals(document, input.upgradeIds);
   const decision = {
     ...source,
-    decidedAt: Date.now(),
     signerName: input.signerName,
     signature: input.signature ?? null,
     signedOn: input.signedOn ?? null,
-    consentText: input.hasConsented ? CONSENT_TEXT : null,
+    consentText: input.hasConsented ? getConsentText(document) : null,
     upgradeIds: upgrades.map((upgrade) => upgrade.id),
     grandTotal,
     documentHash: createHash('sha256').update(documentJson).digest('hex'),

@@ -1,5 +1,6 @@
 // What the holder of a private link can read and do. The token is their only credential.
 
+import { getDocumentNoun } from '../../lib/document/labels.js';
 import { formatMoney } from '../../lib/money.js';
 import { calculateTotals } from '../../lib/pricing/totals.js';
 import { findAcceptanceBlocker } from '../../lib/sending/acceptance.js';
@@ -51,7 +52,10 @@ export function recordView(request) {
     if (version.viewedAt || version.decision || blocker === 'withdrawn') return null;
     // A view proves that an unconfirmed mail arrived.
     saveVersion(transaction, context, { status: 'sent', viewedAt: Date.now() });
-    return { title: `${document.client.name} viewed your proposal`, body: document.title };
+    return {
+      title: `${document.client.name} viewed your ${getDocumentNoun(document)}`,
+      body: document.title,
+    };
   });
 }
 
@@ -59,10 +63,11 @@ export function recordView(request) {
 export function acceptThroughLink(request, input) {
   return updateThroughLink(request, (transaction, context) => {
     if (context.blocker) return null;
-    saveAcceptance(transaction, context, input, { method: 'link', ...request.visitor });
+    const source = { method: 'link', decidedAt: Date.now(), ...request.visitor };
+    saveAcceptance(transaction, context, input, source);
     const { grandTotal } = calculateTotals(context.document, input.upgradeIds);
     return {
-      title: `${input.signerName} accepted your proposal`,
+      title: `${input.signerName} accepted your ${getDocumentNoun(context.document)}`,
       body: `${context.document.title} · ${formatMoney(grandTotal)}`,
     };
   });
@@ -73,6 +78,9 @@ export function declineThroughLink(request, input) {
     if (context.blocker) return null;
     const { client, title } = context.document;
     saveRejection(transaction, context, input, { method: 'link', ...request.visitor });
-    return { title: `${client.name} declined your proposal`, body: input.reason || title };
+    return {
+      title: `${client.name} declined your ${getDocumentNoun(context.document)}`,
+      body: input.reason || title,
+    };
   });
 }

@@ -6,7 +6,12 @@
 import * as logger from 'firebase-functions/logger';
 import * as v from 'valibot';
 
-import { formatProposalNumber } from '../../lib/document/labels.js';
+import {
+  formatProposalNumber,
+  getDocumentKind,
+  getDocumentNoun,
+  isChangeOrder,
+} from '../../lib/document/labels.js';
 import { formatMoney } from '../../lib/money.js';
 import { EMAIL_SCHEMA } from '../../lib/schemas/fields.js';
 import { describeAcceptance } from '../../lib/sending/acceptance.js';
@@ -52,20 +57,25 @@ async function loadSignedPdf(services, { proposal, version, document, name }) {
 function listAcceptanceFacts(version, document) {
   const { signerName, acceptedOn, grandTotal } = describeAcceptance(version);
   return [
-    { label: 'Proposal', value: formatProposalNumber(document) },
+    { label: getDocumentKind(document), value: formatProposalNumber(document) },
     { label: 'Signed by', value: signerName },
     { label: 'Signed on', value: acceptedOn },
     { label: 'Accepted total', value: formatMoney(grandTotal) },
   ];
 }
 
+function formatVersionedTitle({ title, version }) {
+  return version > 1 ? `${title} (version ${version})` : title;
+}
+
 function mailContractor({ account, proposal, version, document, attachments }) {
+  const outcome = isChangeOrder(document) ? 'now includes the changes' : 'is now marked as won';
   return sendMail({
     to: account.user.email,
-    subject: `Signed: ${document.title} for ${document.client.name}`,
+    subject: `Signed: ${formatVersionedTitle(document)} for ${document.client.name}`,
     content: {
-      heading: `${version.decision.signerName} accepted your proposal`,
-      paragraphs: [`${document.title} is now marked as won. The signed copy is attached.`],
+      heading: `${version.decision.signerName} accepted your ${getDocumentNoun(document)}`,
+      paragraphs: [`${document.title} ${outcome}. The signed copy is attached.`],
       facts: listAcceptanceFacts(version, document),
       action: {
         label: 'Open in Miterline',
@@ -79,16 +89,16 @@ function mailContractor({ account, proposal, version, document, attachments }) {
 async function mailClient({ account, version, document, attachments }) {
   const address = v.safeParse(EMAIL_SCHEMA, getSignedCopyAddress(version, document));
   if (!address.success) return;
-  const { company, title } = document;
+  const { company } = document;
   await consumeMailQuota(account);
   await sendMail({
     to: address.output,
     fromName: company.name,
     replyTo: { name: account.user.name, address: account.user.email },
-    subject: `Your signed copy: ${title}`,
+    subject: `Your signed copy: ${formatVersionedTitle(document)}`,
     content: {
       brand: getMailBrand(document),
-      heading: 'Thank you. Your proposal is signed.',
+      heading: `Thank you. Your ${getDocumentNoun(document)} is signed.`,
       paragraphs: [`Your signed copy is attached. ${company.name} has received one too.`],
       facts: listAcceptanceFacts(version, document),
       footnote: `Replies go to ${account.user.email}.`,

@@ -4,13 +4,13 @@ import * as v from 'valibot';
 
 import { calculateTotals } from '../../lib/pricing/totals.js';
 import {
+  DEVICE_ACCEPTANCE_SCHEMA,
   PAPER_ACCEPTANCE_SCHEMA,
   REJECTION_SCHEMA,
-  SIGNED_ACCEPTANCE_SCHEMA,
 } from '../../lib/schemas/closing.js';
 import { ID_SCHEMA } from '../../lib/schemas/fields.js';
 import { VERSION_NUMBER_SCHEMA } from '../../lib/schemas/sending.js';
-import { findAcceptanceBlocker } from '../../lib/sending/acceptance.js';
+import { clampSigningTime, findAcceptanceBlocker } from '../../lib/sending/acceptance.js';
 import { BLOCKER_MESSAGES } from '../../lib/sending/versionStatus.js';
 import { createUnsentRefusal, loadVersionContext, saveVersion } from '../sending/versionStore.js';
 import { loadOwnedDocument } from '../shared/access.js';
@@ -28,7 +28,7 @@ function createActionSchema(action, schema) {
 }
 
 export const VERSION_ACTION_SCHEMA = v.variant('action', [
-  createActionSchema('sign', SIGNED_ACCEPTANCE_SCHEMA),
+  createActionSchema('sign', DEVICE_ACCEPTANCE_SCHEMA),
   createActionSchema('recordAcceptance', PAPER_ACCEPTANCE_SCHEMA),
   createActionSchema('recordRejection', REJECTION_SCHEMA),
   createActionSchema('reopen'),
@@ -51,20 +51,27 @@ function isRepeatedAcceptance({ status, decision, documentJson }, input, method)
   );
 }
 
-function acceptVersion(transaction, context, input, method) {
+function acceptVersion(transaction, context, input, source) {
   const { version, proposal } = context;
+  const { method, decidedAt } = source;
   if (isRepeatedAcceptance(version, input, method)) return;
   const document = JSON.parse(version.documentJson);
-  const blocker = findAcceptanceBlocker({ version, proposal, document, method, now: Date.now() });
+  const blocker = findAcceptanceBlocker({ version, proposal, document, method, now: decidedAt });
   if (blocker) throw createBlockerRefusal(blocker);
-  saveAcceptance(transaction, context, input, { method, recordedBy: proposal.ownerId });
+  saveAcceptance(transaction, context, input, { ...source, recordedBy: proposal.ownerId });
 }
 
 const ACTIONS = {
-  sign: (transaction, context, input) => acceptVersion(transaction, context, input, 'device'),
+  // A signature taken offline can arrive days later, even after the version has expired.
+  sign(transaction, context, input) {
+    const receivedAt = Date.now();
+    const { sentAt } = context.version;
+    const decidedAt = clampSigningTime({ signedAt: input.signedAt, sentAt, now: receivedAt });
+    acceptVersion(transaction, context, input, { method: 'device', decidedAt, receivedAt });
+  },
 
   recordAcceptance: (transaction, context, input) =>
-    acceptVersion(transaction, context, input, 'paper'),
+    acceptVersion(transaction, context, input, { method: 'paper', decidedAt: Date.now() }),
 
   recordRejection(transaction, context, input) {
     const { version, proposal } = context;

@@ -3,6 +3,7 @@
 // `content` is { heading, paragraphs, brand?: { name, color }, facts?: [{ label, value }],
 // action?: { label, url }, footnote? }. Every value is plain text.
 
+import { deriveBrandPalette } from '../../lib/document/brandColor.js';
 import { html } from '../../lib/html.js';
 
 const COLORS = {
@@ -13,7 +14,6 @@ const COLORS = {
   heading: '#0F172A',
   body: '#1E293B',
   secondary: '#475569',
-  button: '#2D3A4B',
 };
 const DEFAULT_BRAND = { name: 'Miterline', color: '#0F1B2D' };
 const FONT_FAMILY = "Inter, -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif";
@@ -44,9 +44,10 @@ function renderFacts(facts) {
   </table>`;
 }
 
-function renderAction({ label, url }) {
+function renderAction({ label, url }, brand) {
+  const { fill, textOnFill } = deriveBrandPalette(brand.color);
   const style = `display: block; margin: 8px 0 16px; padding: 14px 24px; border-radius: 6px;
-    background: ${COLORS.button}; color: ${COLORS.card}; font-weight: 600; text-align: center;
+    background: ${fill}; color: ${textOnFill}; font-weight: 600; text-align: center;
     text-decoration: none`;
   return html`<a href="${url}" style="${style}">${label}</a>`;
 }
@@ -62,7 +63,7 @@ function renderCard({ brand = DEFAULT_BRAND, heading, paragraphs, facts = [], ac
     <p style="${brandStyle}">${brand.name}</p>
     <h1 style="${headingStyle}">${heading}</h1>
     ${paragraphs.map(renderParagraph)} ${facts.length > 0 && renderFacts(facts)}
-    ${action && renderAction(action)}
+    ${action && renderAction(action, brand)}
   </div>`;
 }
 

@@ -19,10 +19,14 @@ export const DEFAULT_CHANGE_ORDER_INTRO = {
   title: 'An update to your project',
   body: [
     'Dear {client},',
-    'This change order revises the proposal that you accepted. The following pages describe the whole job as it now stands.',
+    'This version revises the proposal that you accepted. The following pages describe the whole job as it now stands.',
     'Please look it over, and tell us if anything is not as we discussed.',
   ].join('\n\n'),
 };
+
+export function getDefaultValidUntil(today) {
+  return addCalendarDays(today, DEFAULT_VALID_DAY_COUNT);
+}
 
 /** Returns the layout fields of a new proposal. `pageDefaults` is the user's last arrangement. */
 export function createProposalDefaults({ pageDefaults, today }) {
@@ -32,7 +36,7 @@ export function createProposalDefaults({ pageDefaults, today }) {
     hiddenPages: pageDefaults?.hiddenPages ?? [],
     photoIds: [],
     coverPhotoId: null,
-    validUntil: addCalendarDays(today, DEFAULT_VALID_DAY_COUNT),
+    validUntil: getDefaultValidUntil(today),
     startDate: null,
     duration: '',
   };

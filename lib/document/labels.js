@@ -19,15 +19,25 @@ export function formatProposalNumber({ number, version }) {
   return version > 1 ? `${number}, version ${version}` : number;
 }
 
-export function getChangesTitle({ isChangeOrder }) {
-  return isChangeOrder ? 'Change order' : 'What changed';
+export function getChangesTitle(page) {
+  return page.isChangeOrder ? 'Change order' : 'What changed';
+}
+
+export function isChangeOrder({ pages }) {
+  return pages.some((page) => page.isChangeOrder);
 }
 
 /** Returns the kind of document, which is printed above its title. */
-export function getDocumentKind({ pricing, pages }) {
+export function getDocumentKind(document) {
+  const { pricing } = document;
   if (pricing.method === 'none') return 'Scope review';
   if (pricing.method === 'ballpark') return 'Ballpark estimate';
-  return pages.some((page) => page.isChangeOrder) ? 'Change order' : 'Proposal';
+  return isChangeOrder(document) ? 'Change order' : 'Proposal';
+}
+
+/** Returns the kind of document in lowercase, for use inside a sentence. */
+export function getDocumentNoun(document) {
+  return getDocumentKind(document).toLowerCase();
 }
 
 /** Returns [{ label, value }] for the dates and the duration that are set. */

@@ -38,6 +38,11 @@ export const SIGNED_ACCEPTANCE_SCHEMA = v.object({
   hasConsented: v.literal(true, 'Check the box to agree to sign electronically.'),
 });
 
+export const DEVICE_ACCEPTANCE_SCHEMA = v.object({
+  ...SIGNED_ACCEPTANCE_SCHEMA.entries,
+  signedAt: v.pipe(v.number(), v.safeInteger()),
+});
+
 export const PAPER_ACCEPTANCE_SCHEMA = v.object({
   ...ACCEPTANCE_ENTRIES,
   signedOn: v.pipe(

@@ -4,8 +4,16 @@
 // device) or 'paper' (recorded by the contractor).
 
 import { formatInstantInZone, formatLongDate, toCalendarDateInZone } from '../dates.js';
+import { getDocumentNoun } from '../document/labels.js';
 
-export const CONSENT_TEXT = 'I accept this proposal and agree to sign it electronically.';
+export function getConsentText(document) {
+  return `I accept this ${getDocumentNoun(document)} and agree to sign it electronically.`;
+}
+
+/** Clamps `signedAt`, which comes from a device's clock, to the interval from `sentAt` to `now`. */
+export function clampSigningTime({ signedAt, sentAt, now }) {
+  return Math.min(Math.max(signedAt, sentAt), now);
+}
 
 function isExpired({ validUntil, timeZone }, now) {
   return validUntil !== null && validUntil < toCalendarDateInZone(now, timeZone);

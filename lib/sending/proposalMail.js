@@ -1,6 +1,6 @@
 // The default message, the attachment's name and the size limit of an e-mailed proposal.
 
-import { getDocumentKind } from '../document/labels.js';
+import { getDocumentKind, getDocumentNoun } from '../document/labels.js';
 import { sanitizeFileName } from '../files.js';
 import { BYTES_PER_MEGABYTE, MAX_EMAILED_PDF_BYTES } from '../limits.js';
 
@@ -10,7 +10,7 @@ export const PDF_TOO_LARGE_MESSAGE = `An e-mailed PDF can be at most ${MAX_EMAIL
 
 export function buildDefaultMessage(document) {
   const { client, company, sender } = document;
-  const kind = getDocumentKind(document).toLowerCase();
+  const kind = getDocumentNoun(document);
   const opening =
     document.version > 1
       ? `Here is your ${kind}, with the latest changes.`

@@ -8,7 +8,7 @@ import { useServices } from '@contexts/ServicesContext';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 
 import { shareVersionPdf } from './pdfService';
-import { startNextDraft } from './versionService';
+import { renewExpiredProposal, startNextDraft } from './versionService';
 
 export function useVersionActions(context) {
   const { target, proposal, version, isLatest, findBlocker } = context;
@@ -18,6 +18,7 @@ export function useVersionActions(context) {
 
   function openNextDraft() {
     startNextDraft(target);
+    renewExpiredProposal(proposal);
     navigation.popTo(ROUTES.SCOPE_BUILDER, { proposalId: proposal.id });
   }
 

@@ -1,5 +1,8 @@
 // Changes to a sent version. A `target` is { proposalId, versionNumber }.
 
+import { showNotice } from '@components/common';
+import { formatLongDate, getToday } from '@lib/dates';
+import { getDefaultValidUntil } from '@lib/document/defaults';
 import { getProposalPath } from '@modules/proposal';
 import { callFunction } from '@services/firebase';
 import { defineJob, updateDocument, useJobs } from '@services/sync';
@@ -37,4 +40,13 @@ export function updateVersion(target, action) {
 /** Makes the working copy the draft of the next version. */
 export function startNextDraft({ proposalId, versionNumber }) {
   updateDocument(getProposalPath(proposalId), { editedVersion: versionNumber });
+}
+
+/** Replaces a past `validUntil`, with which the next version would be expired when it is sent. */
+export function renewExpiredProposal({ id, validUntil }) {
+  const today = getToday();
+  if (!validUntil || validUntil >= today) return;
+  const renewedDate = getDefaultValidUntil(today);
+  updateDocument(getProposalPath(id), { validUntil: renewedDate });
+  showNotice(`The new draft is valid until ${formatLongDate(renewedDate)}.`);
 }

@@ -2,6 +2,8 @@
 
 import AxeBuilder from '@axe-core/playwright';
 
+import { readDocument } from '../../functions/shared/documents.js';
+import { addCalendarDays, getToday } from '../../lib/dates.js';
 import { arrangeOpportunity, arrangeUser } from '../support/arrange.js';
 import {
   arrangePricedJob,
@@ -25,8 +27,8 @@ async function drawSignature(page) {
   await page.mouse.up();
 }
 
-async function openSentVersion(page) {
-  const job = await arrangeSentJob();
+async function openSentVersion(page, options) {
+  const job = await arrangeSentJob(options);
   await signIn(page, job.user, `/proposals/${job.proposal.id}/versions/1`);
   return job;
 }
@@ -143,4 +145,14 @@ test('closing: a signature on the contractor’s device is kept offline and then
 
   await expect(getHeading(page, 'Accepted')).toBeVisible();
   expect(await readStage(proposal)).toBe('won');
+});
+
+test('closing: editing an expired version renews its valid-until date', async ({ page }) => {
+  const { proposal } = await openSentVersion(page, { validUntil: '2020-01-01' });
+
+  await pressButton(page, 'Edit');
+
+  await expect
+    .poll(() => readDocument(`proposals/${proposal.id}`))
+    .toMatchObject({ validUntil: addCalendarDays(getToday(), 30) });
 });

@@ -18,6 +18,7 @@ const ACCEPTANCE = { signerName: 'Jordan Sample', upgradeIds: ['lighting'] };
 const SIGN = {
   ...ACCEPTANCE,
   action: 'sign',
+  signedAt: Date.now(),
   signature: { kind: 'drawn', path: 'M10 10L10 10L90 120L200 40' },
   hasConsented: true,
 };
@@ -115,6 +116,30 @@ for (const input of [PAPER, REJECT, { action: 'reopen' }]) {
 
 test('an expired version cannot be signed', async () => {
   await assertRefusal(callAction(await arrangeSentJob(EXPIRED), SIGN), 'expired');
+});
+
+test('a signature taken in time counts, with its own date, if it arrives after expiry', async () => {
+  const job = await arrangeSentJob(EXPIRED);
+  const sentAt = Date.parse('2019-12-01T12:00Z');
+  await writeDocuments({ [`proposals/${job.proposal.id}/versions/1`]: { sentAt } });
+  const signedAt = Date.parse('2019-12-31T12:00Z');
+
+  await callAction(job, { ...SIGN, signedAt });
+
+  assert.equal((await readVersion(job.proposal)).decision.decidedAt, signedAt);
+});
+
+test('a signature is never dated before its version was sent', async () => {
+  const job = await arrangeSentJob();
+  await callAction(job, { ...SIGN, signedAt: 0 });
+  assert.equal((await readVersion(job.proposal)).decision.decidedAt, job.version.sentAt);
+});
+
+test('a signature is never dated after it was received', async () => {
+  const job = await arrangeSentJob();
+  await callAction(job, { ...SIGN, signedAt: Date.parse('2999-01-01') });
+  const { decision } = await readVersion(job.proposal);
+  assert.equal(decision.decidedAt, decision.receivedAt);
 });
 
 test('a paper acceptance can be recorded after the version expired', async () => {

@@ -1,9 +1,10 @@
 // The forms with which a homeowner accepts or declines. They work without scripts, except drawing.
 
 import { renderHeading } from '../../../lib/document/html/blocks.js';
+import { getDocumentNoun } from '../../../lib/document/labels.js';
 import { html } from '../../../lib/html.js';
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../../../lib/limits.js';
-import { CONSENT_TEXT } from '../../../lib/sending/acceptance.js';
+import { getConsentText } from '../../../lib/sending/acceptance.js';
 import { SIGNATURE_LIMITS } from '../../../lib/sending/signature.js';
 
 function renderError(error, intent) {
@@ -50,7 +51,7 @@ function renderSignatureField(signature) {
   </div>`;
 }
 
-export function renderAcceptForm({ values, error, isPreview }, total) {
+export function renderAcceptForm({ document, values, error, isPreview }, total) {
   return html`<form id="accept" class="block" method="post" action="#accept">
     ${renderHeading('Accept and sign')}
     <input type="hidden" name="intent" value="accept" />
@@ -69,7 +70,7 @@ export function renderAcceptForm({ values, error, isPreview }, total) {
     ${renderSignatureField(values.signature)}
     <label class="consent">
       <input type="checkbox" name="consent" required ${values.hasConsented && 'checked'} />
-      <span>${CONSENT_TEXT}</span>
+      <span>${getConsentText(document)}</span>
     </label>
     ${renderError(error, 'accept')}
     <button class="button primary" ${isPreview && 'disabled'}>
@@ -79,7 +80,7 @@ export function renderAcceptForm({ values, error, isPreview }, total) {
   </form>`;
 }
 
-export function renderDeclineForm({ values, error, isPreview }) {
+export function renderDeclineForm({ document, values, error, isPreview }) {
   return html`<details id="decline" ${error?.intent === 'decline' && 'open'}>
     <summary>Not going ahead?</summary>
     <form method="post" action="#decline">
@@ -89,7 +90,9 @@ export function renderDeclineForm({ values, error, isPreview }) {
         <textarea name="reason" rows="3" maxlength="${MAX_TEXT_LENGTH}">${values.reason}</textarea>
       </label>
       ${renderError(error, 'decline')}
-      <button class="button" ${isPreview && 'disabled'}>Decline this proposal</button>
+      <button class="button" ${isPreview && 'disabled'}>
+        Decline this ${getDocumentNoun(document)}
+      </button>
     </form>
   </details>`;
 }

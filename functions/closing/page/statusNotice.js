@@ -1,6 +1,7 @@
 // The notice at the top of the homeowner's page: the answer given, or why none can be.
 
 import { formatLongDate } from '../../../lib/dates.js';
+import { getDocumentNoun, isChangeOrder } from '../../../lib/document/labels.js';
 import { html } from '../../../lib/html.js';
 import { formatMoney } from '../../../lib/money.js';
 import { getSignedCopyAddress } from '../../../lib/sending/versionStatus.js';
@@ -12,17 +13,30 @@ function describeAccepted({ version, document }) {
   return {
     tone: 'success',
     title: 'Accepted. Thank you!',
-    message: `${signerName} accepted this proposal for ${formatMoney(grandTotal)}.${copyNote}`,
+    message: `${signerName} accepted this ${getDocumentNoun(document)} for ${formatMoney(grandTotal)}.${copyNote}`,
+  };
+}
+
+function describeRejected({ document }) {
+  const acceptanceNote = isChangeOrder(document) ? ' What you accepted earlier is unchanged.' : '';
+  return {
+    tone: 'neutral',
+    title: `This ${getDocumentNoun(document)} was declined`,
+    message: `${document.company.name} has your answer.${acceptanceNote} If you change your mind, get in touch.`,
+  };
+}
+
+function describeLaterVersion({ document, proposal }) {
+  return {
+    tone: 'neutral',
+    title: 'There is a newer version',
+    message: `This is version ${document.version}. ${document.company.name} has since sent version ${proposal.version}, which has its own link.`,
   };
 }
 
 const NOTICES_BY_BLOCKER = {
   accepted: describeAccepted,
-  rejected: ({ document }) => ({
-    tone: 'neutral',
-    title: 'This proposal was declined',
-    message: `${document.company.name} has your answer. If you change your mind, get in touch.`,
-  }),
+  rejected: describeRejected,
   superseded: ({ document }) => ({
     tone: 'warning',
     title: 'There is a newer version',
@@ -30,7 +44,7 @@ const NOTICES_BY_BLOCKER = {
   }),
   expired: ({ document }) => ({
     tone: 'warning',
-    title: 'This proposal has expired',
+    title: `This ${getDocumentNoun(document)} has expired`,
     message: `It was valid until ${formatLongDate(document.validUntil)}. Ask ${document.company.name} for an updated one.`,
   }),
   ballpark: ({ document }) => ({
@@ -53,6 +67,8 @@ function renderNotice({ tone, title, message }) {
 }
 
 export function renderStatusNotices(page) {
+  const { proposal, version } = page;
+  const isRevisedSinceDecision = version.decision && proposal.version > version.version;
   return [
     page.isPreview &&
       renderNotice({
@@ -61,5 +77,6 @@ export function renderStatusNotices(page) {
         message: 'This is what your client sees. It doesn’t count as a view, and signing is off.',
       }),
     page.blocker && renderNotice(NOTICES_BY_BLOCKER[page.blocker](page)),
+    isRevisedSinceDecision && renderNotice(describeLaterVersion(page)),
   ];
 }

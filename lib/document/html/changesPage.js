@@ -32,7 +32,7 @@ function renderPriceChange({ baseVersion, price }, document) {
     { label: 'Difference', value: formatSignedMoney(price.difference) },
   ];
   return html`<section class="block unbreakable">
-    ${renderHeading('Change in price', hasOptionalUpgrades && 'Without optional upgrades')}
+    ${renderHeading('Change in price', hasOptionalUpgrades && 'Without upgrades not yet accepted')}
     ${renderTotals({ rows, total: { label: 'New total', value: formatMoney(price.after) } })}
   </section>`;
 }

@@ -4,7 +4,7 @@ import { html } from '../../html.js';
 import { formatMoney, formatPercent } from '../../money.js';
 import { formatAllowance, summarizeAllowances } from '../../pricing/allowances.js';
 import { calculateTotals, formatPrice, listOptionalUpgrades } from '../../pricing/totals.js';
-import { summarizePrice } from '../labels.js';
+import { isChangeOrder, summarizePrice } from '../labels.js';
 import {
   renderAmountRow,
   renderHeadedBlocks,
@@ -44,7 +44,7 @@ function describeAllowance({ group, line, total }) {
   return {
     label: html`${line.label || line.text.split('\n')[0]}
       <span class="secondary">· ${group.name}</span>`,
-    note: basis === 'unit' && total !== null && `${quantity} ${unit} at ${rate}`,
+    details: basis === 'unit' && total !== null && `${quantity} ${unit} at ${rate}`,
     value: total === null ? rate : formatMoney(total),
   };
 }
@@ -93,5 +93,6 @@ export function renderPayments(document, upgradeIds) {
     note: percent && formatPercent(percent),
     value: formatMoney(amount),
   }));
-  return renderTable(renderHeading('Payment schedule'), rows);
+  const caption = isChangeOrder(document) && 'For the whole job, including payments already made';
+  return renderTable(renderHeading('Payment schedule', caption), rows);
 }

@@ -3,7 +3,7 @@
 import { html } from '../../html.js';
 import { formatMoney } from '../../money.js';
 import { calculateTotals, listOptionalUpgrades } from '../../pricing/totals.js';
-import { formatProposalNumber } from '../labels.js';
+import { formatProposalNumber, getDocumentKind, getDocumentNoun } from '../labels.js';
 import { renderFact, renderHeading } from './blocks.js';
 
 /** The size of the coordinate system of a drawn signature's path. */
@@ -47,7 +47,7 @@ export function renderAcceptance(document, acceptance) {
   ].filter((fact) => fact.value);
 
   return html`<section class="block unbreakable">
-    ${renderHeading('Acceptance', `Proposal ${formatProposalNumber(document)}`)}
+    ${renderHeading('Acceptance', `${getDocumentKind(document)} ${formatProposalNumber(document)}`)}
     <div class="signers">
       ${renderSignatureLine({
         role: acceptance.signature ? 'Signed electronically by' : 'Accepted by',
@@ -70,7 +70,8 @@ export function renderSignaturePage(page, { document, acceptance }) {
   return html`<section class="block unbreakable">
     ${renderHeading('Acceptance')}
     <p class="spaced">
-      I accept the work described in proposal ${formatProposalNumber(document)} for a total of
+      I accept the work described in ${getDocumentNoun(document)} ${formatProposalNumber(document)}
+      for a total of
       <b>${formatMoney(totals.grandTotal)}</b>${upgradeClause}.
     </p>
     <div class="signers">

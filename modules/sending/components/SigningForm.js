@@ -16,18 +16,19 @@ import {
 } from '@components/common';
 import { useLeaveGuard } from '@hooks/useLeaveGuard';
 import { useSchemaForm } from '@hooks/useSchemaForm';
-import { summarizePrice } from '@lib/document/labels';
+import { getDocumentNoun, summarizePrice } from '@lib/document/labels';
 import { SIGNED_ACCEPTANCE_SCHEMA } from '@lib/schemas/closing';
-import { CONSENT_TEXT } from '@lib/sending/acceptance';
+import { getConsentText } from '@lib/sending/acceptance';
 import { getSignedCopyAddress } from '@lib/sending/versionStatus';
 
 import { enqueueAnswer } from '../versionService';
+import ChangesRow from './ChangesRow';
 import DocumentViewer from './DocumentViewer';
 import SignatureField, { BLANK_SIGNATURE } from './SignatureField';
 import UpgradesField from './UpgradesField';
 
 export default function SigningForm({ context, screenProps }) {
-  const { version, document } = context;
+  const { target, version, document } = context;
   const navigation = useNavigation();
   const [isReading, setIsReading] = useState(false);
   const { control, formState, submit } = useSchemaForm({
@@ -46,7 +47,7 @@ export default function SigningForm({ context, screenProps }) {
   const hasErrors = Object.keys(formState.errors).length > 0;
 
   function signVersion(values) {
-    enqueueAnswer(context, { action: 'sign', ...values });
+    enqueueAnswer(context, { action: 'sign', ...values, signedAt: Date.now() });
     leaveGuard.allowLeave();
     navigation.popTo(screenProps.backTo.name, screenProps.backTo.params);
   }
@@ -78,9 +79,10 @@ export default function SigningForm({ context, screenProps }) {
         <ListRow
           icon="document-text-outline"
           title={document.title}
-          subtitle="Read the whole proposal"
+          subtitle={`Read the whole ${getDocumentNoun(document)}`}
           onPress={() => setIsReading(true)}
         />
+        {version.version > 1 && <ChangesRow proposalId={target.proposalId} document={document} />}
       </Card>
       <Card>
         <FormField control={control} name="upgradeIds" as={UpgradesField} document={document} />
@@ -94,7 +96,12 @@ export default function SigningForm({ context, screenProps }) {
           autoComplete="off"
         />
         <FormField control={control} name="signature" as={SignatureField} signerName={signerName} />
-        <FormField control={control} name="hasConsented" as={Checkbox} label={CONSENT_TEXT} />
+        <FormField
+          control={control}
+          name="hasConsented"
+          as={Checkbox}
+          label={getConsentText(document)}
+        />
       </Card>
       <Text variant="caption" align="center">
         {copyAddress
