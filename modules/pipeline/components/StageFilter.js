@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   row: { marginHorizontal: -SPACING.lg },
   cards: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   card: {
-    minWidth: 56,
+    minWidth: 52,
     flexGrow: 1,
     overflow: 'hidden',
     padding: SPACING.sm,

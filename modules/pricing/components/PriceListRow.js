@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
   shaded: { paddingVertical: SPACING.md, backgroundColor: COLORS.surfaceMuted },
   sectionHeading: { backgroundColor: COLORS.background },
   label: { flex: 1 },
-  field: { width: '46%', maxWidth: 200 },
+  field: { width: '46%', minWidth: 168, maxWidth: 200 },
   fullWidthField: { width: '100%' },
   input: { textAlign: 'right' },
 });
