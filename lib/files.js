@@ -64,7 +64,7 @@ export function listPermittedKinds(perms) {
 }
 
 /** Returns the lowercase extension of `name` without its dot, or '' if it has none. */
-export function getNameExtension(name) {
+function getNameExtension(name) {
   return /\.([a-z0-9]{1,8})$/i.exec(name)?.[1].toLowerCase() ?? '';
 }
 

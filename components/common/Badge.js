@@ -8,10 +8,10 @@ import Text from './Text';
 
 const MAX_SHOWN_COUNT = 99;
 
-export default function Badge({ count, color = 'accent', style }) {
+export default function Badge({ count, style }) {
   if (!count) return null;
   return (
-    <View style={[styles.badge, { backgroundColor: COLORS[color] }, style]}>
+    <View style={[styles.badge, style]}>
       <Text variant="label" color="onDark" isTabular>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>
@@ -27,5 +27,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.card,
+    backgroundColor: COLORS.accent,
   },
 });

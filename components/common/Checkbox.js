@@ -9,22 +9,12 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-export default function Checkbox({
-  label,
-  hint,
-  value,
-  onChange,
-  trailing,
-  disabled,
-  error,
-  style,
-}) {
+export default function Checkbox({ label, hint, value, onChange, trailing, error }) {
   return (
-    <FieldFrame isLabelHidden error={error} style={style}>
+    <FieldFrame isLabelHidden error={error}>
       <Touchable
         role="checkbox"
         aria-checked={Boolean(value)}
-        disabled={disabled}
         onPress={() => onChange(!value)}
         style={styles.row}
       >

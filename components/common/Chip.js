@@ -8,13 +8,12 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-export default function Chip({ label, icon, role = 'button', isSelected, disabled, onPress }) {
+export default function Chip({ label, icon, role = 'button', isSelected, onPress }) {
   const color = isSelected ? 'accent' : 'body';
   return (
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : Boolean(isSelected)}
-      disabled={disabled}
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected]}
     >

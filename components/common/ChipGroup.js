@@ -8,14 +8,7 @@ import { playSelectionHaptic } from '@utils/haptics';
 import Chip from './Chip';
 import FieldFrame from './FieldFrame';
 
-export default function ChipGroup({
-  options,
-  value,
-  onChange,
-  isMultiple,
-  disabled,
-  ...frameProps
-}) {
+export default function ChipGroup({ options, value, onChange, isMultiple, ...frameProps }) {
   const isSelected = (option) =>
     isMultiple ? value.includes(option.value) : value === option.value;
 
@@ -40,7 +33,6 @@ export default function ChipGroup({
             label={option.label}
             icon={option.icon}
             isSelected={isSelected(option)}
-            disabled={disabled}
             onPress={() => selectOption(option)}
           />
         ))}

@@ -12,7 +12,7 @@ const MAX_LARGE_FONT_SEGMENT_COUNT = 3;
 // The iOS control finds a font only by its PostScript name, and without one drops the color too.
 const FONT_FAMILY = Platform.select({ ios: 'Inter-Medium', default: FONTS.medium });
 
-export default function SegmentedControl({ label, options, value, onChange, disabled, style }) {
+export default function SegmentedControl({ label, options, value, onChange, style }) {
   const labels = options.map((option) => option.label);
   const fontSize = options.length > MAX_LARGE_FONT_SEGMENT_COUNT ? 12 : 14;
   const font = { fontFamily: FONT_FAMILY, fontWeight: 'normal', fontSize };
@@ -31,7 +31,7 @@ export default function SegmentedControl({ label, options, value, onChange, disa
         testIDS={labels}
         selectedIndex={options.findIndex((option) => option.value === value)}
         onChange={handleChange}
-        enabled={!disabled}
+        enabled
         backgroundColor={COLORS.border}
         tintColor={COLORS.surface}
         fontStyle={{ ...font, color: COLORS.secondary }}

@@ -19,7 +19,7 @@ function Segment({ label, isSelected, ...touchableProps }) {
   );
 }
 
-export default function SegmentedControl({ label, options, value, onChange, disabled, style }) {
+export default function SegmentedControl({ label, options, value, onChange, style }) {
   return (
     <View role="group" aria-label={label} style={[styles.control, style]}>
       {options.map((option) => (
@@ -27,7 +27,6 @@ export default function SegmentedControl({ label, options, value, onChange, disa
           key={option.value}
           label={option.label}
           isSelected={option.value === value}
-          disabled={disabled}
           onPress={() => onChange(option.value)}
         />
       ))}

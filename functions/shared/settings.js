@@ -14,7 +14,7 @@ export function createMissingSettingError(name) {
   );
 }
 
-export function getOptionalSetting(name) {
+function getOptionalSetting(name) {
   return env[name]?.trim() || null;
 }
 

@@ -65,7 +65,7 @@ function countRecognizedHeadings(row) {
 }
 
 /** Returns { headerIndex, headingCount } for the first row with the most recognized headings. */
-export function findHeader(rows) {
+function findHeader(rows) {
   const headingCounts = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(countRecognizedHeadings);
   const headingCount = Math.max(0, ...headingCounts);
   return { headerIndex: headingCount > 0 ? headingCounts.indexOf(headingCount) : -1, headingCount };

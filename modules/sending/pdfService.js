@@ -24,7 +24,7 @@ async function createPrint(document, services) {
 }
 
 /** Resolves to { bytes, missingFiles, omittedNames }. Only a complete print stays cached. */
-export async function printDocument(document, services) {
+async function printDocument(document, services) {
   if (dequal(cachedPrint?.document, document)) return cachedPrint.promise;
   const promise = createPrint(document, services);
   cachedPrint = { document, promise };

@@ -28,7 +28,6 @@ export {
   discardJob,
   fetchDocumentCount,
   getSyncUserId,
-  loadCollection,
   loadDocument,
   loadStoredDocuments,
   purgeDocuments,

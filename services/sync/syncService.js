@@ -128,11 +128,6 @@ export async function loadDocument(path) {
   return { document: status === 'ready' ? readDocument(path) : null, status };
 }
 
-export async function loadCollection(query) {
-  const status = await waitForQuery(query);
-  return { documents: readCollection(query), status };
-}
-
 /** Resolves to the device's undeleted matches for `query`, detached ones too. */
 export async function loadStoredDocuments(query) {
   await waitForQuery(query);

@@ -7,7 +7,7 @@ import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useAccount, useSessionStore } from '../sessionStore';
 import { sendVerificationMail } from '../verificationService';
 
-export default function VerificationBanner({ style }) {
+export default function VerificationBanner() {
   const { appUrl } = useServices();
   const { user } = useAccount();
   const isEmailConfirmed = useSessionStore((state) => state.isEmailConfirmed);
@@ -26,7 +26,6 @@ export default function VerificationBanner({ style }) {
       title="Confirm your e-mail"
       message="Invitations and offers wait until you do."
       action={{ label: 'Resend', isBusy: resend.isBusy, onPress: resend.run }}
-      style={style}
     >
       <Text variant="caption" color="warning" numberOfLines={1}>
         {user.email}
