@@ -3,6 +3,7 @@
 import { StyleSheet } from 'react-native';
 
 import { showUndo } from '@components/common';
+import { getCompanyPath } from '@lib/documentPaths';
 import { CompanyProfileView, LogoField, useAccount } from '@modules/account';
 import { FilePickerButtons, FileThumbnail, saveFile } from '@modules/files';
 
@@ -10,7 +11,7 @@ export default function CompanyProfileScreen() {
   const { id, logo } = useAccount().company;
 
   function saveLogo(file, previousFile) {
-    saveFile({ path: `companies/${id}`, field: 'logo', kind: 'logo', file, previousFile });
+    saveFile({ path: getCompanyPath(id), field: 'logo', kind: 'logo', file, previousFile });
   }
 
   function removeLogo() {

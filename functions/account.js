@@ -5,6 +5,7 @@ import * as v from 'valibot';
 
 import { resolveTimeZone } from '../lib/dates.js';
 import { DEFAULT_BRAND_COLOR } from '../lib/document/brandColor.js';
+import { getCompanyPath, getMemberPath, getUserPath } from '../lib/documentPaths.js';
 import { PROFILE_SCHEMA } from '../lib/schemas/account.js';
 import {
   readDocument,
@@ -37,20 +38,20 @@ function buildCompany({ ownerId, name, email, timeZone }) {
 /** Resolves to { companyId }. A caller who already has a profile keeps it unchanged. */
 export function createAccount({ name, companyName, roleTag, timeZone }, { caller }) {
   const { userId, email } = caller;
-  const userPath = `users/${userId}`;
+  const userPath = getUserPath(userId);
 
   return runTransaction(async (transaction) => {
     const existingUser = await readDocument(userPath, transaction);
     if (existingUser) return { companyId: existingUser.companyId };
 
     const companyId = randomUUID();
-    const companyPath = `companies/${companyId}`;
+    const companyPath = getCompanyPath(companyId);
     const company = buildCompany({ ownerId: userId, name: companyName, email, timeZone });
     const user = { name, email, roleTag, companyId, createdAt: Date.now() };
     const member = { name, email, roleTag, admin: true };
     writeStampedDocument(transaction, userPath, null, user);
     writeStampedDocument(transaction, companyPath, null, company);
-    writeDocument(transaction, `${companyPath}/members/${userId}`, member);
+    writeDocument(transaction, getMemberPath(companyId, userId), member);
     return { companyId };
   });
 }

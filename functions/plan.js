@@ -3,6 +3,7 @@
 import { createHash } from 'node:crypto';
 import * as v from 'valibot';
 
+import { getCompanyPath } from '../lib/documentPaths.js';
 import { PRO_PRODUCT_ID } from '../lib/plan.js';
 import { loadAccount } from './shared/access.js';
 import { readDocument, runTransaction, writeDocument } from './shared/documents.js';
@@ -43,7 +44,7 @@ async function isUsedByAnotherCompany(transaction, redemptionPath, companyId) {
   const redemption = await readDocument(redemptionPath, transaction);
   if (!redemption || redemption.companyId === companyId) return false;
   // Deleting a company releases its subscription.
-  const otherCompany = await readDocument(`companies/${redemption.companyId}`, transaction);
+  const otherCompany = await readDocument(getCompanyPath(redemption.companyId), transaction);
   return otherCompany !== null;
 }
 
@@ -59,7 +60,7 @@ async function applySubscription(transaction, userId, { receiptId, expiresAt }) 
   const extendsPlan = plan === 'free' || expiresAt > (company.planExpiresAt ?? Infinity);
   if (extendsPlan) {
     const planFields = { plan: 'pro', planExpiresAt: expiresAt };
-    writeDocument(transaction, `companies/${company.id}`, planFields);
+    writeDocument(transaction, getCompanyPath(company.id), planFields);
   }
   return company.id;
 }

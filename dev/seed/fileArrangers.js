@@ -2,6 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 
+import { getAttachmentsPath } from '../../lib/documentPaths.js';
 import { writeDocuments } from './arrangers.js';
 
 /** Uploads `file`, which is { name, mimeType, bytes }. Resolves to its FileRef. */
@@ -14,5 +15,5 @@ export async function storeFile({ media }, file, kind) {
 /** The attachment has the id of the FileRef `file`. */
 export function attachFile(opportunity, file, kind) {
   const attachment = { kind, file, uploadedBy: opportunity.ownerId, createdAt: Date.now() };
-  return writeDocuments({ [`opportunities/${opportunity.id}/attachments/${file.id}`]: attachment });
+  return writeDocuments({ [`${getAttachmentsPath(opportunity.id)}/${file.id}`]: attachment });
 }

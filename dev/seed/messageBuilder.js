@@ -2,10 +2,12 @@
 
 import { randomUUID } from 'node:crypto';
 
+import { getMessagesPath } from '../../lib/documentPaths.js';
+
 /** Returns one message for each of `bodies`, oldest first and one second apart, ending now. */
 export function buildMessages(proposal, author, thread, bodies) {
   const entries = bodies.map((body, index) => [
-    `proposals/${proposal.id}/messages/${randomUUID()}`,
+    `${getMessagesPath(proposal.id)}/${randomUUID()}`,
     {
       authorId: author.userId,
       authorName: author.name,

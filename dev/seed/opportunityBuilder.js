@@ -2,6 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 
+import { getDetailsPath, getOpportunityPath } from '../../lib/documentPaths.js';
 import { buildSearchTokens } from '../../lib/pipeline/clientSearch.js';
 
 /** Returns { opportunity, documents }. `fields` may set any field of the card or its details. */
@@ -32,6 +33,6 @@ export function buildOpportunity({ userId, companyId }, fields = {}) {
   card.searchTokens = buildSearchTokens(card);
   return {
     opportunity: { id, ...card, ...details },
-    documents: { [`opportunities/${id}`]: card, [`opportunities/${id}/private/details`]: details },
+    documents: { [getOpportunityPath(id)]: card, [getDetailsPath(id)]: details },
   };
 }

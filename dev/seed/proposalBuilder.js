@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getToday } from '../../lib/dates.js';
 import { createProposalDefaults } from '../../lib/document/defaults.js';
+import { getProposalPath } from '../../lib/documentPaths.js';
 import { buildLineFields, composeLineText } from '../../lib/scope/lineText.js';
 import { buildOpportunity } from './opportunityBuilder.js';
 
@@ -110,7 +111,7 @@ export function buildProposal(user, options = {}) {
   };
   const rows = groups.flatMap(buildGroupRows);
   const listIds = (name) => rows.filter((row) => row.collection === name).map((row) => row.id);
-  const path = `proposals/${id}`;
+  const path = getProposalPath(id);
 
   return {
     proposal: {

@@ -4,13 +4,18 @@ import { randomUUID } from 'node:crypto';
 
 import { printHtml } from '../../functions/printing/printHtml.js';
 import { SEND_SCHEMA, sendProposal } from '../../functions/sending/sendProposal.js';
-import { getVersionPath } from '../../functions/sending/versionStore.js';
 import { readDocument } from '../../functions/shared/documents.js';
 import { readStoredFile } from '../../functions/shared/media.js';
 import { parseInput } from '../../functions/shared/refusals.js';
 import { BUILT_IN_MODULES, BUILT_IN_PRESETS, BUILT_IN_RULES } from '../../lib/catalog/index.js';
 import { getToday } from '../../lib/dates.js';
 import { listDocumentFiles } from '../../lib/document/traversal.js';
+import {
+  getCompanyPath,
+  getOpportunityPath,
+  getProposalPath,
+  getVersionPath,
+} from '../../lib/documentPaths.js';
 import { createProposalPdf } from '../../lib/pdf/createProposalPdf.js';
 import { applyEdit } from '../../lib/scope/derivedChanges.js';
 import {
@@ -39,7 +44,7 @@ export function buildPresetScope(presetId, rules) {
 }
 
 export async function setStage(opportunityId, stage) {
-  const path = `opportunities/${opportunityId}`;
+  const path = getOpportunityPath(opportunityId);
   await writeDocuments({ [path]: buildStageChange(await readDocument(path), stage, Date.now()) });
 }
 
@@ -47,7 +52,7 @@ export async function setStage(opportunityId, stage) {
 export async function startProposal(owner, opportunity, { presetId, prices, ...fields }) {
   const id = randomUUID();
   const scope = buildPresetScope(presetId, await loadKeywordRules(owner.userId));
-  const company = await readDocument(`companies/${owner.companyId}`);
+  const company = await readDocument(getCompanyPath(owner.companyId));
   const { proposal, documents } = buildProposal(owner, {
     id,
     opportunity,
@@ -57,7 +62,7 @@ export async function startProposal(owner, opportunity, { presetId, prices, ...f
     number: buildProposalNumber(id, getToday()),
     ...fields,
   });
-  for (const document of listContentDocuments(`proposals/${id}`, scope)) {
+  for (const document of listContentDocuments(getProposalPath(id), scope)) {
     documents[document.path] = document.fields;
   }
   await Promise.all([writeDocuments(documents), setStage(opportunity.id, 'in_progress')]);
@@ -66,7 +71,7 @@ export async function startProposal(owner, opportunity, { presetId, prices, ...f
 
 /** Stores `buildChanges(workingCopy)` and its derived changes. Resolves to the new working copy. */
 export async function editProposalContents(proposal, buildChanges) {
-  const proposalPath = `proposals/${proposal.id}`;
+  const proposalPath = getProposalPath(proposal.id);
   const current = await loadWorkingCopy(proposalPath);
   const rules = await loadKeywordRules(proposal.ownerId);
   const { workingCopy, changes } = applyEdit(current, buildChanges(current), rules);

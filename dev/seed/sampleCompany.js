@@ -1,6 +1,7 @@
 // The Pro contractor's branding, terms, library and teammate.
 
 import { shareProducts } from '../../functions/team/shareProducts.js';
+import { getCompanyPath } from '../../lib/documentPaths.js';
 import { createStarterCopyId, STARTER_INFO } from '../../lib/library/starterInfo.js';
 import { buildPresetFromGroup } from '../../lib/scope/presets.js';
 import { writeDocuments } from './arrangers.js';
@@ -56,7 +57,7 @@ function buildStandardInfo({ userId }) {
 
 export async function seedCompany({ proContractor: owner, teammate }, services) {
   await writeDocuments({
-    [`companies/${owner.companyId}`]: {
+    [getCompanyPath(owner.companyId)]: {
       logo: await storeFile(services, drawLogo(BRAND_COLOR), 'logo'),
       brandColor: BRAND_COLOR,
       termsText: TERMS_TEXT,

@@ -4,12 +4,18 @@ import { randomUUID } from 'node:crypto';
 
 import { reserveSend } from '../../functions/sending/reserveSend.js';
 import { completeSend } from '../../functions/sending/sendRecords.js';
-import { getVersionPath } from '../../functions/sending/versionStore.js';
 import { loadAccount } from '../../functions/shared/access.js';
 import { readCollection, readDocument } from '../../functions/shared/documents.js';
 import { getToday } from '../../lib/dates.js';
 import { buildProposalDocument } from '../../lib/document/buildDocument.js';
 import { hashWorkingCopy } from '../../lib/document/draftState.js';
+import {
+  getAttachmentsPath,
+  getDetailsPath,
+  getOpportunityPath,
+  getProposalPath,
+  getVersionPath,
+} from '../../lib/documentPaths.js';
 import { assembleScope, CONTENT_COLLECTIONS } from '../../lib/scope/workingCopy.js';
 
 export function loadLibraryItems(collection, ownerId) {
@@ -27,17 +33,17 @@ export async function loadWorkingCopy(proposalPath) {
 
 /** Resolves to the { document, contentHash } that the app would capture at the tap on Send. */
 export async function captureDraft({ id, ownerId, opportunityId }) {
-  const workingCopy = await loadWorkingCopy(`proposals/${id}`);
+  const workingCopy = await loadWorkingCopy(getProposalPath(id));
   const versions = await readCollection({
-    path: `proposals/${id}/versions`,
+    path: `${getProposalPath(id)}/versions`,
     orderBy: ['version', 'desc'],
   });
   const { user, company } = await loadAccount(ownerId);
   const document = buildProposalDocument({
     workingCopy,
-    opportunity: await readDocument(`opportunities/${opportunityId}`),
-    details: await readDocument(`opportunities/${opportunityId}/private/details`),
-    attachments: await readCollection({ path: `opportunities/${opportunityId}/attachments` }),
+    opportunity: await readDocument(getOpportunityPath(opportunityId)),
+    details: await readDocument(getDetailsPath(opportunityId)),
+    attachments: await readCollection({ path: getAttachmentsPath(opportunityId) }),
     company,
     sender: user,
     standardInfo: await loadLibraryItems('standardInfo', ownerId),

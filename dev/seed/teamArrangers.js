@@ -6,6 +6,7 @@ import { loadAccount } from '../../functions/shared/access.js';
 import { readDocument, runTransaction } from '../../functions/shared/documents.js';
 import { writeAssignment } from '../../functions/team/assignments.js';
 import { acceptAssignment, submitBid } from '../../functions/team/submissions.js';
+import { getMemberPath, getUserPath } from '../../lib/documentPaths.js';
 import { writeDocuments } from './arrangers.js';
 
 const DEFAULT_TERMS = { purpose: 'bid', perms: ['scope', 'photos'], dueAt: null, sectionIds: [] };
@@ -42,10 +43,10 @@ export async function arrangeAssignment(owner, { id: proposalId }, assignee, opt
 
 /** Puts `user` on the team of `owner`. Resolves to the user with their new `companyId`. */
 export async function arrangeMember({ companyId }, user, { admin = false } = {}) {
-  const { name, email, roleTag } = await readDocument(`users/${user.userId}`);
+  const { name, email, roleTag } = await readDocument(getUserPath(user.userId));
   await writeDocuments({
-    [`users/${user.userId}`]: { companyId },
-    [`companies/${companyId}/members/${user.userId}`]: { admin, name, email, roleTag },
+    [getUserPath(user.userId)]: { companyId },
+    [getMemberPath(companyId, user.userId)]: { admin, name, email, roleTag },
   });
   return { ...user, companyId };
 }

@@ -2,6 +2,12 @@
 
 import { randomUUID } from 'node:crypto';
 
+import {
+  getCompanyPath,
+  getMemberPath,
+  getUsagePath,
+  getUserPath,
+} from '../../lib/documentPaths.js';
 import { getUsageMonth } from '../../lib/plan.js';
 import { TEST_PASSWORD } from './testLogins.js';
 
@@ -22,8 +28,8 @@ const DEFAULT_COMPANY = {
 
 function buildCompanyDocuments(companyId, ownerId, { plan = 'free', sendCount, company }) {
   const fields = { ...DEFAULT_COMPANY, ownerId, plan, ...company };
-  const usagePath = `companies/${companyId}/usage/${getUsageMonth(Date.now(), fields.timeZone)}`;
-  return { [`companies/${companyId}`]: fields, ...(sendCount && { [usagePath]: { sendCount } }) };
+  const usagePath = getUsagePath(companyId, getUsageMonth(Date.now(), fields.timeZone));
+  return { [getCompanyPath(companyId)]: fields, ...(sendCount && { [usagePath]: { sendCount } }) };
 }
 
 /**
@@ -45,8 +51,8 @@ export function buildUser(options = {}) {
   return {
     user: { userId, email, password: TEST_PASSWORD, name, companyId, isVerified },
     documents: {
-      [`users/${userId}`]: { name, email, companyId, roleTag, createdAt: Date.now() },
-      [`companies/${companyId}/members/${userId}`]: { admin, name, email, roleTag },
+      [getUserPath(userId)]: { name, email, companyId, roleTag, createdAt: Date.now() },
+      [getMemberPath(companyId, userId)]: { admin, name, email, roleTag },
       ...buildCompanyDocuments(ownCompanyId, userId, options),
     },
   };

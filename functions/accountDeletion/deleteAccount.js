@@ -1,5 +1,6 @@
 // Deletes the caller's account. Every step is idempotent, so a repeat completes an interrupted run.
 
+import { getUserPath } from '../../lib/documentPaths.js';
 import { createDeletionSchema } from '../../lib/schemas/account.js';
 import { isInProgress } from '../sending/sendRecords.js';
 import { getAdminAuth } from '../shared/admin.js';
@@ -19,7 +20,7 @@ async function deleteSendRecords(userId) {
 
 // The user can sign in and try again until the last batch, after which their devices sign out.
 async function deleteProfile(userId, company) {
-  const userPath = `users/${userId}`;
+  const userPath = getUserPath(userId);
   await deleteInBatches(await readChildren(userPath));
   const receipts = await readByField('receipts', 'companyId', company.id);
   const companyChildren = await readChildren(company.path);
@@ -51,7 +52,7 @@ async function deleteAuthUser(userId) {
 export async function deleteAccount(input, context) {
   const { userId, email } = context.caller;
   parseInput(createDeletionSchema(email), input);
-  const user = await readDocument(`users/${userId}`);
+  const user = await readDocument(getUserPath(userId));
   if (user) await deleteUserData(user, context);
   await deleteAuthUser(userId);
 }

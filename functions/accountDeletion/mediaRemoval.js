@@ -5,6 +5,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { splitIntoChunks } from '../../lib/collections.js';
+import { getUserPath } from '../../lib/documentPaths.js';
 import { getDatabase } from '../shared/admin.js';
 import { readCollection, writeDocument } from '../shared/documents.js';
 
@@ -21,7 +22,7 @@ const REFERENCE_QUERIES = [
   { collectionGroup: 'versions', field: 'mediaKeys', operator: 'array-contains-any' },
 ];
 
-const getQueuePath = (userId) => `users/${userId}/mediaRemovals`;
+const getQueuePath = (userId) => `${getUserPath(userId)}/mediaRemovals`;
 
 function listStorageKeys({ logo, file, attachment, bid, retainedBids = {}, mediaKeys = [] }) {
   const bidFiles = [bid, ...Object.values(retainedBids)].map((submission) => submission?.file);

@@ -1,6 +1,7 @@
 // Deletes a user's proposals, opportunities and library, and returns referred jobs to referrers.
 
 import { splitIntoChunks } from '../../lib/collections.js';
+import { getUserPath } from '../../lib/documentPaths.js';
 import { LIBRARY_COLLECTIONS } from '../../lib/library/collections.js';
 import { readCollection, readDocument } from '../shared/documents.js';
 import { deleteInBatches } from '../team/batches.js';
@@ -38,7 +39,7 @@ async function returnToReferrer({ id, path, ownerId, createdBy }, referrer) {
 async function deleteOpportunity(opportunity) {
   const { id, ownerId, referrerId, deleted } = opportunity;
   const isReferred = Boolean(referrerId) && referrerId !== ownerId && !deleted;
-  const referrer = isReferred ? await readDocument(`users/${referrerId}`) : null;
+  const referrer = isReferred ? await readDocument(getUserPath(referrerId)) : null;
   if (referrer) await returnToReferrer(opportunity, referrer);
   else await deleteWithChildren(opportunity, await readInvites('offer', id));
 }

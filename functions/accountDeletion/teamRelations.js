@@ -1,10 +1,11 @@
 // Ends a departing user's part in other people's work, which otherwise stays as it is.
 
+import { getInvitationPath, getInvitationsPath } from '../../lib/documentPaths.js';
 import { readCollection } from '../shared/documents.js';
 import { deleteInBatches } from '../team/batches.js';
 import { dissolveTeam, leaveTeam } from '../team/members.js';
 import { declineOffer } from '../team/offers.js';
-import { declineInvitation, getInvitationPath } from '../team/teamInvitations.js';
+import { declineInvitation } from '../team/teamInvitations.js';
 import { revokeUserAssignment } from '../team/workTransfer.js';
 import { readByField, readInvites } from './queries.js';
 
@@ -39,7 +40,7 @@ export async function closeOpenRequests(context) {
   for (const { id } of await readByField('opportunities', 'offeredTo', userId)) {
     await declineOffer({ opportunityId: id }, context);
   }
-  for (const { id } of await readCollection({ path: `users/${userId}/invitations` })) {
+  for (const { id } of await readCollection({ path: getInvitationsPath(userId) })) {
     await declineInvitation({ companyId: id }, context);
   }
   const where = [['assigneeId', '==', userId]];

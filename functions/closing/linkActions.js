@@ -1,11 +1,12 @@
 // What the holder of a private link can read and do. The token is their only credential.
 
 import { getDocumentNoun } from '../../lib/document/labels.js';
+import { getVersionPath } from '../../lib/documentPaths.js';
 import { formatMoney } from '../../lib/money.js';
 import { calculateTotals } from '../../lib/pricing/totals.js';
 import { findAcceptanceBlocker } from '../../lib/sending/acceptance.js';
 import { readLink } from '../sending/links.js';
-import { getVersionPath, loadVersionContext, saveVersion } from '../sending/versionStore.js';
+import { loadVersionContext, saveVersion } from '../sending/versionStore.js';
 import { runTransaction } from '../shared/documents.js';
 import { sendPush } from '../shared/push.js';
 import { saveAcceptance, saveRejection } from './decisions.js';

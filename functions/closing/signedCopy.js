@@ -12,13 +12,14 @@ import {
   getDocumentNoun,
   isChangeOrder,
 } from '../../lib/document/labels.js';
+import { getProposalPath, getVersionPath } from '../../lib/documentPaths.js';
 import { formatMoney } from '../../lib/money.js';
 import { EMAIL_SCHEMA } from '../../lib/schemas/fields.js';
 import { describeAcceptance } from '../../lib/sending/acceptance.js';
 import { buildPdfName, PDF_MIME_TYPE } from '../../lib/sending/proposalMail.js';
 import { getSignedCopyAddress } from '../../lib/sending/versionStatus.js';
 import { getMailBrand } from '../sending/proposalMail.js';
-import { getVersionPath, loadVersionContext } from '../sending/versionStore.js';
+import { loadVersionContext } from '../sending/versionStore.js';
 import { loadAccount } from '../shared/access.js';
 import { readDocument, runTransaction, writeDocument } from '../shared/documents.js';
 import { sendMail } from '../shared/mail.js';
@@ -30,7 +31,7 @@ import { buildAppUrl } from '../shared/settings.js';
 const FINAL_FAILURE_REASONS = ['address-refused', 'mail-unconfirmed'];
 
 export function getSignedCopyPath(proposalId, versionNumber) {
-  return `proposals/${proposalId}/signedCopies/${versionNumber}`;
+  return `${getProposalPath(proposalId)}/signedCopies/${versionNumber}`;
 }
 
 export function requestSignedCopy(transaction, { proposal, version }) {

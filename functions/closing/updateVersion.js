@@ -2,6 +2,7 @@
 
 import * as v from 'valibot';
 
+import { getProposalPath } from '../../lib/documentPaths.js';
 import { calculateTotals } from '../../lib/pricing/totals.js';
 import {
   DEVICE_ACCEPTANCE_SCHEMA,
@@ -100,7 +101,7 @@ const ACTIONS = {
 export function updateVersion(input, { caller }) {
   const { action, proposalId, versionNumber } = input;
   return runTransaction(async (transaction) => {
-    await loadOwnedDocument(`proposals/${proposalId}`, caller.userId, transaction);
+    await loadOwnedDocument(getProposalPath(proposalId), caller.userId, transaction);
     const context = await loadVersionContext(proposalId, versionNumber, transaction);
     if (!context || context.version.status === 'pending') throw createUnsentRefusal();
     ACTIONS[action](transaction, context, input);

@@ -3,6 +3,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { listDocumentFiles } from '../../lib/document/traversal.js';
+import {
+  getOpportunityPath,
+  getProposalPath,
+  getUsagePath,
+  getVersionPath,
+} from '../../lib/documentPaths.js';
 import { FREE_SENDS_PER_MONTH } from '../../lib/limits.js';
 import { getUsageMonth } from '../../lib/plan.js';
 import { hasFixedPrice } from '../../lib/pricing/methods.js';
@@ -12,7 +18,7 @@ import { readDocument, runTransaction, writeDocument } from '../shared/documents
 import { createRefusal, createRetryableError } from '../shared/refusals.js';
 import { createLink } from './links.js';
 import { isInProgress, SEND_LEASE_MS } from './sendRecords.js';
-import { createUnsentRefusal, getVersionPath } from './versionStore.js';
+import { createUnsentRefusal } from './versionStore.js';
 
 function createInProgressError() {
   return createRetryableError('This proposal is being sent right now.', 'send-in-progress');
@@ -20,7 +26,7 @@ function createInProgressError() {
 
 /** Increments the month's send count, and resolves to the path of its usage document. */
 async function countSend(transaction, { company, plan }) {
-  const usagePath = `companies/${company.id}/usage/${getUsageMonth(Date.now(), company.timeZone)}`;
+  const usagePath = getUsagePath(company.id, getUsageMonth(Date.now(), company.timeZone));
   const sendCount = (await readDocument(usagePath, transaction))?.sendCount ?? 0;
   if (plan === 'free' && sendCount >= FREE_SENDS_PER_MONTH) {
     const message = `The free plan sends ${FREE_SENDS_PER_MONTH} proposals a month. Upgrade to Pro to send this one.`;
@@ -105,8 +111,12 @@ export function reserveSend(input, account) {
     if (existingRecord && isInProgress(existingRecord)) throw createInProgressError();
     if (existingRecord) return { record: existingRecord, version: null };
 
-    const proposal = await loadOwnedDocument(`proposals/${input.proposalId}`, userId, transaction);
-    await loadOwnedDocument(`opportunities/${proposal.opportunityId}`, userId, transaction);
+    const proposal = await loadOwnedDocument(
+      getProposalPath(input.proposalId),
+      userId,
+      transaction,
+    );
+    await loadOwnedDocument(getOpportunityPath(proposal.opportunityId), userId, transaction);
     const reserveVersion = input.kind === 'resend' ? reserveResend : reserveNewVersion;
     const { version, usagePath } = await reserveVersion(transaction, { input, account, proposal });
 

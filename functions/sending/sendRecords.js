@@ -6,6 +6,7 @@
 //
 // A record in progress has a lease that outlasts the function, so an expired lease means a crash.
 
+import { getVersionPath } from '../../lib/documentPaths.js';
 import {
   deleteDocument,
   readCollection,
@@ -14,7 +15,7 @@ import {
   writeDocument,
 } from '../shared/documents.js';
 import { createRetryableError } from '../shared/refusals.js';
-import { getVersionPath, loadVersionContext, saveVersion } from './versionStore.js';
+import { loadVersionContext, saveVersion } from './versionStore.js';
 
 export const SEND_TIMEOUT_SECONDS = 120;
 export const SEND_LEASE_MS = (SEND_TIMEOUT_SECONDS + 10) * 1000;

@@ -1,14 +1,11 @@
 // Reads and writes a version, keeping its proposal's summary and its opportunity's stage current.
 
+import { getOpportunityPath, getProposalPath, getVersionPath } from '../../lib/documentPaths.js';
 import { buildStageChange } from '../../lib/stages.js';
 import { readDocument, writeDocument, writeStampedDocument } from '../shared/documents.js';
 import { createRefusal } from '../shared/refusals.js';
 
 const UNDELIVERED_STATUSES = ['pending', 'unconfirmed'];
-
-export function getVersionPath(proposalId, versionNumber) {
-  return `proposals/${proposalId}/versions/${versionNumber}`;
-}
 
 export function createUnsentRefusal() {
   return createRefusal('not-found', 'This version has not been sent yet.', 'no-version');
@@ -17,11 +14,11 @@ export function createUnsentRefusal() {
 /** Resolves to { proposal, opportunity, version }, or to null if any of them does not exist. */
 export async function loadVersionContext(proposalId, versionNumber, transaction) {
   const [proposal, version] = await Promise.all([
-    readDocument(`proposals/${proposalId}`, transaction),
+    readDocument(getProposalPath(proposalId), transaction),
     readDocument(getVersionPath(proposalId, versionNumber), transaction),
   ]);
   if (!proposal || !version) return null;
-  const opportunity = await readDocument(`opportunities/${proposal.opportunityId}`, transaction);
+  const opportunity = await readDocument(getOpportunityPath(proposal.opportunityId), transaction);
   return opportunity && { proposal, opportunity, version };
 }
 
@@ -37,7 +34,7 @@ function getNextStage(stage, previousStatus, status) {
 
 function updateOpportunity(transaction, opportunity, stage) {
   const now = Date.now();
-  writeStampedDocument(transaction, `opportunities/${opportunity.id}`, opportunity, {
+  writeStampedDocument(transaction, getOpportunityPath(opportunity.id), opportunity, {
     firstSentAt: opportunity.firstSentAt ?? now,
     updatedAt: now,
     ...(stage !== opportunity.stage && buildStageChange(opportunity, stage, now)),
@@ -45,7 +42,7 @@ function updateOpportunity(transaction, opportunity, stage) {
 }
 
 function updateProposal(transaction, proposal, version) {
-  writeStampedDocument(transaction, `proposals/${proposal.id}`, proposal, {
+  writeStampedDocument(transaction, getProposalPath(proposal.id), proposal, {
     version: version.version,
     status: version.status,
     sentAt: version.sentAt,

@@ -1,12 +1,13 @@
 // Who a user is, which plan governs them, and what they own.
 
+import { getCompanyPath, getUserPath } from '../../lib/documentPaths.js';
 import { getEffectivePlan } from '../../lib/plan.js';
 import { readDocument } from './documents.js';
 import { createRefusal } from './refusals.js';
 
 /** Resolves to { user, company, plan }, where `plan` is 'free' or 'pro'. */
 export async function loadAccount(userId, transaction) {
-  const user = await readDocument(`users/${userId}`, transaction);
+  const user = await readDocument(getUserPath(userId), transaction);
   if (!user) {
     throw createRefusal(
       'failed-precondition',
@@ -14,7 +15,7 @@ export async function loadAccount(userId, transaction) {
       'no-account',
     );
   }
-  const company = await readDocument(`companies/${user.companyId}`, transaction);
+  const company = await readDocument(getCompanyPath(user.companyId), transaction);
   return { user, company, plan: getEffectivePlan(company, Date.now()) };
 }
 

@@ -1,5 +1,6 @@
 // Fixed-window limits on the mails and prints that one user causes.
 
+import { getUserPath } from '../../lib/documentPaths.js';
 import { MAX_MAILS_PER_DAY, MAX_PRINTS_PER_HOUR } from '../../lib/limits.js';
 import { readDocument, runTransaction, writeDocument } from './documents.js';
 import { createRefusal } from './refusals.js';
@@ -23,14 +24,14 @@ function incrementCounter(path, { maxCount, windowMs }) {
 /** Counts one mail against the account's daily limit. Call it outside any other transaction. */
 export async function consumeMailQuota({ user, plan }) {
   const maxCount = MAX_MAILS_PER_DAY[plan];
-  const path = `users/${user.id}/rateLimits/mail`;
+  const path = `${getUserPath(user.id)}/rateLimits/mail`;
   if (await incrementCounter(path, { maxCount, windowMs: DAY_MS })) return;
   const message = `You have reached the limit of ${maxCount} e-mails a day. Try again tomorrow.`;
   throw createRefusal('resource-exhausted', message, 'mail-limit');
 }
 
 export async function consumePrintQuota(userId) {
-  const path = `users/${userId}/rateLimits/print`;
+  const path = `${getUserPath(userId)}/rateLimits/print`;
   if (await incrementCounter(path, { maxCount: MAX_PRINTS_PER_HOUR, windowMs: HOUR_MS })) return;
   const message = `You have reached the limit of ${MAX_PRINTS_PER_HOUR} PDFs an hour. Try again later.`;
   throw createRefusal('resource-exhausted', message, 'print-limit');

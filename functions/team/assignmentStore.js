@@ -1,6 +1,12 @@
 // Writes assignments together with the fields derived from them, which the rules and lists read:
 // `assigneeIds` and `nextBidDueAt` of the proposal, and `assigneeIds` and grants of its opportunity.
 
+import {
+  getAssignmentPath,
+  getAssignmentsPath,
+  getOpportunityPath,
+  getProposalPath,
+} from '../../lib/documentPaths.js';
 import { collectGrants, findNextDueDate, getThread } from '../../lib/team/assignments.js';
 import {
   deleteDocument,
@@ -11,17 +17,13 @@ import {
   writeStampedDocument,
 } from '../shared/documents.js';
 
-export function getAssignmentPath(proposalId, assignmentId) {
-  return `proposals/${proposalId}/assignments/${assignmentId}`;
-}
-
 export function readAssignments(proposalId, transaction) {
-  return readCollection({ path: `proposals/${proposalId}/assignments` }, transaction);
+  return readCollection({ path: getAssignmentsPath(proposalId) }, transaction);
 }
 
 /** Resolves to the opportunity, and the assignments of each undeleted proposal of its owner. */
 async function loadOpportunityAccess(opportunityId, transaction) {
-  const opportunity = await readDocument(`opportunities/${opportunityId}`, transaction);
+  const opportunity = await readDocument(getOpportunityPath(opportunityId), transaction);
   const where = [
     ['opportunityId', '==', opportunityId],
     ['ownerId', '==', opportunity.ownerId],
@@ -35,7 +37,7 @@ async function loadOpportunityAccess(opportunityId, transaction) {
 }
 
 function writeOpportunityAccess(transaction, { opportunity, assignmentsByProposalId }) {
-  const path = `opportunities/${opportunity.id}`;
+  const path = getOpportunityPath(opportunity.id);
   const grants = collectGrants([...assignmentsByProposalId.values()].flat());
   for (const userId of opportunity.assigneeIds ?? []) {
     if (!grants.has(userId)) deleteDocument(transaction, `${path}/grants/${userId}`);
@@ -61,7 +63,7 @@ export async function saveAssignment(transaction, proposal, assignment) {
   const { id, ...fields } = assignment;
   const thread = getThread(assignment);
   writeDocument(transaction, getAssignmentPath(proposal.id, id), { ...fields, thread });
-  writeStampedDocument(transaction, `proposals/${proposal.id}`, proposal, {
+  writeStampedDocument(transaction, getProposalPath(proposal.id), proposal, {
     assigneeIds: [...collectGrants(assignments).keys()],
     nextBidDueAt: findNextDueDate(assignments),
   });

@@ -1,5 +1,6 @@
 // What a proposal's owner does with assignments: assign, change the terms, revoke and restore.
 
+import { getAssignmentPath, getOpportunityPath, getProposalPath } from '../../lib/documentPaths.js';
 import {
   getLiveStatus,
   hasRequiredPerms,
@@ -9,7 +10,7 @@ import {
 import { loadAccount, loadOwnedDocument, requirePro } from '../shared/access.js';
 import { deleteDocument, readDocument, runTransaction } from '../shared/documents.js';
 import { createRefusal } from '../shared/refusals.js';
-import { getAssignmentPath, saveAssignment } from './assignmentStore.js';
+import { saveAssignment } from './assignmentStore.js';
 import { getInviteId, requireOtherAddress, sendInvite } from './invites.js';
 import { buildAssignmentNotice } from './notices.js';
 import { buildOwnerFields } from './ownerFields.js';
@@ -22,9 +23,9 @@ function requireScopeForTakeoff(terms) {
 }
 
 async function loadAssignableProposal(proposalId, userId, transaction) {
-  const proposal = await loadOwnedDocument(`proposals/${proposalId}`, userId, transaction);
+  const proposal = await loadOwnedDocument(getProposalPath(proposalId), userId, transaction);
   // An assignment also opens the opportunity, which an accepted offer may have given to another.
-  await loadOwnedDocument(`opportunities/${proposal.opportunityId}`, userId, transaction);
+  await loadOwnedDocument(getOpportunityPath(proposal.opportunityId), userId, transaction);
   return proposal;
 }
 
@@ -98,7 +99,7 @@ export async function claimAssignment(transaction, invite, userId) {
   const pending = await readDocument(pendingPath, transaction);
   if (!pending) return;
   if (isLive(pending)) {
-    const proposal = await readDocument(`proposals/${invite.targetId}`, transaction);
+    const proposal = await readDocument(getProposalPath(invite.targetId), transaction);
     await saveAssignment(transaction, proposal, { ...pending, id: userId, assigneeId: userId });
   }
   deleteDocument(transaction, pendingPath);
@@ -107,7 +108,7 @@ export async function claimAssignment(transaction, invite, userId) {
 /** Applies the fields that `getChanges(assignment, account)` returns. */
 function changeAssignment({ proposalId, assignmentId }, { userId }, getChanges) {
   return runTransaction(async (transaction) => {
-    const proposal = await loadOwnedDocument(`proposals/${proposalId}`, userId, transaction);
+    const proposal = await loadOwnedDocument(getProposalPath(proposalId), userId, transaction);
     const assignment = await readDocument(getAssignmentPath(proposalId, assignmentId), transaction);
     if (!assignment) {
       const message = 'This assignment has changed. Open it again.';

@@ -5,6 +5,7 @@
 
 import { createHash } from 'node:crypto';
 
+import { getUserPath } from '../../lib/documentPaths.js';
 import { getAdminAuth } from '../shared/admin.js';
 import { readDocument, runTransaction, writeDocument } from '../shared/documents.js';
 import { sendMail } from '../shared/mail.js';
@@ -35,7 +36,7 @@ export async function isInviteSent(invite, transaction) {
 async function findVerifiedUserId(email) {
   const { users } = await getAdminAuth().getUsers([{ email }]);
   if (!users[0]?.emailVerified) return null;
-  const user = await readDocument(`users/${users[0].uid}`);
+  const user = await readDocument(getUserPath(users[0].uid));
   return user?.id ?? null;
 }
 

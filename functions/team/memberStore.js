@@ -1,12 +1,9 @@
-// Reads a company's members, and checks that a caller administers the team.
+// Checks that a caller is an admin of their company.
 
+import { getMemberPath } from '../../lib/documentPaths.js';
 import { loadAccount } from '../shared/access.js';
 import { readDocument } from '../shared/documents.js';
 import { createRefusal } from '../shared/refusals.js';
-
-export function getMemberPath(companyId, userId) {
-  return `companies/${companyId}/members/${userId}`;
-}
 
 /** Resolves to the account of `userId` if they are an admin of their company. */
 export async function loadAdminAccount(userId, transaction) {

@@ -1,5 +1,11 @@
 // Changes to the members of a company: making an admin, removing a member, and leaving.
 
+import {
+  getCompanyPath,
+  getMemberPath,
+  getMembersPath,
+  getUserPath,
+} from '../../lib/documentPaths.js';
 import { loadAccount } from '../shared/access.js';
 import { getDatabase } from '../shared/admin.js';
 import {
@@ -10,7 +16,7 @@ import {
   writeStampedDocument,
 } from '../shared/documents.js';
 import { createRefusal } from '../shared/refusals.js';
-import { getMemberPath, loadAdminAccount } from './memberStore.js';
+import { loadAdminAccount } from './memberStore.js';
 import { refreshOwnerFields } from './ownerFields.js';
 import { retainTeamWork, transferTeamWork } from './workTransfer.js';
 
@@ -42,9 +48,9 @@ async function endMembership(company, userId, moveWork = transferTeamWork) {
 
   await moveWork({ userId, company, ownCompanyId: ownCompany.id });
   await runTransaction(async (transaction) => {
-    const user = await readDocument(`users/${userId}`, transaction);
+    const user = await readDocument(getUserPath(userId), transaction);
     if (user.companyId !== company.id) return;
-    writeStampedDocument(transaction, `users/${userId}`, user, { companyId: ownCompany.id });
+    writeStampedDocument(transaction, getUserPath(userId), user, { companyId: ownCompany.id });
   });
   await refreshOwnerFields(userId);
   // The membership ends last. A repeat then completes an interrupted departure, and the user's open
@@ -58,13 +64,13 @@ export async function removeMember({ userId }, { caller }) {
 }
 
 export async function leaveTeam({ companyId }, { caller }) {
-  const company = await readDocument(`companies/${companyId}`);
+  const company = await readDocument(getCompanyPath(companyId));
   if (company) await endMembership(company, caller.userId);
 }
 
 /** Returns every member but the owner to their own company, with all that they own. */
 export async function dissolveTeam(company) {
-  for (const { id } of await readCollection({ path: `companies/${company.id}/members` })) {
+  for (const { id } of await readCollection({ path: getMembersPath(company.id) })) {
     if (id !== company.ownerId) await endMembership(company, id, retainTeamWork);
   }
 }

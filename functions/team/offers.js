@@ -1,5 +1,6 @@
 // Offers of an opportunity to a contractor: making, accepting, declining and withdrawing one.
 
+import { getDetailsPath, getOfferPath, getOpportunityPath } from '../../lib/documentPaths.js';
 import { buildStageChange } from '../../lib/stages.js';
 import { loadAccount, loadOwnedDocument } from '../shared/access.js';
 import {
@@ -23,14 +24,14 @@ function pickContact(source) {
 }
 
 function writeStage(transaction, opportunity, stage, fields) {
-  writeStampedDocument(transaction, `opportunities/${opportunity.id}`, opportunity, {
+  writeStampedDocument(transaction, getOpportunityPath(opportunity.id), opportunity, {
     ...buildStageChange(opportunity, stage, Date.now()),
     ...fields,
   });
 }
 
 async function loadOfferableOpportunity(opportunityId, userId, transaction) {
-  const path = `opportunities/${opportunityId}`;
+  const path = getOpportunityPath(opportunityId);
   const opportunity = await loadOwnedDocument(path, userId, transaction);
   if (opportunity.stage === 'offered') {
     const message = `This is already offered to ${opportunity.offeredToEmail}. Withdraw that offer first.`;
@@ -57,10 +58,9 @@ export async function makeOffer({ opportunityId, email, requestId }, { caller, s
   const opportunity = await loadOfferableOpportunity(opportunityId, caller.userId);
 
   async function applyInvite(transaction, recipientId) {
-    const path = `opportunities/${opportunityId}`;
     const current = await loadOfferableOpportunity(opportunityId, caller.userId, transaction);
-    const details = await readDocument(`${path}/private/details`, transaction);
-    writeDocument(transaction, `${path}/private/offer`, pickContact(details));
+    const details = await readDocument(getDetailsPath(opportunityId), transaction);
+    writeDocument(transaction, getOfferPath(opportunityId), pickContact(details));
     writeStage(transaction, current, 'offered', {
       referrerId: caller.userId,
       referrerName: account.user.name,
@@ -73,7 +73,7 @@ export async function makeOffer({ opportunityId, email, requestId }, { caller, s
 }
 
 export async function claimOffer(transaction, { targetId, email }, userId) {
-  const path = `opportunities/${targetId}`;
+  const path = getOpportunityPath(targetId);
   const opportunity = await readDocument(path, transaction);
   if (opportunity?.stage !== 'offered' || opportunity.offeredToEmail !== email) return;
   writeStampedDocument(transaction, path, opportunity, { offeredTo: userId });
@@ -88,7 +88,7 @@ function getRecordedOutcome(opportunity, caller) {
 
 async function answerOffer({ opportunityId, outcome, applyAnswer }, { caller, services }) {
   const answered = await runTransaction(async (transaction) => {
-    const opportunity = await readDocument(`opportunities/${opportunityId}`, transaction);
+    const opportunity = await readDocument(getOpportunityPath(opportunityId), transaction);
     if (opportunity?.stage !== 'offered' || opportunity.offeredTo !== caller.userId) {
       if (getRecordedOutcome(opportunity, caller) === outcome) return null;
       throw createRefusal('failed-precondition', 'This offer is no longer open.', 'offer-closed');
@@ -104,10 +104,9 @@ async function answerOffer({ opportunityId, outcome, applyAnswer }, { caller, se
 }
 
 async function copyOfferToDetails(transaction, opportunityId) {
-  const path = `opportunities/${opportunityId}`;
-  const offer = await readDocument(`${path}/private/offer`, transaction);
-  const details = await readDocument(`${path}/private/details`, transaction);
-  writeStampedDocument(transaction, `${path}/private/details`, details, pickContact(offer));
+  const offer = await readDocument(getOfferPath(opportunityId), transaction);
+  const details = await readDocument(getDetailsPath(opportunityId), transaction);
+  writeStampedDocument(transaction, getDetailsPath(opportunityId), details, pickContact(offer));
 }
 
 function buildOwnership(user) {
@@ -133,11 +132,11 @@ export function declineOffer({ opportunityId }, context) {
 
 /** Makes an offered or declined opportunity an ordinary new one of its owner. */
 export function withdrawOffer({ opportunityId }, { caller }) {
-  const path = `opportunities/${opportunityId}`;
+  const path = getOpportunityPath(opportunityId);
   return runTransaction(async (transaction) => {
     const opportunity = await loadOwnedDocument(path, caller.userId, transaction);
     if (!WITHDRAWABLE_STAGES.includes(opportunity.stage)) return;
-    deleteDocument(transaction, `${path}/private/offer`);
+    deleteDocument(transaction, getOfferPath(opportunityId));
     writeStage(transaction, opportunity, 'new', {
       referrerId: null,
       referrerName: null,
@@ -150,7 +149,7 @@ export function withdrawOffer({ opportunityId }, { caller }) {
 /** Gives an accepted opportunity back to the user `referrer`, declined and as they offered it. */
 export function returnAcceptedOffer(opportunityId, referrer) {
   return runTransaction(async (transaction) => {
-    const opportunity = await readDocument(`opportunities/${opportunityId}`, transaction);
+    const opportunity = await readDocument(getOpportunityPath(opportunityId), transaction);
     await copyOfferToDetails(transaction, opportunityId);
     writeStage(transaction, opportunity, 'declined', {
       ...buildOwnership(referrer),

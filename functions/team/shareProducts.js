@@ -4,6 +4,7 @@
 // team takes the team's id while it is shared, and keeps its own in `originCompanyId`.
 
 import { decodeSnapshot } from '../../lib/documentCodec.js';
+import { getCompanyPath } from '../../lib/documentPaths.js';
 import { loadAccount, requirePro } from '../shared/access.js';
 import { getDatabase } from '../shared/admin.js';
 import { createRefusal } from '../shared/refusals.js';
@@ -34,7 +35,7 @@ export async function unshareProducts(products, company) {
   if (products.length === 0) return;
   await updateInBatches(products, buildPrivateFields);
   // Teammates can no longer read these products, so this is how their caches learn of the change.
-  const companyReference = getDatabase().doc(`companies/${company.id}`);
+  const companyReference = getDatabase().doc(getCompanyPath(company.id));
   await companyReference.update({ productsUnsharedAt: new Date() });
 }
 

@@ -1,14 +1,15 @@
 // What an assignee does with an assignment: accept it, and submit a bid, estimate or take-off.
 
+import { getAssignmentPath, getProposalPath, getUserPath } from '../../lib/documentPaths.js';
 import { expectsSubmission, getLiveStatus, isLive } from '../../lib/team/assignments.js';
 import { readDocument, runTransaction } from '../shared/documents.js';
 import { sendPush } from '../shared/push.js';
 import { createRefusal } from '../shared/refusals.js';
-import { getAssignmentPath, saveAssignment } from './assignmentStore.js';
+import { saveAssignment } from './assignmentStore.js';
 import { buildSubmissionNotice } from './notices.js';
 
 async function loadOwnAssignment(proposalId, userId, transaction) {
-  const proposal = await readDocument(`proposals/${proposalId}`, transaction);
+  const proposal = await readDocument(getProposalPath(proposalId), transaction);
   const assignment = await readDocument(getAssignmentPath(proposalId, userId), transaction);
   if (!assignment || !isLive(assignment) || proposal.deleted) {
     const message = 'You are no longer assigned to this proposal.';
@@ -19,7 +20,7 @@ async function loadOwnAssignment(proposalId, userId, transaction) {
 
 /** Marks the assignment as accepted, with `bid` if there is one. Resolves to the result. */
 async function saveAnswer(transaction, { proposal, assignment }, bid) {
-  const user = await readDocument(`users/${assignment.assigneeId}`, transaction);
+  const user = await readDocument(getUserPath(assignment.assigneeId), transaction);
   const acceptedAt = assignment.acceptedAt ?? Date.now();
   const status = getLiveStatus({ acceptedAt, bid });
   const answered = { ...assignment, assigneeName: user.name, acceptedAt, bid, status };

@@ -1,5 +1,12 @@
 // Invitations to join a company. `invitedEmails` on the company lists the open ones.
 
+import {
+  getCompanyPath,
+  getInvitationPath,
+  getMemberPath,
+  getMembersPath,
+  getUserPath,
+} from '../../lib/documentPaths.js';
 import { loadAccount, requirePro } from '../shared/access.js';
 import {
   deleteDocument,
@@ -11,21 +18,20 @@ import {
 } from '../shared/documents.js';
 import { createRefusal } from '../shared/refusals.js';
 import { getInvitePath, isInviteSent, sendInvite } from './invites.js';
-import { getMemberPath, loadAdminAccount } from './memberStore.js';
+import { loadAdminAccount } from './memberStore.js';
 import { buildTeamNotice } from './notices.js';
 import { refreshOwnerFields } from './ownerFields.js';
 
-export const getInvitationPath = (userId, companyId) => `users/${userId}/invitations/${companyId}`;
 const listInvitedEmails = (company) => company?.invitedEmails ?? [];
 
 function addInvitedEmail(transaction, company, email) {
   const invitedEmails = [...new Set([...listInvitedEmails(company), email])];
-  writeStampedDocument(transaction, `companies/${company.id}`, company, { invitedEmails });
+  writeStampedDocument(transaction, getCompanyPath(company.id), company, { invitedEmails });
 }
 
 function removeInvitedEmail(transaction, company, email) {
   const invitedEmails = listInvitedEmails(company).filter((other) => other !== email);
-  writeStampedDocument(transaction, `companies/${company.id}`, company, { invitedEmails });
+  writeStampedDocument(transaction, getCompanyPath(company.id), company, { invitedEmails });
 }
 
 function writeInvitation(transaction, { userId, company, inviterName }) {
@@ -34,7 +40,7 @@ function writeInvitation(transaction, { userId, company, inviterName }) {
 }
 
 async function requireNonMember(company, email) {
-  const query = { path: `companies/${company.id}/members`, where: [['email', '==', email]] };
+  const query = { path: getMembersPath(company.id), where: [['email', '==', email]] };
   if ((await readCollection(query)).length === 0) return;
   throw createRefusal('already-exists', `${email} is already on your team.`, 'already-member');
 }
@@ -48,7 +54,7 @@ export async function inviteMember({ email, requestId }, { caller, services }) {
   await requireNonMember(account.company, email);
 
   async function applyInvite(transaction, userId) {
-    const company = await readDocument(`companies/${invite.targetId}`, transaction);
+    const company = await readDocument(getCompanyPath(invite.targetId), transaction);
     addInvitedEmail(transaction, company, email);
     if (userId) writeInvitation(transaction, { userId, company, inviterName: account.user.name });
   }
@@ -56,7 +62,7 @@ export async function inviteMember({ email, requestId }, { caller, services }) {
 }
 
 export async function claimInvitation(transaction, { targetId, email, inviterName }, userId) {
-  const company = await readDocument(`companies/${targetId}`, transaction);
+  const company = await readDocument(getCompanyPath(targetId), transaction);
   if (!listInvitedEmails(company).includes(email)) return;
   writeInvitation(transaction, { userId, company, inviterName });
 }
@@ -75,7 +81,7 @@ export function declineInvitation({ companyId }, { caller }) {
   const invitationPath = getInvitationPath(caller.userId, companyId);
   return runTransaction(async (transaction) => {
     if (!(await readDocument(invitationPath, transaction))) return;
-    const company = await readDocument(`companies/${companyId}`, transaction);
+    const company = await readDocument(getCompanyPath(companyId), transaction);
     if (company) removeInvitedEmail(transaction, company, caller.email);
     deleteDocument(transaction, invitationPath);
   });
@@ -83,8 +89,8 @@ export function declineInvitation({ companyId }, { caller }) {
 
 async function loadInvitingCompany(companyId, userId, transaction) {
   const invitation = await readDocument(getInvitationPath(userId, companyId), transaction);
-  const company = invitation && (await readDocument(`companies/${companyId}`, transaction));
-  const owner = company && (await readDocument(`users/${company.ownerId}`, transaction));
+  const company = invitation && (await readDocument(getCompanyPath(companyId), transaction));
+  const owner = company && (await readDocument(getUserPath(company.ownerId), transaction));
   // A company whose owner has since joined another team takes no members.
   if (owner?.companyId !== companyId) {
     throw createRefusal('not-found', 'This invitation is no longer open.', 'no-invitation');
@@ -93,7 +99,7 @@ async function loadInvitingCompany(companyId, userId, transaction) {
 }
 
 async function requireNoTeammates({ user, company }, transaction) {
-  const query = { path: `companies/${company.id}/members`, limit: 2 };
+  const query = { path: getMembersPath(company.id), limit: 2 };
   if ((await readCollection(query, transaction)).length === 1) return;
   const message =
     company.ownerId === user.id
@@ -113,7 +119,7 @@ export async function acceptInvitation({ companyId }, { caller }) {
     const { id: userId, name, email, roleTag } = account.user;
     const member = { admin: false, name, email, roleTag };
     writeDocument(transaction, getMemberPath(companyId, userId), member);
-    writeStampedDocument(transaction, `users/${userId}`, account.user, { companyId });
+    writeStampedDocument(transaction, getUserPath(userId), account.user, { companyId });
     removeInvitedEmail(transaction, company, email);
     deleteDocument(transaction, getInvitationPath(userId, companyId));
   });

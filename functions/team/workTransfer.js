@@ -1,10 +1,11 @@
 // Divides a departing member's documents. Those made for the team carry its company id, and pass
 // to the company's owner. Those from before stay theirs. A proposal follows its opportunity.
 
+import { getAssignmentPath, getProposalPath } from '../../lib/documentPaths.js';
 import { LIBRARY_COLLECTIONS } from '../../lib/library/collections.js';
 import { loadAccount } from '../shared/access.js';
 import { readCollection, readDocument, runTransaction } from '../shared/documents.js';
-import { getAssignmentPath, readAssignments, saveAssignment } from './assignmentStore.js';
+import { readAssignments, saveAssignment } from './assignmentStore.js';
 import { updateInBatches } from './batches.js';
 import { buildOwnerFields } from './ownerFields.js';
 import { unshareProducts } from './shareProducts.js';
@@ -31,7 +32,7 @@ export function revokeUserAssignment(proposalId, userId) {
   return runTransaction(async (transaction) => {
     const assignment = await readDocument(getAssignmentPath(proposalId, userId), transaction);
     if (!assignment) return;
-    const proposal = await readDocument(`proposals/${proposalId}`, transaction);
+    const proposal = await readDocument(getProposalPath(proposalId), transaction);
     await saveAssignment(transaction, proposal, { ...assignment, status: 'revoked' });
   });
 }

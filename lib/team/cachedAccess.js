@@ -1,11 +1,13 @@
 // Which cached collections a device must drop when an assignment allows less than it did.
 
+import { getAttachmentsPath, getMessagesPath, getProposalPath } from '../documentPaths.js';
+
 const SCOPE_COLLECTION_IDS = ['groups', 'sections', 'lines', 'clauses'];
 
 /** `previous` is { proposalId, opportunityId, perms, thread }; `current` is { perms, thread }. */
 export function listPathsToPurge(previous, current) {
-  const proposalPath = `proposals/${previous.proposalId}`;
-  const attachmentPaths = [`opportunities/${previous.opportunityId}/attachments`];
+  const proposalPath = getProposalPath(previous.proposalId);
+  const attachmentPaths = [getAttachmentsPath(previous.opportunityId)];
   const pathsByPerm = {
     scope: SCOPE_COLLECTION_IDS.map((collectionId) => `${proposalPath}/${collectionId}`),
     photos: attachmentPaths,
@@ -14,6 +16,6 @@ export function listPathsToPurge(previous, current) {
   };
   const removedPerms = previous.perms.filter((perm) => !current.perms.includes(perm));
   const paths = new Set(removedPerms.flatMap((perm) => pathsByPerm[perm]));
-  if (previous.thread !== current.thread) paths.add(`${proposalPath}/messages`);
+  if (previous.thread !== current.thread) paths.add(getMessagesPath(previous.proposalId));
   return [...paths];
 }

@@ -7,6 +7,7 @@ import { ROUTES } from '@constants/routes';
 import { useLeaveGuard } from '@hooks/useLeaveGuard';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { DEFAULT_BRAND_COLOR } from '@lib/document/brandColor';
+import { getCompanyPath } from '@lib/documentPaths';
 import { COMPANY_SCHEMA } from '@lib/schemas/company';
 import { updateDocument } from '@services/sync';
 import { getTabRoute, navigateToTab } from '@utils/navigateToTab';
@@ -33,7 +34,7 @@ export default function CompanyProfileView({ logoField }) {
   // Only edited fields are written, so that edits made on another device are kept.
   function saveProfile(values) {
     const editedEntries = Object.entries(values).filter(([name]) => dirtyFields[name]);
-    if (isDirty) updateDocument(`companies/${company.id}`, Object.fromEntries(editedEntries));
+    if (isDirty) updateDocument(getCompanyPath(company.id), Object.fromEntries(editedEntries));
     showNotice('Company profile saved.');
     leaveGuard.allowLeave();
     navigateToTab(navigation, ROUTES.SETTINGS);

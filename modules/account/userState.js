@@ -2,12 +2,13 @@
 
 import { useCallback } from 'react';
 
+import { getUserStatePath } from '@lib/documentPaths';
 import { readDocument, updateDocument, useDocument } from '@services/sync';
 
 import { useSessionStore } from './sessionStore';
 
 function getStatePath(key) {
-  return `users/${useSessionStore.getState().identity.userId}/state/${key}`;
+  return getUserStatePath(useSessionStore.getState().identity.userId, key);
 }
 
 /** Returns what the device holds. A mounted useUserState for `key` keeps that current. */

@@ -1,12 +1,11 @@
 // Adds, changes and deletes an opportunity's attachments. An attachment has the id of its file.
 
+import { getAttachmentsPath } from '@lib/documentPaths';
 import { listAttachmentKinds } from '@lib/files';
 import { createDocument, getSyncUserId, updateDocument } from '@services/sync';
 
 import { deleteDocumentWithFile } from './fileDocuments';
 import { enqueueUpload } from './uploads';
-
-export const getAttachmentsPath = (opportunityId) => `opportunities/${opportunityId}/attachments`;
 
 function createTarget(opportunityId, { id, kind, file }) {
   const path = `${getAttachmentsPath(opportunityId)}/${id}`;

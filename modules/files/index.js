@@ -6,7 +6,7 @@ export { default as FilePickerButtons } from './components/FilePickerButtons';
 export { default as FileSummary } from './components/FileSummary';
 export { default as FileThumbnail } from './components/FileThumbnail';
 export { default as FileViewer } from './components/FileViewer';
-export { addAttachment, getAttachmentsPath } from './attachmentService';
+export { addAttachment } from './attachmentService';
 export { deleteDocumentWithFile, saveFile } from './fileDocuments';
 export { clearViewedFiles, readFileBytes } from './localFiles';
 export { loadPrintFiles } from './printFiles';

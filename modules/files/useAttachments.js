@@ -2,10 +2,9 @@
 
 import { useMemo } from 'react';
 
+import { getAttachmentsPath } from '@lib/documentPaths';
 import { listPermittedKinds } from '@lib/files';
 import { useCollection } from '@services/sync';
-
-import { getAttachmentsPath } from './attachmentService';
 
 function createQuery(opportunityId, perms) {
   if (!opportunityId) return null;

@@ -2,6 +2,7 @@
 
 import { useMemo } from 'react';
 
+import { getUserStatePath } from '@lib/documentPaths';
 import { isItemInForce, listItems } from '@lib/library/items';
 import { useAccount, useUserState } from '@modules/account';
 import { mergeStatuses, useCollection, useDocument } from '@services/sync';
@@ -58,7 +59,7 @@ export const useCustomPages = () => useItemsInForce('customPages');
 export function useLibraryStatus() {
   const { userId } = useAccount();
   return mergeStatuses([
-    useDocument(`users/${userId}/state/${DISABLED_BUILT_INS_KEY}`).status,
+    useDocument(getUserStatePath(userId, DISABLED_BUILT_INS_KEY)).status,
     useItemSources('tradeModules').status,
     useItemSources('presets').status,
     useItemSources('keywordRules').status,

@@ -5,10 +5,10 @@
 
 import { doc, runTransaction, serverTimestamp } from 'firebase/firestore';
 
+import { getMessagesPath, getProposalPath } from '@lib/documentPaths';
 import { FORMAT_VERSION } from '@lib/formatVersion';
 import { getAccount } from '@modules/account';
 import { UPLOAD_TIMEOUT_MS, uploadStagedFile } from '@modules/files';
-import { getProposalPath } from '@modules/proposal';
 import { getDatabase } from '@services/firebase';
 import {
   attemptOperation,
@@ -24,8 +24,6 @@ export const MESSAGE_PAGE_SIZE = 25;
 
 const WRITE_TIMEOUT_MS = 20_000;
 const REFUSAL_MESSAGE = 'The owner’s Pro plan has ended, or you are no longer in this thread.';
-
-const getMessagesPath = (proposalId) => `${getProposalPath(proposalId)}/messages`;
 
 export function createThreadQuery(proposalId, threadId, limit = MESSAGE_PAGE_SIZE) {
   return {

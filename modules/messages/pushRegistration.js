@@ -3,6 +3,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { doc, setDoc } from 'firebase/firestore';
 
+import { getUserStatePath } from '@lib/documentPaths';
 import { FORMAT_VERSION } from '@lib/formatVersion';
 import { getDatabase } from '@services/firebase';
 import { requestNotificationPermission, stopNotifications } from '@services/notifications';
@@ -20,7 +21,7 @@ async function getDeviceId() {
 
 // A token is not the user's work, so it bypasses the outbox and never counts as unsynced.
 async function saveToken(userId, token) {
-  const reference = doc(getDatabase(), `users/${userId}/state/push-${await getDeviceId()}`);
+  const reference = doc(getDatabase(), getUserStatePath(userId, `push-${await getDeviceId()}`));
   await setDoc(reference, {
     value: token,
     deleted: false,

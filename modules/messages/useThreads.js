@@ -2,6 +2,7 @@
 
 import { useNow } from '@hooks/useNow';
 import { groupByField } from '@lib/collections';
+import { getProposalPath } from '@lib/documentPaths';
 import { canPostMessages } from '@lib/team/assignments';
 import {
   countUnreadMessages,
@@ -11,7 +12,6 @@ import {
 } from '@lib/threads';
 import { useAccount } from '@modules/account';
 import { usePlan } from '@modules/plan';
-import { getProposalPath } from '@modules/proposal';
 import { useAssignJobs, useAssignments, useOwnAssignment } from '@modules/team';
 import { mergeStatuses, useCollections, useDocument } from '@services/sync';
 

@@ -5,7 +5,7 @@
 // document at `path` and, for an opportunity, under its `proposals`.
 
 import { groupByField } from '@lib/collections';
-import { getOpportunityPath, getProposalPath } from '@modules/proposal';
+import { getOpportunityPath, getProposalPath } from '@lib/documentPaths';
 
 function listEditRows(editGroups, storedProposals) {
   const groups = editGroups.map((group) => {

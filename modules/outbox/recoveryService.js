@@ -1,8 +1,9 @@
 // Discards refused edits, or saves them as the user's own copy of work that has a new owner.
 
 import { showUndo } from '@components/common';
+import { getAttachmentsPath } from '@lib/documentPaths';
 import { getContentFields } from '@lib/scope/workingCopy';
-import { addAttachment, getAttachmentsPath } from '@modules/files';
+import { addAttachment } from '@modules/files';
 import { createItem } from '@modules/library';
 import { createOpportunity } from '@modules/pipeline';
 import { copyStoredProposal } from '@modules/proposal';

@@ -7,12 +7,12 @@ import { Button, QueryState, Screen } from '@components/common';
 import { ROUTES } from '@constants/routes';
 import { useLeaveGuard } from '@hooks/useLeaveGuard';
 import { useSchemaForm } from '@hooks/useSchemaForm';
+import { getDetailsPath, getOpportunityPath } from '@lib/documentPaths';
 import { OPPORTUNITY_SCHEMA } from '@lib/schemas/opportunity';
-import { getOpportunityPath } from '@modules/proposal';
 import { mergeStatuses, useDocument } from '@services/sync';
 
 import OpportunityFields from './components/OpportunityFields';
-import { getDetailsPath, updateOpportunity } from './opportunityService';
+import { updateOpportunity } from './opportunityService';
 
 function buildFormValues({ clientName, address, projectTypes }, details) {
   const { clientEmail = '', clientPhone = '', notes = '' } = details ?? {};

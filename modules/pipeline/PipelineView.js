@@ -6,6 +6,7 @@ import { useCallback } from 'react';
 import { Button, EmptyState, Screen, TopTabs } from '@components/common';
 import { ROUTES } from '@constants/routes';
 import { useIsWide } from '@hooks/useIsWide';
+import { getMembersPath } from '@lib/documentPaths';
 import { useAccount } from '@modules/account';
 import { useCollection } from '@services/sync';
 
@@ -16,7 +17,7 @@ import { createIncomingOffersQuery } from './pipelineQueries';
 function useTabs() {
   const { userId, company, isAdmin } = useAccount();
   const offers = useCollection(createIncomingOffersQuery(userId)).documents;
-  const membersQuery = { path: `companies/${company.id}/members`, limit: 2 };
+  const membersQuery = { path: getMembersPath(company.id), limit: 2 };
   const hasTeammates = useCollection(isAdmin ? membersQuery : null).documents.length > 1;
   return [
     { value: 'mine', label: 'Mine', badgeCount: offers.length },

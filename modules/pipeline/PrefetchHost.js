@@ -3,9 +3,10 @@
 import { useEffect, useState } from 'react';
 
 import { useNow } from '@hooks/useNow';
+import { getAttachmentsPath, getDetailsPath } from '@lib/documentPaths';
 import { CONTENT_COLLECTIONS } from '@lib/scope/workingCopy';
 import { useAccount } from '@modules/account';
-import { getAttachmentsPath, useOfflineFiles } from '@modules/files';
+import { useOfflineFiles } from '@modules/files';
 import {
   createCollectionQuery,
   createProposalsQuery,
@@ -16,7 +17,6 @@ import {
 import { createAssignmentsQuery } from '@modules/team';
 import { createDocumentQuery, useCollection, usePrefetch } from '@services/sync';
 
-import { getDetailsPath } from './opportunityService';
 import { createListQuery, FIRST_PAGE_SIZE } from './pipelineQueries';
 
 const START_DELAY_MS = 5000;

@@ -2,16 +2,11 @@
 
 import { dequal } from 'dequal';
 
+import { getDetailsPath, getOpportunityPath, getProposalPath } from '@lib/documentPaths';
 import { buildSearchTokens } from '@lib/pipeline/clientSearch';
 import { buildStageChange } from '@lib/stages';
 import { getAccount } from '@modules/account';
-import { getOpportunityPath, getProposalPath } from '@modules/proposal';
 import { createId, saveDocuments, updateDocument } from '@services/sync';
-
-export const getDetailsPath = (opportunityId) =>
-  `${getOpportunityPath(opportunityId)}/private/details`;
-
-export const getOfferPath = (opportunityId) => `${getOpportunityPath(opportunityId)}/private/offer`;
 
 /** Others can read the card, so the client's contact details and the notes are kept apart. */
 function splitValues({ clientName, address, projectTypes, clientEmail, clientPhone, notes }) {

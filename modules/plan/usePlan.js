@@ -3,6 +3,7 @@
 import { useMemo } from 'react';
 
 import { useNow } from '@hooks/useNow';
+import { getUsagePath } from '@lib/documentPaths';
 import { FREE_SENDS_PER_MONTH } from '@lib/limits';
 import { getEffectivePlan, getUsageMonth } from '@lib/plan';
 import { useAccount } from '@modules/account';
@@ -13,7 +14,7 @@ export function usePlan() {
   const { company } = useAccount();
   const now = useNow();
   const month = useMemo(() => getUsageMonth(now, company.timeZone), [now, company.timeZone]);
-  const { document: usage } = useDocument(`companies/${company.id}/usage/${month}`);
+  const { document: usage } = useDocument(getUsagePath(company.id, month));
 
   const isPro = getEffectivePlan(company, now) === 'pro';
   const sendCount = usage?.sendCount ?? 0;

@@ -1,6 +1,7 @@
 // Reads a proposal's working copy from the device, and saves edits to it.
 
 import { showError } from '@components/common';
+import { getOpportunityPath, getProposalPath } from '@lib/documentPaths';
 import { applyEdit, describeLimitError } from '@lib/scope/derivedChanges';
 import {
   assembleScope,
@@ -12,7 +13,7 @@ import { getAccount } from '@modules/account';
 import { getKeywordRules, getProduct, getTradeModules } from '@modules/library';
 import { createId, readCollection, readDocument, saveDocuments } from '@services/sync';
 
-import { createCollectionQuery, getOpportunityPath, getProposalPath } from './proposalPaths';
+import { createCollectionQuery } from './proposalQueries';
 
 export const TOUCH_INTERVAL_MS = 60_000;
 

@@ -2,7 +2,7 @@
 
 export { editProposal, readWorkingCopy, TOUCH_INTERVAL_MS } from './editService';
 export { default as ProposalHost } from './ProposalHost';
-export { createCollectionQuery, getOpportunityPath, getProposalPath } from './proposalPaths';
+export { createCollectionQuery } from './proposalQueries';
 export {
   copyProposal,
   copyStoredProposal,

@@ -4,6 +4,7 @@ import { showError } from '@components/common';
 import { getToday } from '@lib/dates';
 import { createProposalDefaults } from '@lib/document/defaults';
 import { PRINTED_PROPOSAL_FIELDS } from '@lib/document/draftState';
+import { getOpportunityPath, getProposalPath } from '@lib/documentPaths';
 import { applyChanges } from '@lib/scope/changes';
 import { describeLimitError } from '@lib/scope/derivedChanges';
 import {
@@ -26,7 +27,7 @@ import {
 } from '@services/sync';
 
 import { getEditContext, readWorkingCopy, takeTouchWrites } from './editService';
-import { createCollectionQuery, getOpportunityPath, getProposalPath } from './proposalPaths';
+import { createCollectionQuery } from './proposalQueries';
 
 export const PAGE_DEFAULTS_KEY = 'pageDefaults';
 

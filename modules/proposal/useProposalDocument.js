@@ -6,13 +6,13 @@ import { useToday } from '@hooks/useToday';
 import { buildProposalDocument } from '@lib/document/buildDocument';
 import { getDraftState } from '@lib/document/draftState';
 import { listDocumentFiles } from '@lib/document/traversal';
+import { getDetailsPath, getOpportunityPath } from '@lib/documentPaths';
 import { findById } from '@lib/scope/workingCopy';
 import { useAccount } from '@modules/account';
 import { useAttachments, useOfflineFiles } from '@modules/files';
 import { useCustomPages, useLibraryStatus, useStandardInfo } from '@modules/library';
 import { mergeStatuses, useDocument } from '@services/sync';
 
-import { getOpportunityPath } from './proposalPaths';
 import { useVersions } from './useVersions';
 import { useWorkingCopy } from './useWorkingCopy';
 
@@ -22,9 +22,8 @@ export function listPrintedPhotoIds({ coverPhotoId, photoIds }) {
 
 /** Returns { opportunity, details, attachments, status } for `proposal`, which may be null. */
 export function useProposalOpportunity(proposal) {
-  const path = proposal ? getOpportunityPath(proposal.opportunityId) : null;
-  const opportunity = useDocument(path);
-  const details = useDocument(path && `${path}/private/details`);
+  const opportunity = useDocument(proposal ? getOpportunityPath(proposal.opportunityId) : null);
+  const details = useDocument(proposal ? getDetailsPath(proposal.opportunityId) : null);
   const { attachments, status: attachmentsStatus } = useAttachments(proposal?.opportunityId);
   // Offline, a proposal whose photos are all on the device must not wait for the complete list.
   const hasAllPhotos =

@@ -2,10 +2,9 @@
 
 import { useMemo } from 'react';
 
+import { getOpportunityPath } from '@lib/documentPaths';
 import { useAccount } from '@modules/account';
 import { useCollection } from '@services/sync';
-
-import { getOpportunityPath } from './proposalPaths';
 
 export function createProposalsQuery(userId, opportunityId) {
   const where = [

@@ -3,9 +3,10 @@
 import { useDeferredValue, useMemo } from 'react';
 
 import { getDraftState } from '@lib/document/draftState';
+import { getProposalPath } from '@lib/documentPaths';
 import { mergeStatuses, useCollection, useDocument } from '@services/sync';
 
-import { createCollectionQuery, getProposalPath } from './proposalPaths';
+import { createCollectionQuery } from './proposalQueries';
 import { useWorkingCopy } from './useWorkingCopy';
 
 export function createVersionsQuery(proposalId) {

@@ -2,10 +2,11 @@
 
 import { useMemo } from 'react';
 
+import { getProposalPath } from '@lib/documentPaths';
 import { assembleScope, dropOrphanedAmounts } from '@lib/scope/workingCopy';
 import { mergeStatuses, useCollection, useDocument } from '@services/sync';
 
-import { createCollectionQuery, getProposalPath } from './proposalPaths';
+import { createCollectionQuery } from './proposalQueries';
 
 function useSubcollection(proposalId, collection, isReadable) {
   return useCollection(

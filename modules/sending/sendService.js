@@ -7,10 +7,10 @@ import { Buffer } from 'buffer';
 
 import { showNotice } from '@components/common';
 import { listDocumentFiles, replaceDocumentFiles } from '@lib/document/traversal';
+import { getDetailsPath, getProposalPath } from '@lib/documentPaths';
 import { MAX_EMAILED_PDF_BYTES } from '@lib/limits';
 import { PDF_TOO_LARGE_MESSAGE } from '@lib/sending/proposalMail';
 import { UPLOAD_TIMEOUT_MS, uploadStagedFile } from '@modules/files';
-import { getOpportunityPath, getProposalPath } from '@modules/proposal';
 import { callFunction } from '@services/firebase';
 import {
   defineJob,
@@ -108,7 +108,7 @@ export function useSendJob(proposalId) {
 
 export function saveClientEmail(proposalId, clientEmail) {
   const { opportunityId } = readDocument(getProposalPath(proposalId));
-  const path = `${getOpportunityPath(opportunityId)}/private/details`;
+  const path = getDetailsPath(opportunityId);
   // Details that have never reached this device may already hold an address.
   if (readDocument(path)) updateDocument(path, { clientEmail });
 }

@@ -3,8 +3,9 @@
 import { useMemo } from 'react';
 
 import { useNow } from '@hooks/useNow';
+import { getProposalPath } from '@lib/documentPaths';
 import { findAcceptanceBlocker } from '@lib/sending/acceptance';
-import { getProposalPath, useVersions } from '@modules/proposal';
+import { useVersions } from '@modules/proposal';
 import { mergeStatuses, useDocument } from '@services/sync';
 
 /**

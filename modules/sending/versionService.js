@@ -3,7 +3,7 @@
 import { showNotice } from '@components/common';
 import { formatLongDate, getToday } from '@lib/dates';
 import { getDefaultValidUntil } from '@lib/document/defaults';
-import { getProposalPath } from '@modules/proposal';
+import { getProposalPath } from '@lib/documentPaths';
 import { callFunction } from '@services/firebase';
 import { defineJob, updateDocument, useJobs } from '@services/sync';
 

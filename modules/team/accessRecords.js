@@ -6,9 +6,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
+import { getOpportunityPath, getProposalPath } from '@lib/documentPaths';
 import { listPathsToPurge } from '@lib/team/cachedAccess';
 import { clearViewedFiles } from '@modules/files';
-import { getOpportunityPath, getProposalPath } from '@modules/proposal';
 import { loadDocument, purgeDocuments } from '@services/sync';
 
 // Each record costs two listeners for the whole session.

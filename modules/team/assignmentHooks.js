@@ -2,13 +2,13 @@
 
 import { useEffect, useMemo } from 'react';
 
+import { getAssignmentPath, getAssignmentsPath, getProposalPath } from '@lib/documentPaths';
 import { isLive } from '@lib/team/assignments';
 import { useAccount } from '@modules/account';
-import { getProposalPath } from '@modules/proposal';
 import { mergeStatuses, useCollection, useDocument, useJobs } from '@services/sync';
 
 import { addAccessRecord, reportAccessRecordError } from './accessRecords';
-import { getAssignmentsPath, JOB_TYPES } from './assignmentService';
+import { JOB_TYPES } from './assignmentService';
 
 export function createAssignmentsQuery(proposalId) {
   return { path: getAssignmentsPath(proposalId), orderBy: ['assignedAt', 'asc'] };
@@ -23,7 +23,7 @@ export function useAssignments(proposalId) {
 /** Returns { assignment, proposal, status }. Both are null unless the user is a live assignee. */
 export function useLiveAssignment(proposalId) {
   const { userId } = useAccount();
-  const stored = useDocument(proposalId && `${getAssignmentsPath(proposalId)}/${userId}`);
+  const stored = useDocument(proposalId && getAssignmentPath(proposalId, userId));
   const isAssigned = stored.document !== null && isLive(stored.document);
   const { document: proposal, status } = useDocument(
     isAssigned ? getProposalPath(proposalId) : null,

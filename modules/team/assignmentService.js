@@ -1,7 +1,7 @@
 // Assignments. Assigning, accepting and submitting wait in the outbox; the rest need a connection.
 
+import { getProposalPath } from '@lib/documentPaths';
 import { UPLOAD_TIMEOUT_MS, uploadStagedFile } from '@modules/files';
-import { getProposalPath } from '@modules/proposal';
 import { callFunction } from '@services/firebase';
 import { defineJob } from '@services/sync';
 
@@ -9,8 +9,6 @@ export const JOB_TYPES = { assign: 'assign', accept: 'acceptAssignment', submit:
 
 // The server mails each assignee in turn.
 const ASSIGN_TIMEOUT_MS = 55_000;
-
-export const getAssignmentsPath = (proposalId) => `${getProposalPath(proposalId)}/assignments`;
 
 function updateAssignment(action, input, options) {
   return callFunction('updateAssignment', { action, ...input }, options);

@@ -1,6 +1,6 @@
 // Offers. Making one waits in the outbox; answering and withdrawing need a connection.
 
-import { getOpportunityPath } from '@modules/proposal';
+import { getOpportunityPath } from '@lib/documentPaths';
 import { callFunction } from '@services/firebase';
 import { defineJob, useJobs } from '@services/sync';
 

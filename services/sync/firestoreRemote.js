@@ -16,6 +16,7 @@ import {
 } from 'firebase/firestore';
 
 import { decodeSnapshot, encodeFields } from '../../lib/documentCodec.js';
+import { getUserPath } from '../../lib/documentPaths.js';
 import { applyStampedWrite, computeStampedUpdate } from '../../lib/stamps.js';
 
 // The device's clock can be wrong, and the user can change company while a create is queued.
@@ -102,7 +103,7 @@ export function createFirestoreRemote({ database, userId, getCompanyId }) {
 
   // A count is one request that is billed as one read, and does not use the listeners' stream.
   function probeServer() {
-    const query = { path: `users/${userId}/state`, limit: 1 };
+    const query = { path: `${getUserPath(userId)}/state`, limit: 1 };
     return getCountFromServer(buildFirestoreQuery(database, query));
   }
 

@@ -4,6 +4,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { doc, getCountFromServer, getDocFromServer } from 'firebase/firestore';
 
+import { getUserPath } from '@lib/documentPaths';
+
 import { getDatabase } from '../firebase';
 import { buildFirestoreQuery, createFirestoreRemote } from './firestoreRemote';
 import { subscribeToNetworkStatus } from './networkStatus';
@@ -29,7 +31,7 @@ export function createId() {
 }
 
 async function fetchCompanyId(userId) {
-  const user = readDocument(`users/${userId}`);
+  const user = readDocument(getUserPath(userId));
   if (user?.companyId) return user.companyId;
   return (await getDocFromServer(doc(getDatabase(), 'users', userId))).get('companyId');
 }

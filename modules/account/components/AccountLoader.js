@@ -2,6 +2,7 @@
 
 import { useLayoutEffect } from 'react';
 
+import { getCompanyPath, getMemberPath, getUserPath } from '@lib/documentPaths';
 import { mergeStatuses, useDocument } from '@services/sync';
 
 import { signOutUser } from '../sessionService';
@@ -10,9 +11,9 @@ import { useVerificationPolling } from '../useVerificationPolling';
 
 export default function AccountLoader({ userId }) {
   const isVerified = useSessionStore((state) => state.isVerified);
-  const { document: user, status: userStatus } = useDocument(`users/${userId}`);
-  const companyPath = user ? `companies/${user.companyId}` : null;
-  const memberPath = user ? `${companyPath}/members/${userId}` : null;
+  const { document: user, status: userStatus } = useDocument(getUserPath(userId));
+  const companyPath = user ? getCompanyPath(user.companyId) : null;
+  const memberPath = user ? getMemberPath(user.companyId, userId) : null;
   const { document: company, status: companyStatus } = useDocument(companyPath);
   const { document: member, status: memberStatus } = useDocument(memberPath);
   const isProfileMissing = userStatus === 'ready' && !user;

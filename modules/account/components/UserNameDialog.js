@@ -2,6 +2,7 @@
 
 import { Dialog, FormField } from '@components/common';
 import { useSchemaForm } from '@hooks/useSchemaForm';
+import { getUserPath } from '@lib/documentPaths';
 import { USER_NAME_SCHEMA } from '@lib/schemas/account';
 import { updateDocument } from '@services/sync';
 
@@ -13,7 +14,7 @@ export default function UserNameDialog({ onClose }) {
     schema: USER_NAME_SCHEMA,
     defaultValues: { name: user.name },
     onSubmit(fields) {
-      updateDocument(`users/${userId}`, fields);
+      updateDocument(getUserPath(userId), fields);
       onClose();
     },
   });

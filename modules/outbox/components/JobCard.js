@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@components/common';
 import { ROUTES } from '@constants/routes';
-import { getOpportunityPath, getProposalPath } from '@modules/proposal';
+import { getOpportunityPath, getProposalPath } from '@lib/documentPaths';
 import { JobStatus } from '@modules/team';
 import { discardJob } from '@services/sync';
 

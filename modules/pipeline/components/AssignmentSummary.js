@@ -3,9 +3,9 @@
 import { Text } from '@components/common';
 import { useToday } from '@hooks/useToday';
 import { formatShortDate } from '@lib/dates';
+import { getAssignmentPath } from '@lib/documentPaths';
 import { countDaysLate, PURPOSE_LABELS } from '@lib/team/assignments';
 import { useAccount } from '@modules/account';
-import { getProposalPath } from '@modules/proposal';
 import { useDocument } from '@services/sync';
 
 function describeProgress({ bid, dueAt }) {
@@ -16,7 +16,7 @@ function describeProgress({ bid, dueAt }) {
 export default function AssignmentSummary({ proposalId }) {
   const { userId } = useAccount();
   const today = useToday();
-  const path = `${getProposalPath(proposalId)}/assignments/${userId}`;
+  const path = getAssignmentPath(proposalId, userId);
   const { document: assignment } = useDocument(path);
   if (!assignment) return null;
 

@@ -1,7 +1,7 @@
 // Accept and Decline for an offer made to the user. Both need a connection.
 
 import { AcceptDeclineButtons, showNotice } from '@components/common';
-import { getOpportunityPath } from '@modules/proposal';
+import { getOpportunityPath } from '@lib/documentPaths';
 import { answerOffer } from '@modules/team';
 import { purgeDocuments } from '@services/sync';
 

@@ -1,10 +1,10 @@
 // An opportunity as the contractor to whom it is offered sees it.
 
 import { Card, Text } from '@components/common';
+import { getOfferPath } from '@lib/documentPaths';
 import { AttachmentsPanel } from '@modules/files';
 import { useDocument } from '@services/sync';
 
-import { getOfferPath } from '../opportunityService';
 import ClientCard from './ClientCard';
 import OfferAnswerButtons from './OfferAnswerButtons';
 

@@ -1,9 +1,9 @@
 // An opportunity as the user may see it: as its owner, as an offer to answer, or as a status.
 
 import { QueryState, ScrollPane } from '@components/common';
+import { getOpportunityPath } from '@lib/documentPaths';
 import { OFFER_STAGES } from '@lib/stages';
 import { useAccount } from '@modules/account';
-import { getOpportunityPath } from '@modules/proposal';
 import { useDocument } from '@services/sync';
 
 import OfferContent from './OfferContent';

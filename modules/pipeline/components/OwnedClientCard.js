@@ -5,10 +5,11 @@ import { useState } from 'react';
 
 import { ActionMenu, showUndo } from '@components/common';
 import { ROUTES } from '@constants/routes';
+import { getDetailsPath } from '@lib/documentPaths';
 import { useProposals } from '@modules/proposal';
 import { useDocument } from '@services/sync';
 
-import { deleteOpportunity, getDetailsPath } from '../opportunityService';
+import { deleteOpportunity } from '../opportunityService';
 import { useOfferJob } from '../useOfferJob';
 import ClientCard from './ClientCard';
 import OfferDialog from './OfferDialog';

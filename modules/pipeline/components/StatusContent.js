@@ -1,10 +1,10 @@
 // An opportunity's card and stage history, for its referrer, an assignee or a company admin.
 
+import { getOfferPath } from '@lib/documentPaths';
 import { useAccount } from '@modules/account';
 import { AttachmentsPanel } from '@modules/files';
 import { useDocument } from '@services/sync';
 
-import { getOfferPath } from '../opportunityService';
 import AssignedProposalsCard from './AssignedProposalsCard';
 import ClientCard from './ClientCard';
 import OfferStatusCard from './OfferStatusCard';

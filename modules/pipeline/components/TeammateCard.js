@@ -1,12 +1,13 @@
 // The member of the user's company who owns an opportunity.
 
 import { Card, ListRow } from '@components/common';
+import { getMemberPath } from '@lib/documentPaths';
 import { useAccount } from '@modules/account';
 import { useDocument } from '@services/sync';
 
 export default function TeammateCard({ userId }) {
   const { company } = useAccount();
-  const { document: member } = useDocument(`companies/${company.id}/members/${userId}`);
+  const { document: member } = useDocument(getMemberPath(company.id, userId));
   if (!member) return null;
 
   return (

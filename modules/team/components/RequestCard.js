@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Divider, Row, Text } from '@components/common';
 import { formatLongDate } from '@lib/dates';
+import { getOpportunityPath } from '@lib/documentPaths';
 import { describeSections } from '@lib/team/assignedScope';
 import { formatPerms, PURPOSE_PHRASES } from '@lib/team/assignments';
-import { getOpportunityPath } from '@modules/proposal';
 import { useDocument } from '@services/sync';
 
 import AssignmentChip from './AssignmentChip';
