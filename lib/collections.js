@@ -1,4 +1,12 @@
-// Indexes, groups and splits arrays.
+// Searches, indexes, groups and splits arrays.
+
+export function findById(documents, id) {
+  return documents.find((document) => document.id === id);
+}
+
+export function collectIds(documents) {
+  return new Set(documents.map(({ id }) => id));
+}
 
 export function indexById(documents) {
   return new Map(documents.map((document) => [document.id, document]));

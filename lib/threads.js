@@ -3,6 +3,7 @@
 // A thread is { id, label, isPrivate, readerNames }. `readerNames` are the other people in it.
 
 import { groupByField } from './collections.js';
+import { joinNames } from './names.js';
 import { getThread, isLive, TEAM_THREAD } from './team/assignments.js';
 
 const MAX_PUSH_BODY_LENGTH = 160;
@@ -45,11 +46,6 @@ export function getAssigneeThread({ thread, ownerName }) {
     isPrivate,
     readerNames: isPrivate ? [ownerName] : [ownerName, 'the team on this proposal'],
   };
-}
-
-// Hermes has no Intl.ListFormat.
-function joinNames(names) {
-  return names.length === 1 ? names[0] : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
 }
 
 export function describeReaders({ isPrivate, readerNames }) {

@@ -8,6 +8,7 @@ import { readDocument } from '../../functions/shared/documents.js';
 import { readStoredFile } from '../../functions/shared/media.js';
 import { parseInput } from '../../functions/shared/refusals.js';
 import { BUILT_IN_MODULES, BUILT_IN_PRESETS, BUILT_IN_RULES } from '../../lib/catalog/index.js';
+import { findById } from '../../lib/collections.js';
 import { getToday } from '../../lib/dates.js';
 import { listDocumentFiles } from '../../lib/document/traversal.js';
 import {
@@ -24,7 +25,6 @@ import {
   listContentDocuments,
 } from '../../lib/scope/newProposal.js';
 import { buildProposalTitle } from '../../lib/scope/proposalTitle.js';
-import { findById } from '../../lib/scope/workingCopy.js';
 import { buildStageChange } from '../../lib/stages.js';
 import { writeDocuments } from './arrangers.js';
 import { buildProposal } from './proposalBuilder.js';

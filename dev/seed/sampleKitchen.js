@@ -3,11 +3,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { BUILT_IN_MODULES } from '../../lib/catalog/index.js';
+import { findById } from '../../lib/collections.js';
 import { addCalendarDays, getToday } from '../../lib/dates.js';
 import { BUILT_IN_PAYMENT_TEMPLATES } from '../../lib/pricing/payments.js';
 import { addLine, setLineProduct, setLineQuantity } from '../../lib/scope/edits.js';
 import { resolvePresetLine } from '../../lib/scope/presets.js';
-import { findById } from '../../lib/scope/workingCopy.js';
 import { arrangeOpportunity } from './arrangers.js';
 import { attachFile, storeFile } from './fileArrangers.js';
 import { drawKitchenPictures, drawKitchenPlan } from './pictures.js';

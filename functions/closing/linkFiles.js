@@ -1,5 +1,6 @@
 // The files of a version, served through its link so that the page requests no other origin.
 
+import { findById } from '../../lib/collections.js';
 import { isPdfFile, listDocumentFiles } from '../../lib/document/traversal.js';
 import { getFileCategory, sanitizeFileName } from '../../lib/files.js';
 import { buildPdfName, PDF_MIME_TYPE } from '../../lib/sending/proposalMail.js';
@@ -44,7 +45,7 @@ async function serveImage(file, document, services) {
 }
 
 export async function serveFile(context, fileId, services) {
-  const file = listServedFiles(context).find(({ id }) => id === fileId);
+  const file = findById(listServedFiles(context), fileId);
   if (!file || !services.media) return createResponse(404);
   return isPdfFile(file) ? servePdf(file, services) : serveImage(file, context.document, services);
 }

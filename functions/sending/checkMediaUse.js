@@ -2,12 +2,11 @@
 
 import * as v from 'valibot';
 
+import { STORAGE_KEY_SCHEMA } from '../../lib/schemas/fields.js';
 import { readCollection } from '../shared/documents.js';
 
-const MAX_STORAGE_KEY_LENGTH = 1024;
-
 export const MEDIA_USE_SCHEMA = v.object({
-  storageKey: v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_STORAGE_KEY_LENGTH)),
+  storageKey: STORAGE_KEY_SCHEMA,
 });
 
 // Every owner's versions are searched, because teammates share the logo and the custom pages.

@@ -3,6 +3,7 @@
 // An item's `origin` is 'own', 'team' or 'builtIn'. `disabledBuiltIns` lists "<collection>/<id>".
 
 import { BUILT_IN_MODULES, BUILT_IN_PRESETS, BUILT_IN_RULES } from '../catalog/index.js';
+import { findById } from '../collections.js';
 import { isStarterCopy, STARTER_INFO } from './starterInfo.js';
 
 const TITLE_COLLATOR = new Intl.Collator('en-US');
@@ -54,9 +55,5 @@ export function isItemInForce(collection, item, { companyOwnerId, disabledBuiltI
 
 /** Returns the item with `itemId`, else the user's copy of the starter with that id, else null. */
 export function findItem(items, itemId) {
-  return (
-    items.find(({ id }) => id === itemId) ??
-    items.find(({ id }) => isStarterCopy(id, itemId)) ??
-    null
-  );
+  return findById(items, itemId) ?? items.find(({ id }) => isStarterCopy(id, itemId)) ?? null;
 }

@@ -13,11 +13,6 @@ export function formatUnitPrice({ unitPrice, unit }) {
   return [unitPrice && formatMoney(unitPrice), unit].filter(Boolean).join(' / ');
 }
 
-/** Converts { [value]: label } to the options of a dropdown or a chip group. */
-export function toOptions(labelsByValue) {
-  return Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
-}
-
 /** Returns the start of `body` on one line, for a row's subtitle. */
 export function summarizeBody(body) {
   return body.slice(0, SUMMARY_LENGTH).replace(/\s+/g, ' ');

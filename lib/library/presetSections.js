@@ -1,7 +1,7 @@
 // Edits the sections of a preset. A preset has one section for each trade, and no empty ones.
 
+import { findById } from '../collections.js';
 import { resolvePresetLine } from '../scope/presets.js';
-import { findById } from '../scope/workingCopy.js';
 
 const hasLines = ({ lines }) => lines.length > 0;
 

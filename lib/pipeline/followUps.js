@@ -1,11 +1,12 @@
 // Which proposals need a follow-up: bids overdue, expiring soon, or sent and unanswered.
 
+import { formatCount } from '../counts.js';
 import { countDaysBetween, toCalendarDate } from '../dates.js';
 
 export const UNANSWERED_DAY_COUNT = 3;
 export const EXPIRING_DAY_COUNT = 5;
 
-const formatDayCount = (dayCount) => (dayCount === 1 ? '1 day' : `${dayCount} days`);
+const formatDayCount = (dayCount) => formatCount(dayCount, 'day');
 
 function describeOverdueBid({ nextBidDueAt }, today) {
   if (!nextBidDueAt || nextBidDueAt >= today) return null;

@@ -4,7 +4,7 @@ import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 
-import { MAX_NAME_LENGTH } from '../limits.js';
+import { MAX_NAME_LENGTH, MAX_STORAGE_KEY_LENGTH } from '../limits.js';
 
 /** Returns a schema for trimmed, possibly blank text. `label` names the field in its message. */
 export function createTextSchema(label, maxLength = MAX_NAME_LENGTH) {
@@ -35,6 +35,12 @@ export const EMAIL_SCHEMA = v.pipe(OPTIONAL_EMAIL_SCHEMA, v.nonEmpty(EMAIL_MESSA
 
 /** A Firestore document id: one path segment, so it cannot address another document. */
 export const ID_SCHEMA = v.pipe(v.string(), v.regex(/^[A-Za-z\d][\w-]{0,127}$/));
+
+export const STORAGE_KEY_SCHEMA = v.pipe(
+  v.string(),
+  v.nonEmpty(),
+  v.maxLength(MAX_STORAGE_KEY_LENGTH),
+);
 
 // isoDate checks only the format, and accepts February 31.
 export const CALENDAR_DATE_SCHEMA = v.pipe(

@@ -8,11 +8,16 @@ import {
   MAX_NAME_LENGTH,
   MAX_PRICE_LIST_ROW_COUNT,
   MAX_PROPOSAL_LINE_COUNT,
-  MAX_STORAGE_KEY_LENGTH,
   MAX_TEXT_LENGTH,
 } from '../limits.js';
 import { PERMS, PURPOSES } from '../team/assignments.js';
-import { CALENDAR_DATE_SCHEMA, createTextSchema, EMAIL_SCHEMA, ID_SCHEMA } from './fields.js';
+import {
+  CALENDAR_DATE_SCHEMA,
+  createTextSchema,
+  EMAIL_SCHEMA,
+  ID_SCHEMA,
+  STORAGE_KEY_SCHEMA,
+} from './fields.js';
 import { AMOUNT_SCHEMA } from './pricing.js';
 
 const removeDuplicates = (values) => [...new Set(values)];
@@ -49,7 +54,7 @@ export const BID_TEXT_ENTRIES = {
 
 const UPLOADED_FILE_SCHEMA = v.object({
   id: ID_SCHEMA,
-  storageKey: v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_STORAGE_KEY_LENGTH)),
+  storageKey: STORAGE_KEY_SCHEMA,
   name: createTextSchema('The file name'),
   mimeType: v.pipe(v.string(), v.maxLength(MAX_NAME_LENGTH)),
   sizeBytes: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_FILE_BYTES)),

@@ -3,8 +3,8 @@
 // A change is { collection, id, fields }. One that creates a group, section or line has `isNew`.
 // One that reverses a deletion has `restoredDocument`, since a working copy holds no tombstones.
 
-import { indexById } from '../collections.js';
-import { assembleScope, findById, SCOPE_COLLECTIONS } from './workingCopy.js';
+import { findById, indexById } from '../collections.js';
+import { assembleScope, SCOPE_COLLECTIONS } from './workingCopy.js';
 
 export function buildCreation(collection, id, fields) {
   return { collection, id, fields, isNew: true };

@@ -1,8 +1,9 @@
 // Keeps a proposal's automatic notes and exclusions in step with the keywords in its lines.
 
+import { findById } from '../collections.js';
 import { buildDeletion } from './changes.js';
 import { createKeywordMatcher } from './keywords.js';
-import { buildOutline, findById } from './workingCopy.js';
+import { buildOutline } from './workingCopy.js';
 
 const matchersByRules = new WeakMap();
 

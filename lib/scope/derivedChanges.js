@@ -1,6 +1,6 @@
 // Completes an edit with what follows from it: quantities, line text, clauses, prices and title.
 
-import { indexById } from '../collections.js';
+import { collectIds, indexById } from '../collections.js';
 import { formatCount } from '../counts.js';
 import { MAX_PROPOSAL_LINE_COUNT } from '../limits.js';
 import { AWARD_ID_PREFIX, deriveFollowingPrices } from '../pricing/worksheet.js';
@@ -8,7 +8,7 @@ import { applyChanges, invertChanges, isScopeChange, resolveMissingTargets } fro
 import { reconcileClauses } from './clauses.js';
 import { deriveTitle } from './proposalTitle.js';
 import { computeMeasuredQuantity } from './room.js';
-import { buildOutline, collectIds } from './workingCopy.js';
+import { buildOutline } from './workingCopy.js';
 
 function deriveMeasuredQuantities(workingCopy) {
   const changes = [];

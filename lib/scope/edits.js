@@ -2,11 +2,12 @@
 //
 // `context` is { createId, getProduct, tradeModules }. New sections follow the modules' order.
 
+import { collectIds, findById } from '../collections.js';
 import { MAX_NAME_LENGTH } from '../limits.js';
 import { buildCreation, buildDeletion } from './changes.js';
 import { buildLineFields, buildOptionFields } from './lineText.js';
 import { computeSort, listChildren } from './ordering.js';
-import { AMOUNT_COLLECTIONS, collectIds, findById, getContentFields } from './workingCopy.js';
+import { AMOUNT_COLLECTIONS, getContentFields } from './workingCopy.js';
 
 /** Returns `name`, numbered ("Bathroom 2") if one of `groups` already has it. */
 function createUniqueName(name, groups) {

@@ -1,6 +1,6 @@
 // The order of groups, sections and lines among their siblings.
 
-import { findById } from './workingCopy.js';
+import { findById } from '../collections.js';
 
 const PARENT_FIELDS = { sections: 'groupId', lines: 'sectionId' };
 

@@ -1,9 +1,10 @@
 // Expands a preset into a group of a scope, and turns a group back into a preset.
 
+import { findById } from '../collections.js';
 import { buildCreation } from './changes.js';
 import { addGroup, buildLineCostCreation, buildLineCreation } from './edits.js';
 import { buildLineFields, buildOptionFields } from './lineText.js';
-import { buildOutline, findById } from './workingCopy.js';
+import { buildOutline } from './workingCopy.js';
 
 // Quantities in these units are sizes of one particular job.
 const SIZE_UNITS = ['SF', 'LF', 'SY', 'SQ', 'CY'];

@@ -1,6 +1,7 @@
 // A proposal's default title, which names its groups.
 
 import { MAX_NAME_LENGTH } from '../limits.js';
+import { joinNames } from '../names.js';
 
 export const GENERAL_GROUP = { name: 'Scope of work', projectType: 'other' };
 const MAX_TITLE_GROUP_COUNT = 3;
@@ -9,8 +10,7 @@ const MAX_TITLE_GROUP_COUNT = 3;
 export function buildProposalTitle(groups) {
   const names = groups.map(({ name }) => name).filter((name) => name !== GENERAL_GROUP.name);
   if (names.length === 0 || names.length > MAX_TITLE_GROUP_COUNT) return 'Remodeling project';
-  const subject = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
-  return `${subject} project`.slice(0, MAX_NAME_LENGTH);
+  return `${joinNames(names)} project`.slice(0, MAX_NAME_LENGTH);
 }
 
 /** Returns the change that updates a default title to the `next` groups. A typed title stays. */

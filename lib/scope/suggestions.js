@@ -2,7 +2,7 @@
 //
 // A usage history is [{ moduleId, itemId, optionId, useCount }], most recently used first.
 
-import { findById } from './workingCopy.js';
+import { findById } from '../collections.js';
 
 const MAX_HISTORY_LENGTH = 100;
 const RECENT_ROW_COUNT = 5;

@@ -1,5 +1,6 @@
 // Assembles a proposal's documents into a working copy: sorted, and without orphans.
 
+import { collectIds } from '../collections.js';
 import { composeLineText } from './lineText.js';
 
 export const SCOPE_COLLECTIONS = ['groups', 'sections', 'lines'];
@@ -34,14 +35,6 @@ function recomposeLine(line) {
     recomposedLines.set(line, text === line.text ? line : { ...line, text });
   }
   return recomposedLines.get(line);
-}
-
-export function collectIds(documents) {
-  return new Set(documents.map(({ id }) => id));
-}
-
-export function findById(documents, id) {
-  return documents.find((document) => document.id === id);
 }
 
 /** Returns the fields of `document` without its id and the metadata that sync adds. */

@@ -2,7 +2,8 @@
 
 import MurmurHash3 from 'imurmurhash';
 
-import { assembleScope, collectIds, findById } from '../scope/workingCopy.js';
+import { collectIds, findById } from '../collections.js';
+import { assembleScope } from '../scope/workingCopy.js';
 
 /** Returns `workingCopy` with only the sections in `sectionIds`, their groups, lines and clauses. */
 export function selectSections(workingCopy, sectionIds) {

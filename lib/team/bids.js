@@ -2,11 +2,10 @@
 
 import { dequal } from 'dequal';
 
-import { groupByField } from '../collections.js';
+import { collectIds, findById, groupByField } from '../collections.js';
 import { compareAmounts, subtractAmounts } from '../money.js';
 import { AWARD_ID_PREFIX } from '../pricing/worksheet.js';
 import { buildDeletion } from '../scope/changes.js';
-import { collectIds, findById } from '../scope/workingCopy.js';
 import { describeSections, hashAssignedScope, selectSections } from './assignedScope.js';
 import { isLive } from './assignments.js';
 

@@ -2,6 +2,7 @@
 
 import { useMemo, useState } from 'react';
 
+import { collectIds } from '@lib/collections';
 import { useCollection, useJobs } from '@services/sync';
 
 import { createThreadQuery, MESSAGE_JOB_TYPE, MESSAGE_PAGE_SIZE } from './messageService';
@@ -13,7 +14,7 @@ export function useThreadMessages(proposalId, threadId) {
   const jobs = useJobs(MESSAGE_JOB_TYPE);
 
   const entries = useMemo(() => {
-    const sentIds = new Set(documents.map(({ id }) => id));
+    const sentIds = collectIds(documents);
     const queuedEntries = jobs
       .filter(({ payload }) => payload.proposalId === proposalId)
       .map((job) => ({ message: job.payload.message, job }))

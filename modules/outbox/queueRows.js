@@ -4,6 +4,7 @@
 // { path, rootPaths, failedRootPaths, failure, proposals }: the changes under the top-level
 // document at `path` and, for an opportunity, under its `proposals`.
 
+import { DELIVERY_STATES } from '@constants/deliveryStates';
 import { groupByField } from '@lib/collections';
 import { getOpportunityPath, getProposalPath } from '@lib/documentPaths';
 
@@ -45,6 +46,6 @@ export function listQueueRows({ editGroups, jobs, storedProposals, isStalled }) 
   const waitingRows = rows.filter((row) => !failedRows.includes(row));
   return [
     ...addHeading('Needs attention', failedRows),
-    ...addHeading(isStalled ? 'Waiting for connection' : 'Syncing', waitingRows),
+    ...addHeading(isStalled ? DELIVERY_STATES.stalled.label : 'Syncing', waitingRows),
   ];
 }

@@ -1,7 +1,6 @@
 // Creates, edits and deletes opportunities, and changes their stage by hand.
 
-import { dequal } from 'dequal';
-
+import { pickChangedFields } from '@lib/changedFields';
 import { getDetailsPath, getOpportunityPath, getProposalPath } from '@lib/documentPaths';
 import { buildSearchTokens } from '@lib/pipeline/clientSearch';
 import { buildStageChange } from '@lib/stages';
@@ -15,11 +14,6 @@ function splitValues({ clientName, address, projectTypes, clientEmail, clientPho
     card: { clientName, address, projectTypes, searchTokens },
     details: { clientEmail, clientPhone, notes },
   };
-}
-
-function pickChangedFields(fields, initialFields) {
-  const isChanged = ([name, value]) => !dequal(value, initialFields[name]);
-  return Object.fromEntries(Object.entries(fields).filter(isChanged));
 }
 
 /** Takes the output of OPPORTUNITY_SCHEMA, and returns the new opportunity's card. */

@@ -1,6 +1,7 @@
 // Subscribes to the user's proposals that need a follow-up, with their opportunities.
 
 import { useToday } from '@hooks/useToday';
+import { findById } from '@lib/collections';
 import { listFollowUps } from '@lib/pipeline/followUps';
 import { useAccount } from '@modules/account';
 import { useCollections } from '@services/sync';
@@ -25,7 +26,7 @@ export function useFollowUps() {
   return followUps
     .map((followUp) => ({
       ...followUp,
-      opportunity: opportunities.find(({ id }) => id === followUp.proposal.opportunityId),
+      opportunity: findById(opportunities, followUp.proposal.opportunityId),
     }))
     .filter(isOutstanding);
 }

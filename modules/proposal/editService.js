@@ -1,14 +1,10 @@
 // Reads a proposal's working copy from the device, and saves edits to it.
 
 import { showError } from '@components/common';
+import { findById } from '@lib/collections';
 import { getOpportunityPath, getProposalPath } from '@lib/documentPaths';
 import { applyEdit, describeLimitError } from '@lib/scope/derivedChanges';
-import {
-  assembleScope,
-  CONTENT_COLLECTIONS,
-  dropOrphanedAmounts,
-  findById,
-} from '@lib/scope/workingCopy';
+import { assembleScope, CONTENT_COLLECTIONS, dropOrphanedAmounts } from '@lib/scope/workingCopy';
 import { getAccount } from '@modules/account';
 import { getKeywordRules, getProduct, getTradeModules } from '@modules/library';
 import { createId, readCollection, readDocument, saveDocuments } from '@services/sync';

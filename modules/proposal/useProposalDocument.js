@@ -3,11 +3,11 @@
 import { useDeferredValue, useMemo } from 'react';
 
 import { useToday } from '@hooks/useToday';
+import { findById } from '@lib/collections';
 import { buildProposalDocument } from '@lib/document/buildDocument';
 import { getDraftState } from '@lib/document/draftState';
 import { listDocumentFiles } from '@lib/document/traversal';
 import { getDetailsPath, getOpportunityPath } from '@lib/documentPaths';
-import { findById } from '@lib/scope/workingCopy';
 import { useAccount } from '@modules/account';
 import { useAttachments, useOfflineFiles } from '@modules/files';
 import { useCustomPages, useLibraryStatus, useStandardInfo } from '@modules/library';

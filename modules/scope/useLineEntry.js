@@ -4,9 +4,9 @@ import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useSchemaForm } from '@hooks/useSchemaForm';
+import { findById } from '@lib/collections';
 import { CUSTOM_LINE_SCHEMA } from '@lib/schemas/scope';
 import { buildOptionFields } from '@lib/scope/lineText';
-import { findById } from '@lib/scope/workingCopy';
 import { useTradeModules } from '@modules/library';
 
 import { useBuilder } from './BuilderContext';

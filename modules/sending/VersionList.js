@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { ListRow, StatusChip } from '@components/common';
+import { DELIVERY_STATES } from '@constants/deliveryStates';
 import { ROUTES } from '@constants/routes';
 import { COLORS } from '@constants/theme';
 import { formatShortDate, toCalendarDate } from '@lib/dates';
@@ -15,10 +16,8 @@ import { useSyncSummary } from '@services/sync';
 import { useSendJob } from './sendService';
 
 function describeJobStatus(job, isStalled) {
-  if (job.failure) return { label: 'Not sent', tone: 'red' };
-  return isStalled
-    ? { label: 'Waiting for connection', tone: 'amber' }
-    : { label: 'Sending…', tone: 'blue' };
+  if (job.failure) return DELIVERY_STATES.failed;
+  return isStalled ? DELIVERY_STATES.stalled : DELIVERY_STATES.sending;
 }
 
 function summarizeVersion({ sentAt, grandTotal, decision }) {

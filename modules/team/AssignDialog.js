@@ -2,8 +2,9 @@
 
 import { ChipGroup, Dialog, FormField } from '@components/common';
 import { useSchemaForm } from '@hooks/useSchemaForm';
+import { toOptions } from '@lib/options';
 import { ASSIGN_FORM_SCHEMA } from '@lib/schemas/teamForms';
-import { PURPOSE_LABELS, PURPOSES } from '@lib/team/assignments';
+import { PURPOSE_LABELS } from '@lib/team/assignments';
 import { useUserState } from '@modules/account';
 import { useWorkingCopy } from '@modules/proposal';
 
@@ -13,7 +14,7 @@ import ReplacementBanner from './components/ReplacementBanner';
 import TermsFields from './components/TermsFields';
 
 const MAX_RECENT_EMAIL_COUNT = 50;
-const PURPOSE_OPTIONS = PURPOSES.map((value) => ({ value, label: PURPOSE_LABELS[value] }));
+const PURPOSE_OPTIONS = toOptions(PURPOSE_LABELS);
 const DEFAULT_VALUES = {
   emails: '',
   purpose: 'bid',

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Card, ListRow, QueryState, Text } from '@components/common';
 import { ROUTES } from '@constants/routes';
 import { SPACING } from '@constants/theme';
+import { findById } from '@lib/collections';
 import { expectsSubmission, isLive, PURPOSE_LABELS } from '@lib/team/assignments';
 import { requirePro } from '@modules/plan';
 
@@ -36,7 +37,7 @@ export default function AssignmentsPanel({ proposalId, title = 'Assignments', ha
   const [editedId, setEditedId] = useState(null);
   const liveAssignments = assignments.filter(isLive);
   const submittingAssignments = liveAssignments.filter(expectsSubmission);
-  const editedAssignment = liveAssignments.find(({ id }) => id === editedId);
+  const editedAssignment = findById(liveAssignments, editedId);
 
   const assignButton = (
     <Button

@@ -5,6 +5,7 @@
 
 import { dequal } from 'dequal';
 
+import { collectIds } from '../../lib/collections.js';
 import { applyStampedWrite } from '../../lib/stamps.js';
 import { getRootPath, isWithinPath, splitDocumentPath } from './paths.js';
 import { compareInQueryOrder, matchesQuery, serializeQuery } from './queries.js';
@@ -138,7 +139,7 @@ export function createReplica({ cache, hasUnsyncedEdits, onChange }) {
       setDocument(path, merged);
     }
 
-    const resultIds = new Set(results.map((result) => result.id));
+    const resultIds = collectIds(results);
     for (const [id, document] of collections.get(query.path).documents) {
       const path = `${query.path}/${id}`;
       const isOutdated = !resultIds.has(id) && belongsInResults(document, query, results);

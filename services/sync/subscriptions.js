@@ -1,6 +1,7 @@
 // Keeps one server listener for each query in use, and tracks each query's status:
 // loading, ready, unavailable (no connection, and not on this device) or denied.
 
+import { collectIds } from '../../lib/collections.js';
 import { getRootPath, isWithinPath } from './paths.js';
 import { serializeQuery } from './queries.js';
 
@@ -27,7 +28,7 @@ export function createSubscriptions({ connection, editQueue, replica, onChange }
 
   function applyResults(subscription, results) {
     const { query, startSequence } = subscription;
-    subscription.resultIds = new Set(results.map((result) => result.id));
+    subscription.resultIds = collectIds(results);
     const siblings = listByCollection(query.path);
     const isRetained = (id) => siblings.some(({ resultIds }) => resultIds.has(id));
     replica.applyResults({ query, results, startSequence, isRetained });

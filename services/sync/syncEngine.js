@@ -1,6 +1,7 @@
 // One user's sync: edit -> store -> outbox -> server -> listeners -> store.
 // The storage, the server and the clock are parameters, so it runs on any platform.
 
+import { findById } from '../../lib/collections.js';
 import { createStamp, findNewestStamp } from '../../lib/stamps.js';
 import { createConnectionMonitor } from './connectionMonitor.js';
 import { createDocumentCache } from './documentCache.js';
@@ -250,7 +251,7 @@ export function createSyncEngine({
 
     /** Resolves to false if the job is running or finished, and so cannot be discarded. */
     async discardJob(jobId) {
-      const job = jobQueue.listJobs().find(({ id }) => id === jobId);
+      const job = findById(jobQueue.listJobs(), jobId);
       if (!job || job.status === 'running') return false;
       outbox.removeEntry(jobId);
       clearJobFailures(jobId);

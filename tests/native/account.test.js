@@ -9,7 +9,7 @@ import { authModule, setCurrentUser } from './support/fakeAuth';
 const EMAIL = 'robin@example.com';
 
 const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const pressButton = (name) =>
+const pressButtonAndFlush = (name) =>
   act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 test.each([
@@ -22,7 +22,7 @@ test.each([
   fillField('E-mail', EMAIL);
   fillField('Password', 'sample password');
 
-  await pressButton('Sign in');
+  await pressButtonAndFlush('Sign in');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -31,7 +31,7 @@ test('a requested link is set to open the installed app', async () => {
   await renderApp({ user: null });
   fillField('E-mail', EMAIL);
 
-  await pressButton('E-mail me a link');
+  await pressButtonAndFlush('E-mail me a link');
 
   expect(await screen.findByLabelText('Paste your link')).toBeOnTheScreen();
   expect(authModule.sendSignInLinkToEmail.mock.lastCall[2]).toMatchObject({
@@ -48,7 +48,7 @@ test('the link inside an Auth universal link is used to sign in', async () => {
   await renderApp({ user: null, path: `/__/auth/links?link=${escapedLink}` });
   fillField('E-mail', EMAIL);
 
-  await pressButton('Sign in');
+  await pressButtonAndFlush('Sign in');
 
   expect(authModule.signInWithEmailLink).toHaveBeenLastCalledWith(expect.anything(), EMAIL, link);
 });
@@ -56,7 +56,7 @@ test('the link inside an Auth universal link is used to sign in', async () => {
 test('Sign up shows each missing field’s error', async () => {
   await renderApp({ user: null, path: '/sign-up' });
 
-  await pressButton('Create account');
+  await pressButtonAndFlush('Create account');
 
   expect(screen.getByText('Your name is required.')).toBeOnTheScreen();
   expect(screen.getByText('Company name is required.')).toBeOnTheScreen();
@@ -68,7 +68,7 @@ test('Reset password gives an unknown address the usual answer', async () => {
   await renderApp({ user: null, path: '/reset-password' });
   fillField('E-mail', EMAIL);
 
-  await pressButton('Send reset link');
+  await pressButtonAndFlush('Send reset link');
 
   expect(await screen.findByText(/a link is on its way/)).toBeOnTheScreen();
 });
@@ -81,7 +81,7 @@ test('a user without a profile is asked for one', async () => {
   fillField('Your name', ' Robin Sample ');
   fillField('Company name', 'Sample Tile');
 
-  await pressButton('Continue');
+  await pressButtonAndFlush('Continue');
 
   expect(createAccount).toHaveBeenCalledWith({
     name: 'Robin Sample',
@@ -93,10 +93,10 @@ test('a user without a profile is asked for one', async () => {
 
 test('Settings changes the user’s name', async () => {
   await renderApp({ path: '/settings', user: { name: 'Sam Sample' } });
-  await pressButton(/Sam Sample/);
+  await pressButtonAndFlush(/Sam Sample/);
   fillField('Your name', 'Robin Sample');
 
-  await pressButton('Save');
+  await pressButtonAndFlush('Save');
 
   expect(await screen.findByText('Robin Sample')).toBeOnTheScreen();
 });
@@ -105,8 +105,8 @@ test('leaving an edited company profile asks first', async () => {
   await renderApp({ path: '/settings/company' });
   fillField('Terms', 'Net 10');
 
-  await pressButton('Back');
-  await pressButton('Keep editing');
+  await pressButtonAndFlush('Back');
+  await pressButtonAndFlush('Keep editing');
 
   await waitFor(() => expect(screen.getByLabelText('Terms')).toHaveDisplayValue('Net 10'));
 });

@@ -1,6 +1,6 @@
 // Files on a phone: the camera, permissions, uploads, the viewers and deleting.
 
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
@@ -13,6 +13,7 @@ import { buildOpportunity } from '../../dev/seed/opportunityBuilder';
 import { buildUser } from '../../dev/seed/userBuilder';
 import { TABLET_VIEWPORT } from '../support/viewports';
 import { renderApp, setConnection } from './renderApp';
+import { findButton, pressButton } from './support/buttons';
 import { listServerDocuments } from './support/fakeFirestore';
 
 jest.mock('expo-document-picker');
@@ -29,8 +30,6 @@ beforeEach(() => {
   jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation();
 });
 
-const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => fireEvent.press(await findButton(name));
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 function createPickerResult(name, mimeType) {

@@ -12,11 +12,10 @@ import { buildUser } from '../../dev/seed/userBuilder';
 import { buildLibraryDocuments, SAMPLE_PRODUCT } from '../support/libraryItems';
 import { createWorkbook } from '../support/workbooks';
 import { renderApp, setConnection } from './renderApp';
+import { pressButton } from './support/buttons';
 
 jest.mock('expo-document-picker');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 function openProducts(products) {
   const { user } = buildUser();

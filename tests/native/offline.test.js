@@ -8,6 +8,7 @@ import { shareAsync } from 'expo-sharing';
 import { buildProposal } from '../../dev/seed/proposalBuilder';
 import { buildUser } from '../../dev/seed/userBuilder';
 import { renderApp, setConnection } from './renderApp';
+import { findButton, pressButton } from './support/buttons';
 import { firestoreModule, readServerDocument } from './support/fakeFirestore';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -17,8 +18,6 @@ const CONFIRMATION_LABEL = 'Type your e-mail address to confirm';
 const { user } = buildUser();
 const { proposal, documents } = buildProposal(user);
 
-const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => fireEvent.press(await findButton(name));
 const readLumpSum = () => readServerDocument(`proposals/${proposal.id}/prices/proposal`).lumpSum;
 
 async function editPriceOffline() {

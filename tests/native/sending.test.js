@@ -13,6 +13,7 @@ import { buildUser } from '../../dev/seed/userBuilder';
 import { PAGE_MARGINS } from '../../lib/pdf/pageLayout';
 import { createDocument, createVersion } from '../unit/support/sampleDocuments';
 import { renderApp, setConnection } from './renderApp';
+import { pressButton } from './support/buttons';
 import { readServerDocument } from './support/fakeFirestore';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -29,10 +30,6 @@ async function printTwoPages() {
 }
 
 beforeEach(() => printToFileAsync.mockReset().mockImplementation(printTwoPages));
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function createRefusal(reason) {
   return Object.assign(new Error('The server refused.'), {

@@ -6,6 +6,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildProposal } from '../../dev/seed/proposalBuilder';
 import { buildUser } from '../../dev/seed/userBuilder';
 import { renderApp, setConnection } from './renderApp';
+import { pressButton } from './support/buttons';
 import { writeServerDocument } from './support/fakeFirestore';
 
 const SCOPE_PATTERN = /semi-custom, painted finish/;
@@ -28,10 +29,6 @@ const ASSIGNMENT = {
   thread: assignee.userId,
   bid: null,
 };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function readStorageText() {
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));

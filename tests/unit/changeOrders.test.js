@@ -5,12 +5,12 @@ import { test } from 'node:test';
 
 import * as v from 'valibot';
 
+import { findById } from '../../lib/collections.js';
 import { DOCUMENT_SCHEMA } from '../../lib/document/documentSchema.js';
 import { hashWorkingCopy } from '../../lib/document/draftState.js';
 import { renderScopePage } from '../../lib/document/html/scopePage.js';
 import { html } from '../../lib/html.js';
 import { calculateTotals } from '../../lib/pricing/totals.js';
-import { findById } from '../../lib/scope/workingCopy.js';
 import {
   createDocument,
   createPricedWorkingCopy,

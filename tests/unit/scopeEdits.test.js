@@ -5,6 +5,7 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { findById } from '../../lib/collections.js';
 import { applyEdit, describeLimitError } from '../../lib/scope/derivedChanges.js';
 import {
   deleteLine,
@@ -15,7 +16,7 @@ import {
   setLineQuantity,
 } from '../../lib/scope/edits.js';
 import { moveToIndex } from '../../lib/scope/ordering.js';
-import { assembleScope, dropOrphanedAmounts, findById } from '../../lib/scope/workingCopy.js';
+import { assembleScope, dropOrphanedAmounts } from '../../lib/scope/workingCopy.js';
 import {
   CONTEXT,
   createScope,

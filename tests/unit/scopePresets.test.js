@@ -4,10 +4,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { BUILT_IN_PRESETS } from '../../lib/catalog/index.js';
+import { findById } from '../../lib/collections.js';
 import { buildInitialScope } from '../../lib/scope/newProposal.js';
 import { buildProposalTitle } from '../../lib/scope/proposalTitle.js';
 import { buildPresetFromGroup } from '../../lib/scope/presets.js';
-import { findById } from '../../lib/scope/workingCopy.js';
 import {
   CONTEXT,
   createScope,

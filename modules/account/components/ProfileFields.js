@@ -1,9 +1,10 @@
 // The name, company and role fields of a new account.
 
 import { Dropdown, FormField } from '@components/common';
+import { toOptions } from '@lib/options';
 import { ROLE_TAG_LABELS } from '@lib/schemas/account';
 
-const ROLE_OPTIONS = Object.entries(ROLE_TAG_LABELS).map(([value, label]) => ({ value, label }));
+const ROLE_OPTIONS = toOptions(ROLE_TAG_LABELS);
 
 export default function ProfileFields({ form, onNext }) {
   return (

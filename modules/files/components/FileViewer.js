@@ -1,5 +1,6 @@
 // Shows a file full screen while it is rendered. From an image, the other images are a swipe away.
 
+import { findById } from '@lib/collections';
 import { getFileCategory } from '@lib/files';
 
 import FileContent from './FileContent';
@@ -10,7 +11,7 @@ import ViewerModal from './ViewerModal';
 
 /** `onDelete(file)` and `renderFooter(file)` are optional. */
 export default function FileViewer({ files, initialFileId, onClose, onDelete, renderFooter }) {
-  const initialFile = files.find(({ id }) => id === initialFileId);
+  const initialFile = findById(files, initialFileId);
   if (!initialFile) return null;
 
   const renderHeaderBar = (file, position) => (

@@ -5,6 +5,7 @@ import ImageViewing from 'react-native-image-viewing';
 
 import { Banner } from '@components/common';
 import { COLORS } from '@constants/theme';
+import { findById } from '@lib/collections';
 import { useIsOnline } from '@services/sync';
 import { isHttpUrl } from '@utils/fetchFile';
 
@@ -23,7 +24,7 @@ async function resolveImageSources(files, services) {
 function useGalleryImage(imageIndex) {
   const { files, sources, ...renderers } = use(GalleryContext);
   const { fileId, uri } = sources[Math.min(imageIndex, sources.length - 1)];
-  return { file: files.find(({ id }) => id === fileId), uri, ...renderers };
+  return { file: findById(files, fileId), uri, ...renderers };
 }
 
 function GalleryHeader({ imageIndex }) {

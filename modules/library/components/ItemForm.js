@@ -1,22 +1,16 @@
 // Edits the user's own `item`, or creates one: blank, or as a copy of `original`.
 
-import { dequal } from 'dequal';
 import { useEffect, useMemo, useState } from 'react';
 
 import { Banner, Button, Card, IconButton, showNotice, SwitchRow } from '@components/common';
 import { useSchemaForm } from '@hooks/useSchemaForm';
+import { pickChangedFields } from '@lib/changedFields';
 import { getItemTitle } from '@lib/library/items';
 
 import { setBuiltInEnabled } from '../libraryService';
 
 // Untouched fields follow the item when it changes elsewhere, as when its upload finishes.
 const RESET_OPTIONS = { keepDirty: true, keepDirtyValues: true };
-
-function pickChangedFields(fields, item) {
-  return Object.fromEntries(
-    Object.entries(fields).filter(([name, value]) => !dequal(value, item[name])),
-  );
-}
 
 export default function ItemForm({ tab, item, original, onDirtyChange, onClose, renderFrame }) {
   const { Fields } = tab;

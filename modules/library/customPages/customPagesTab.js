@@ -4,7 +4,8 @@ import { useWatch } from 'react-hook-form';
 
 import { Card, ChipGroup, FormField } from '@components/common';
 import { getNameStem } from '@lib/files';
-import { PAGE_KIND_LABELS, summarizeBody, toOptions } from '@lib/library/labels';
+import { PAGE_KIND_LABELS, summarizeBody } from '@lib/library/labels';
+import { toOptions } from '@lib/options';
 import { CUSTOM_PAGE_SCHEMA } from '@lib/schemas/library';
 
 import BodyField from '../components/BodyField';

@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { Card, ChipGroup, FormField } from '@components/common';
 import { SPACING } from '@constants/theme';
-import { RULE_KIND_LABELS, toOptions } from '@lib/library/labels';
+import { RULE_KIND_LABELS } from '@lib/library/labels';
+import { toOptions } from '@lib/options';
 import { KEYWORD_RULE_SCHEMA } from '@lib/schemas/library';
 
 import DetailField from '../components/DetailField';

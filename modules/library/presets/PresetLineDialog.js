@@ -4,10 +4,10 @@ import { useWatch } from 'react-hook-form';
 
 import { Dialog, Dropdown, FormField } from '@components/common';
 import { useSchemaForm } from '@hooks/useSchemaForm';
+import { findById } from '@lib/collections';
 import { PRESET_LINE_SCHEMA } from '@lib/schemas/library';
 import { buildLineFields, buildOptionFields, composeLineText } from '@lib/scope/lineText';
 import { formatQuantity } from '@lib/scope/quantity';
-import { findById } from '@lib/scope/workingCopy';
 
 import OptionDropdowns from '../tradeModules/OptionDropdowns';
 import { useTradeModules } from '../useLibrary';

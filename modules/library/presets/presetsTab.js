@@ -4,8 +4,8 @@ import { useState } from 'react';
 
 import { Card, Dropdown, FieldFrame, FormField } from '@components/common';
 import { formatCount } from '@lib/counts';
-import { toOptions } from '@lib/library/labels';
 import { countLines, resolveSections } from '@lib/library/presetSections';
+import { toOptions } from '@lib/options';
 import { PROJECT_TYPE_LABELS } from '@lib/projectTypes';
 import { PRESET_SCHEMA } from '@lib/schemas/library';
 

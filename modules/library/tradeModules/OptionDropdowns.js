@@ -3,7 +3,7 @@
 import { useState } from 'react';
 
 import { Dropdown } from '@components/common';
-import { findById } from '@lib/scope/workingCopy';
+import { findById } from '@lib/collections';
 
 /** Shows the choices of `line` if given, else starts open. `onPick` receives (item, option). */
 export default function OptionDropdowns({ module, line, onPick }) {

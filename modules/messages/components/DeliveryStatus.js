@@ -1,6 +1,7 @@
 // The state of a message that is still in the outbox, with Retry and Discard if it was refused.
 
 import { Button, Icon, Row, Text } from '@components/common';
+import { DELIVERY_STATES } from '@constants/deliveryStates';
 import { discardJob, retryJob, useSyncSummary } from '@services/sync';
 
 export default function DeliveryStatus({ job: { id, failure, progress } }) {
@@ -23,7 +24,7 @@ export default function DeliveryStatus({ job: { id, failure, progress } }) {
     return (
       <Row gap="xs">
         <Icon name="cloud-offline-outline" size={14} />
-        <Text variant="label">Waiting for connection</Text>
+        <Text variant="label">{DELIVERY_STATES.stalled.label}</Text>
       </Row>
     );
   }

@@ -15,6 +15,7 @@ import {
 } from '@components/common';
 import { COLORS, SPACING } from '@constants/theme';
 import { useIsWide } from '@hooks/useIsWide';
+import { findById } from '@lib/collections';
 import { describeReaders } from '@lib/threads';
 
 const ThreadChat = createLazyComponent(() => import('./ThreadChat'));
@@ -54,7 +55,7 @@ export default function ThreadPanel({ threads, threadId, onSelectThread, ...chat
   const [defaultId] = useState(
     (threads.find(({ unreadCount }) => unreadCount > 0) ?? threads[0]).id,
   );
-  const thread = threads.find(({ id }) => id === (threadId ?? defaultId)) ?? threads[0];
+  const thread = findById(threads, threadId ?? defaultId) ?? threads[0];
   const choiceProps = { threads, selectedId: thread.id, onSelect: onSelectThread };
   const hasChoice = threads.length > 1;
 

@@ -3,12 +3,10 @@
 import { Keyboard } from 'react-native';
 
 import { Card, ChipGroup, FormField } from '@components/common';
+import { toOptions } from '@lib/options';
 import { PROJECT_TYPE_LABELS } from '@lib/projectTypes';
 
-const PROJECT_TYPE_OPTIONS = Object.entries(PROJECT_TYPE_LABELS).map(([value, label]) => ({
-  value,
-  label,
-}));
+const PROJECT_TYPE_OPTIONS = toOptions(PROJECT_TYPE_LABELS);
 
 export default function OpportunityFields({ form }) {
   const { control, setFocus } = form;

@@ -15,9 +15,9 @@ import {
 } from '@components/common';
 import { SPACING } from '@constants/theme';
 import { useSchemaForm } from '@hooks/useSchemaForm';
+import { findById } from '@lib/collections';
 import { formatAmount } from '@lib/money';
 import { ALLOWANCE_SCHEMA } from '@lib/schemas/pricing';
-import { findById } from '@lib/scope/workingCopy';
 
 import { usePricingActions } from '../PricingContext';
 

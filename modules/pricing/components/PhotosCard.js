@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, ListRow, showError, Text } from '@components/common';
 import { SIZES, SPACING } from '@constants/theme';
+import { findById } from '@lib/collections';
 import { MAX_PRINTED_PHOTO_COUNT } from '@lib/limits';
-import { findById } from '@lib/scope/workingCopy';
 import { addAttachment, FilePickerButtons, FileThumbnail } from '@modules/files';
 
 import { usePricingActions } from '../PricingContext';

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner, EmptyState, VirtualList } from '@components/common';
 import { SPACING } from '@constants/theme';
+import { findById } from '@lib/collections';
 import { calculateTotals } from '@lib/pricing/totals';
 import { buildWorksheet } from '@lib/pricing/worksheet';
-import { findById } from '@lib/scope/workingCopy';
 
 import { buildPriceRows } from '../priceRows';
 import { useProblemScrolling } from '../problemFocus';

@@ -3,7 +3,7 @@
 import { useState } from 'react';
 
 import { Dialog } from '@components/common';
-import { findById } from '@lib/scope/workingCopy';
+import { findById } from '@lib/collections';
 
 import { useBuilder } from '../BuilderContext';
 import { useLineEntry } from '../useLineEntry';

@@ -1,6 +1,6 @@
 // Renders the builder's one open dialog.
 
-import { findById } from '@lib/scope/workingCopy';
+import { findById } from '@lib/collections';
 
 import { useLineHistory } from '../useLineHistory';
 import AddGroupDialog from './AddGroupDialog';

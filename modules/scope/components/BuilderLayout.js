@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Row, Screen, TwoPane } from '@components/common';
 import { ROUTES } from '@constants/routes';
-import { findById } from '@lib/scope/workingCopy';
+import { findById } from '@lib/collections';
 import { useDraftState, useProposalOpportunity } from '@modules/proposal';
 
 import { BuilderContext, useBuilder } from '../BuilderContext';

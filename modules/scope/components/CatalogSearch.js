@@ -2,16 +2,16 @@
 
 import { useMemo, useState } from 'react';
 
-import { Divider, ListRow } from '@components/common';
+import { ListRow } from '@components/common';
 import { useStableCallback } from '@hooks/useStableCallback';
 import { searchCatalog } from '@lib/catalog/search';
+import { findById } from '@lib/collections';
 import {
   collectGroupKeys,
   getCatalogIds,
   getCatalogKey,
   listSuggestions,
 } from '@lib/scope/suggestions';
-import { findById } from '@lib/scope/workingCopy';
 import { getPresets, useTradeModules } from '@modules/library';
 
 import { useBuilder } from '../BuilderContext';

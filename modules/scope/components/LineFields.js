@@ -4,18 +4,16 @@ import { StyleSheet } from 'react-native';
 
 import { Button, ChipGroup, Dropdown, FieldFrame, IconButton, Row } from '@components/common';
 import { UNITS } from '@lib/catalog';
+import { findById } from '@lib/collections';
 import { SUPPLY_LABELS } from '@lib/document/labels';
-import { findById } from '@lib/scope/workingCopy';
+import { toOptions } from '@lib/options';
 
 import { useBuilder } from '../BuilderContext';
 import FreeTextField from './FreeTextField';
 import MeasureFields from './MeasureFields';
 import QuantityField from './QuantityField';
 
-const SUPPLY_OPTIONS = [
-  { value: null, label: 'By us' },
-  ...Object.entries(SUPPLY_LABELS).map(([value, label]) => ({ value, label })),
-];
+const SUPPLY_OPTIONS = [{ value: null, label: 'By us' }, ...toOptions(SUPPLY_LABELS)];
 
 // A product or a company module can give a line a unit that the catalog does not list.
 function listUnitOptions(currentUnit) {

@@ -4,8 +4,8 @@ import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Dialog, ParsedField, Row, Text } from '@components/common';
+import { findById } from '@lib/collections';
 import { parsePercent } from '@lib/money';
-import { findById } from '@lib/scope/workingCopy';
 
 import { useBuilder } from '../BuilderContext';
 import LengthField from './LengthField';

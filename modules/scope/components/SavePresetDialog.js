@@ -2,9 +2,9 @@
 
 import { Dialog, FormField, showNotice, Text } from '@components/common';
 import { useSchemaForm } from '@hooks/useSchemaForm';
+import { findById } from '@lib/collections';
 import { SAVE_PRESET_SCHEMA } from '@lib/schemas/scope';
 import { buildPresetFromGroup } from '@lib/scope/presets';
-import { findById } from '@lib/scope/workingCopy';
 import { savePreset } from '@modules/library';
 
 import { useBuilder } from '../BuilderContext';

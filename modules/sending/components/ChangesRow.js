@@ -3,6 +3,7 @@
 import { useMemo, useState } from 'react';
 
 import { ListRow } from '@components/common';
+import { formatCount } from '@lib/counts';
 import { compareDocuments } from '@lib/document/changes';
 import { getChangesTitle } from '@lib/document/labels';
 import { compareAmounts, formatSignedMoney } from '@lib/money';
@@ -17,7 +18,7 @@ function findBaseVersion(versions, versionNumber) {
 }
 
 function summarizeChanges({ entries, price }) {
-  const scopeText = entries.length === 1 ? '1 change' : `${entries.length || 'No'} changes`;
+  const scopeText = entries.length === 0 ? 'No changes' : formatCount(entries.length, 'change');
   const hasPriceChange = price && compareAmounts(price.difference, 0) !== 0;
   return `${scopeText} to the scope${hasPriceChange ? ` · ${formatSignedMoney(price.difference)}` : ''}`;
 }

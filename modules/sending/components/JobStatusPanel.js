@@ -1,6 +1,7 @@
 // A queued job: running, waiting for a connection with Cancel, or failed with what to do next.
 
 import { Banner, Button, ProgressCard } from '@components/common';
+import { DELIVERY_STATES } from '@constants/deliveryStates';
 import { discardJob, retryJob, useSyncSummary } from '@services/sync';
 
 import ButtonRow from './ButtonRow';
@@ -40,7 +41,7 @@ export default function JobStatusPanel({
       {isStalled ? (
         <ProgressCard
           icon="cloud-offline-outline"
-          title="Waiting for connection"
+          title={DELIVERY_STATES.stalled.label}
           detail={waitingDetail}
         />
       ) : (

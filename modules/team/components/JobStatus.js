@@ -1,6 +1,7 @@
 // The state of a queued job, with Cancel while it waits and Retry if it is refused.
 
 import { Button, FailureNotice, Row, StatusChip } from '@components/common';
+import { DELIVERY_STATES } from '@constants/deliveryStates';
 import { discardJob, retryJob, useSyncSummary } from '@services/sync';
 
 /** `children` are further buttons for a refused job. */
@@ -18,10 +19,10 @@ export default function JobStatus({ job, children }) {
       </FailureNotice>
     );
   }
-  if (!isStalled) return <StatusChip tone="blue" label="Sending…" />;
+  if (!isStalled) return <StatusChip {...DELIVERY_STATES.sending} />;
   return (
     <Row wrap justify="space-between">
-      <StatusChip tone="amber" icon="cloud-offline-outline" label="Waiting for connection" />
+      <StatusChip icon="cloud-offline-outline" {...DELIVERY_STATES.stalled} />
       {job.status === 'waiting' && (
         <Button variant="link" label="Cancel" onPress={() => discardJob(job.id)} />
       )}

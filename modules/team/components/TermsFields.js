@@ -4,10 +4,11 @@ import { useWatch } from 'react-hook-form';
 
 import { ChipGroup, DateField, FormField } from '@components/common';
 import { getToday } from '@lib/dates';
+import { toOptions } from '@lib/options';
 import { listSectionOptions } from '@lib/team/assignedScope';
-import { PERM_LABELS, PERMS } from '@lib/team/assignments';
+import { PERM_LABELS } from '@lib/team/assignments';
 
-const PERM_OPTIONS = PERMS.map((perm) => ({ value: perm, label: PERM_LABELS[perm] }));
+const PERM_OPTIONS = toOptions(PERM_LABELS);
 
 /** `workingCopy` is null while it loads. */
 export default function TermsFields({ control, workingCopy }) {

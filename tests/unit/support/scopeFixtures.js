@@ -3,10 +3,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { BUILT_IN_MODULES } from '../../../lib/catalog/index.js';
+import { findById } from '../../../lib/collections.js';
 import { applyEdit } from '../../../lib/scope/derivedChanges.js';
 import { addLine } from '../../../lib/scope/edits.js';
 import { buildInitialScope } from '../../../lib/scope/newProposal.js';
-import { buildOutline, findById } from '../../../lib/scope/workingCopy.js';
+import { buildOutline } from '../../../lib/scope/workingCopy.js';
 
 export const CONTEXT = { createId: randomUUID, tradeModules: BUILT_IN_MODULES, rules: [] };
 export const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 200 };
