@@ -14,7 +14,7 @@ export function useAsyncAction(action, { onError } = {}) {
   // State is not updated between the two presses of a double tap.
   const isRunningRef = useRef(false);
 
-  async function run(...args) {
+  async function runAction(...args) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsBusy(true);
@@ -31,5 +31,5 @@ export function useAsyncAction(action, { onError } = {}) {
     }
   }
 
-  return { run, isBusy, errorMessage, clearError: () => setErrorMessage(null) };
+  return { run: runAction, isBusy, errorMessage, clearError: () => setErrorMessage(null) };
 }

@@ -5,7 +5,7 @@ import { use, useMemo } from 'react';
 import { SyncStoreContext } from '@services/sync';
 
 function createScreenStore(store, navigation) {
-  function subscribe(listener) {
+  function subscribeToStore(listener) {
     const unsubscribeFromFocus = navigation.addListener('focus', listener);
     const unsubscribeFromStore = store.subscribe(({ statuses }, previousState) => {
       // A change of status, such as revoked access, reaches covered screens too.
@@ -16,7 +16,7 @@ function createScreenStore(store, navigation) {
       unsubscribeFromStore();
     };
   }
-  return { ...store, subscribe };
+  return { ...store, subscribe: subscribeToStore };
 }
 
 // The stack's own `freezeOnBlur` option has no effect in a browser.

@@ -3,7 +3,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
-function focusIfLost(element) {
+function restoreLostFocus(element) {
   const { activeElement, body } = document;
   const isLost = activeElement === body || activeElement.closest('[aria-hidden="true"]');
   if (isLost) element?.focus({ preventScroll: true });
@@ -16,7 +16,7 @@ export function useFocusRestore(targetRef) {
 
   useEffect(() => {
     const target = targetRef?.current ?? previousElement;
-    return () => focusIfLost(target);
+    return () => restoreLostFocus(target);
   }, [previousElement, targetRef]);
 }
 
@@ -39,7 +39,7 @@ export function useScreenFocus(headingRef) {
     // A screen that was covered cannot take the focus until the navigator has shown it again.
     const frameId = requestAnimationFrame(() => {
       const lastElement = lastElementRef.current;
-      focusIfLost(lastElement?.isConnected ? lastElement : headingRef.current);
+      restoreLostFocus(lastElement?.isConnected ? lastElement : headingRef.current);
     });
     return () => cancelAnimationFrame(frameId);
   }, [headingRef, isScreenActive]);

@@ -14,7 +14,7 @@ import { getAdminEnvironment, getFunctionsEnvironment } from './environment.js';
 import { watchFunctionsSource } from './functionsWatcher.js';
 import { DEV_DIRECTORY, ROOT_DIRECTORY } from './paths.js';
 import { checkPrerequisites } from './prerequisites.js';
-import { runSupervised } from './supervisor.js';
+import { runSupervisedCommand } from './supervisor.js';
 
 const DATA_DIRECTORY = path.join(DEV_DIRECTORY, '.data');
 const LOG_PATH = path.join(DATA_DIRECTORY, 'emulators.log');
@@ -71,7 +71,7 @@ function printSummary(stack) {
   console.log(`${lines.join('\n')}\n`);
 }
 
-await runSupervised(async (supervisor) => {
+await runSupervisedCommand(async (supervisor) => {
   const { values: options } = parseArgs({ options: OPTIONS });
   const host = options.lan ? (options.host ?? findLanHost()) : LOOPBACK_HOST;
   const stack = createStackConfig(`http://${host}:${parsePort(options.port)}`);

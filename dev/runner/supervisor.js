@@ -51,7 +51,7 @@ export function createSupervisor() {
   }
 
   /** Runs the cleanups, latest first. */
-  async function stopAll() {
+  async function releaseResources() {
     abortController.abort();
     while (cleanups.length > 0) await cleanups.pop()();
   }
@@ -63,13 +63,13 @@ export function createSupervisor() {
     createTemporaryDirectory,
     startHttpServer,
     startProcess,
-    stopAll,
+    releaseResources,
     abortRun: (error) => abortController.abort(error),
   };
 }
 
 /** Runs `operation(supervisor)` as a command's main function, and cleans up however it ends. */
-export async function runSupervised(operation) {
+export async function runSupervisedCommand(operation) {
   const supervisor = createSupervisor();
   supervisor.abortOnExitSignals();
   try {
@@ -79,6 +79,6 @@ export async function runSupervised(operation) {
     if (cause.name !== 'AbortError') console.error(`\n${cause.message}\n`);
     process.exitCode = 1;
   } finally {
-    await supervisor.stopAll();
+    await supervisor.releaseResources();
   }
 }

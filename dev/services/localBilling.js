@@ -7,19 +7,19 @@ import { requestJson } from '../requestJson';
 export function createLocalBilling(servicesUrl) {
   const getAccountUrl = () => `${servicesUrl}/store/accounts/${getFirebaseAuth().currentUser.uid}`;
 
-  async function restore() {
+  async function restoreReceipt() {
     const { receipt } = await requestJson('GET', getAccountUrl());
     return receipt;
   }
 
-  async function purchase(productId) {
+  async function purchaseProduct(productId) {
     const { receipt } = await requestJson('POST', `${getAccountUrl()}/purchases`, { productId });
     return receipt;
   }
 
   async function getPlan() {
-    return (await restore()) ? 'pro' : 'free';
+    return (await restoreReceipt()) ? 'pro' : 'free';
   }
 
-  return { isAvailable: true, getPlan, purchase, restore };
+  return { isAvailable: true, getPlan, purchase: purchaseProduct, restore: restoreReceipt };
 }

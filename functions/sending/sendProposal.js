@@ -19,7 +19,7 @@ import { reserveSend } from './reserveSend.js';
 import {
   completeSend,
   createLeaseExpiredError,
-  markMailing,
+  markSendMailing,
   recoverExpiredSends,
   rollBackSend,
 } from './sendRecords.js';
@@ -50,7 +50,7 @@ export const SEND_SCHEMA = v.variant('kind', [
   }),
 ]);
 
-function assertSendable(document) {
+function assertDocumentSendable(document) {
   const [problem] = findSendProblems(document);
   if (problem) throw createRefusal('failed-precondition', problem.message, 'send-problem');
 }
@@ -67,7 +67,7 @@ async function deliverVersion(reservation, { input, account, services }) {
     }
     if (mail) {
       await consumeMailQuota(account);
-      record = await markMailing(record);
+      record = await markSendMailing(record);
       await sendMail(buildProposalMail({ version, mail, sender: account.user, pdfBytes }));
     }
     return { record, state: 'sent' };
@@ -86,7 +86,7 @@ function buildResponse({ state, recipient, versionNumber }) {
 }
 
 export async function sendProposal(input, { caller, services }) {
-  if (input.document) assertSendable(input.document);
+  if (input.document) assertDocumentSendable(input.document);
   const [account] = await Promise.all([loadAccount(caller.userId), recoverExpiredSends()]);
 
   const reservation = await reserveSend(input, account);

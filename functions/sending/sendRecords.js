@@ -44,7 +44,7 @@ export function createLeaseExpiredError() {
 }
 
 /** Records that a mail is about to leave. Resolves to the updated record. */
-export async function markMailing(record) {
+export async function markSendMailing(record) {
   const fields = { state: 'mailing', pdfKey: record.pdfKey };
   const isUpdated = await runTransition(record, (transaction) =>
     writeDocument(transaction, `sends/${record.id}`, fields),

@@ -7,7 +7,7 @@ import { exceedsTotal } from '../pricing/payments.js';
 import { calculateTotals, listRequiredPrices } from '../pricing/totals.js';
 import { listLines } from './traversal.js';
 
-function reportIf(condition, field, message) {
+function listProblemIf(condition, field, message) {
   return condition ? [{ field, message }] : [];
 }
 
@@ -15,13 +15,13 @@ function findScopeProblems(document) {
   const lineCount = listLines(document).length;
   const byteCount = new TextEncoder().encode(JSON.stringify(document)).length;
   return [
-    ...reportIf(document.groups.length === 0, 'scope', 'Add at least one line to the scope.'),
-    ...reportIf(
+    ...listProblemIf(document.groups.length === 0, 'scope', 'Add at least one line to the scope.'),
+    ...listProblemIf(
       lineCount > MAX_PROPOSAL_LINE_COUNT,
       'scope',
       `A proposal can have at most ${MAX_PROPOSAL_LINE_COUNT.toLocaleString('en-US')} lines.`,
     ),
-    ...reportIf(
+    ...listProblemIf(
       byteCount > MAX_FROZEN_DOCUMENT_BYTES,
       'scope',
       `A proposal can hold at most ${MAX_FROZEN_DOCUMENT_BYTES / 1024} KB of text. Shorten the scope or switch off some pages.`,
@@ -31,13 +31,13 @@ function findScopeProblems(document) {
 
 function findBlankPrices(document) {
   return listRequiredPrices(document).flatMap(({ field, name, amount }) =>
-    reportIf(amount === null, field, `Enter a price for ${name}.`),
+    listProblemIf(amount === null, field, `Enter a price for ${name}.`),
   );
 }
 
 export function findRangeProblems({ ballparkLow, ballparkHigh }) {
   const isReversed = ballparkLow && ballparkHigh && compareAmounts(ballparkLow, ballparkHigh) > 0;
-  return reportIf(
+  return listProblemIf(
     isReversed,
     'ballparkRange',
     'The low end of the range cannot be more than the high end.',
@@ -46,8 +46,12 @@ export function findRangeProblems({ ballparkLow, ballparkHigh }) {
 
 function findUpgradeProblems({ upgrades }) {
   return upgrades.flatMap(({ id, title, amount }, index) => [
-    ...reportIf(!title, `upgradeTitle:${id}`, `Enter a name for upgrade ${index + 1}.`),
-    ...reportIf(amount === null, `upgradePrice:${id}`, `Enter a price for upgrade ${index + 1}.`),
+    ...listProblemIf(!title, `upgradeTitle:${id}`, `Enter a name for upgrade ${index + 1}.`),
+    ...listProblemIf(
+      amount === null,
+      `upgradePrice:${id}`,
+      `Enter a price for upgrade ${index + 1}.`,
+    ),
   ]);
 }
 
@@ -56,7 +60,7 @@ function findBlankPayments({ payments }) {
   return payments
     .slice(0, -1)
     .flatMap(({ value }, index) =>
-      reportIf(value === null, `payment:${index}`, `Enter how much payment ${index + 1} is.`),
+      listProblemIf(value === null, `payment:${index}`, `Enter how much payment ${index + 1} is.`),
     );
 }
 
@@ -64,17 +68,17 @@ function findTotalProblems(document) {
   const totals = calculateTotals(document);
   if (!totals) return [];
   return [
-    ...reportIf(
+    ...listProblemIf(
       !isWithinAmountLimit(totals.subtotal),
       'total',
       `The prices can add up to at most ${formatMoney(MAX_AMOUNT)}.`,
     ),
-    ...reportIf(
+    ...listProblemIf(
       compareAmounts(summarizeAllowances(document).total, totals.subtotal) > 0,
       'allowances',
       'The allowances add up to more than the price that includes them.',
     ),
-    ...reportIf(
+    ...listProblemIf(
       exceedsTotal(document.pricing.payments, totals.grandTotal),
       'payments',
       'The payments add up to more than the total.',

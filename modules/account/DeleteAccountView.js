@@ -35,7 +35,7 @@ function listConsequences({ company, isCompanyOwner }) {
   ];
 }
 
-async function deleteAndNotify(confirmation) {
+async function deleteAccountWithNotice(confirmation) {
   await deleteAccount(confirmation);
   showNotice('Your account was deleted.');
 }
@@ -47,7 +47,7 @@ export default function DeleteAccountView() {
   const form = useSchemaForm({
     schema: createDeletionSchema(user.email),
     defaultValues: { email: '' },
-    onSubmit: deleteAndNotify,
+    onSubmit: deleteAccountWithNotice,
   });
 
   const footer = (

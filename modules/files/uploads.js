@@ -50,7 +50,7 @@ export async function findStorageKey(file) {
   return file.storageKey ?? readDeviceFileText(getSyncUserId(), getStorageKeyPath(file));
 }
 
-async function uploadOnce(file, kind, { media }, onProgress) {
+async function uploadFileOnce(file, kind, { media }, onProgress) {
   const userId = getSyncUserId();
   const existingKey = await findStorageKey(file);
   if (existingKey) return existingKey;
@@ -66,7 +66,7 @@ async function uploadOnce(file, kind, { media }, onProgress) {
 /** Resolves to `file` with its storage key. Repeated and concurrent calls share one upload. */
 export async function uploadStagedFile(file, kind, services, onProgress) {
   if (!activeUploadsByFileId.has(file.id)) {
-    const upload = uploadOnce(file, kind, services, onProgress);
+    const upload = uploadFileOnce(file, kind, services, onProgress);
     activeUploadsByFileId.set(
       file.id,
       upload.finally(() => activeUploadsByFileId.delete(file.id)),

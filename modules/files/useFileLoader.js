@@ -21,11 +21,11 @@ export function useFileLoader(source, load) {
   useEffect(() => {
     if (!needsLoad) return undefined;
     let isActive = true;
-    const settle = (outcome) =>
+    const storeOutcome = (outcome) =>
       isActive && setResult({ ...outcome, sourceJson, wasOnline: isOnline });
     load(JSON.parse(sourceJson), services).then(
-      (value) => settle({ value }),
-      (error) => settle({ error }),
+      (value) => storeOutcome({ value }),
+      (error) => storeOutcome({ error }),
     );
     return () => {
       isActive = false;

@@ -45,14 +45,14 @@ async function createMessageOnce(path, fields) {
     stamps: {},
     formatVersion: FORMAT_VERSION,
   };
-  const createIfMissing = async (transaction) => {
+  const createMessageIfMissing = async (transaction) => {
     const snapshot = await transaction.get(reference);
     if (!snapshot.exists()) transaction.set(reference, { ...fields, ...metadata });
   };
 
   try {
     // The outbox has its own backoff, so the SDK's is turned off.
-    await runTransaction(getDatabase(), createIfMissing, { maxAttempts: 1 });
+    await runTransaction(getDatabase(), createMessageIfMissing, { maxAttempts: 1 });
   } catch (error) {
     // A create is also denied if another tab won the race, which the read below shows.
     if (error.code !== 'permission-denied') throw error;

@@ -19,7 +19,7 @@ const UNKNOWN_CLIENT_VALUES = {
   notes: '',
 };
 
-export function discardWithUndo({ failedRootPaths }) {
+export function discardEditsWithUndo({ failedRootPaths }) {
   const writes = failedRootPaths.flatMap(discardEdits);
   showUndo('Changes discarded.', () => saveDocuments(writes));
 }

@@ -40,7 +40,7 @@ export default function NewOpportunityView({ isOffer }) {
   const form = useSchemaForm({
     schema: OPPORTUNITY_SCHEMA,
     defaultValues: BLANK_VALUES,
-    onSubmit: saveAndContinue,
+    onSubmit: submitOpportunity,
   });
   const leaveGuard = useLeaveGuard(form.formState.isDirty);
   const hasRecipient = useWatch({ control: form.control, name: 'recipientEmail' }).trim() !== '';
@@ -53,7 +53,7 @@ export default function NewOpportunityView({ isOffer }) {
     return opportunity;
   }
 
-  function saveAndContinue(values) {
+  function submitOpportunity(values) {
     if (values.recipientEmail) {
       offerOpportunity(saveOpportunity(values, ROUTES.OPPORTUNITY_STATUS), values.recipientEmail);
       return;

@@ -62,8 +62,8 @@ export function deleteOpportunity(opportunityId, proposals) {
     getOpportunityPath(opportunityId),
     ...proposals.map(({ id }) => getProposalPath(id)),
   ];
-  const setDeleted = (deleted) =>
+  const setDeletedFlags = (deleted) =>
     saveDocuments(paths.map((path) => ({ path, fields: { deleted } })));
-  setDeleted(true);
-  return () => setDeleted(false);
+  setDeletedFlags(true);
+  return () => setDeletedFlags(false);
 }

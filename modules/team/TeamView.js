@@ -31,7 +31,7 @@ export default function TeamView() {
   const [isInviting, setIsInviting] = useState(false);
   const [departingMember, setDepartingMember] = useState(null);
   const invitedEmails = company.invitedEmails ?? [];
-  const isAlone = members.length === 1 && invitedEmails.length + invitations.length === 0;
+  const isSoleMember = members.length === 1 && invitedEmails.length + invitations.length === 0;
 
   const inviteButton = isAdmin && (
     <Button
@@ -57,7 +57,7 @@ export default function TeamView() {
             <InviteeRow key={email} email={email} />
           ))}
         </Card>
-        {isAlone && (
+        {isSoleMember && (
           <EmptyState
             icon="people-outline"
             title="It’s just you so far"

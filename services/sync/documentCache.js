@@ -32,7 +32,7 @@ export function createDocumentCache({ storage, keyPrefix, isPinned }) {
   const findUnpinnedPath = () => [...rowLengths.keys()].find((path) => !isPinned(path));
   const getTotalLength = () => [...rowLengths.values()].reduce((sum, length) => sum + length, 0);
 
-  function markUsed(path, length) {
+  function markRowUsed(path, length) {
     rowLengths.delete(path);
     rowLengths.set(path, length);
   }
@@ -46,10 +46,10 @@ export function createDocumentCache({ storage, keyPrefix, isPinned }) {
 
   async function loadIndex() {
     // The index can lack rows that another tab wrote. They count as least recently used.
-    (await listStoredPaths()).forEach((path) => markUsed(path, 0));
+    (await listStoredPaths()).forEach((path) => markRowUsed(path, 0));
     const index = JSON.parse(await storage.getItem(indexKey)) ?? [];
     for (const [path, length] of index) {
-      if (rowLengths.has(path)) markUsed(path, length);
+      if (rowLengths.has(path)) markRowUsed(path, length);
     }
   }
 
@@ -57,7 +57,7 @@ export function createDocumentCache({ storage, keyPrefix, isPinned }) {
     try {
       const json = await storage.getItem(rowKeyPrefix + path);
       if (json === null) return EMPTY_ROW;
-      markUsed(path, json.length);
+      markRowUsed(path, json.length);
       return JSON.parse(json);
     } catch (error) {
       // Android stores a row of more than 2 MB, and then throws on each read of it.
@@ -78,7 +78,7 @@ export function createDocumentCache({ storage, keyPrefix, isPinned }) {
     while (getTotalLength() + json.length > MAX_TOTAL_LENGTH && findUnpinnedPath()) {
       await removeRow(findUnpinnedPath());
     }
-    markUsed(path, json.length);
+    markRowUsed(path, json.length);
     try {
       await storage.setItem(rowKeyPrefix + path, json);
       await storage.setItem(indexKey, JSON.stringify([...rowLengths]));

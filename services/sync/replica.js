@@ -70,7 +70,7 @@ export function createReplica({ cache, hasUnsyncedEdits, onChange }) {
     return runInOrder(writeUnsavedRows);
   }
 
-  function markUnsaved(collectionPath) {
+  function markCollectionUnsaved(collectionPath) {
     if (isClosed) return;
     unsavedPaths.add(collectionPath);
     saveTimer ??= setTimeout(saveChanges, SAVE_DELAY_MS);
@@ -90,7 +90,7 @@ export function createReplica({ cache, hasUnsyncedEdits, onChange }) {
     else documents.delete(id);
     // A listener repeats each acknowledged write, which must not store the whole row again.
     if (dequal(document, known)) return;
-    markUnsaved(collectionPath);
+    markCollectionUnsaved(collectionPath);
     onChange(path, document);
   }
 
@@ -156,17 +156,17 @@ export function createReplica({ cache, hasUnsyncedEdits, onChange }) {
     const queryKey = serializeQuery(query);
     if (!answeredQueries.has(queryKey)) return;
     answeredQueries.set(queryKey, revision);
-    markUnsaved(query.path);
+    markCollectionUnsaved(query.path);
   }
 
   /** Records whether the device holds the complete results of `query`. */
-  function setAnswered(query, isAnswered) {
+  function setQueryAnswered(query, isAnswered) {
     const { answeredQueries } = collections.get(query.path);
     const queryKey = serializeQuery(query);
     const revision = getRevision(query);
     const wasAnswered = answeredQueries.delete(queryKey);
     if (isAnswered) answeredQueries.set(queryKey, revision);
-    if (isAnswered !== wasAnswered) markUnsaved(query.path);
+    if (isAnswered !== wasAnswered) markCollectionUnsaved(query.path);
   }
 
   function canAnswer(query) {
@@ -192,7 +192,7 @@ export function createReplica({ cache, hasUnsyncedEdits, onChange }) {
     await runInOrder(() => cache.removeRows(isPurged));
   }
 
-  async function close({ purgeCache }) {
+  async function closeReplica({ purgeCache }) {
     isClosed = true;
     if (purgeCache) unsavedPaths.clear();
     await saveChanges();
@@ -203,16 +203,16 @@ export function createReplica({ cache, hasUnsyncedEdits, onChange }) {
     applyAcknowledgement,
     applyResults,
     canAnswer,
-    close,
+    closeReplica,
     getDocument,
     getRevision,
     loadCollection,
     purgePath,
     reloadDocuments,
     saveChanges,
-    setAnswered,
+    setQueryAnswered,
     setRevision,
     getSequence: () => sequence,
-    markAllUnsaved: () => [...collections.keys()].forEach(markUnsaved),
+    markAllUnsaved: () => [...collections.keys()].forEach(markCollectionUnsaved),
   };
 }

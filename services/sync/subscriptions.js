@@ -32,7 +32,7 @@ export function createSubscriptions({ connection, editQueue, replica, onChange }
     const siblings = listByCollection(query.path);
     const isRetained = (id) => siblings.some(({ resultIds }) => resultIds.has(id));
     replica.applyResults({ query, results, startSequence, isRetained });
-    replica.setAnswered(query, !subscription.isDenied);
+    replica.setQueryAnswered(query, !subscription.isDenied);
     onChange();
   }
 
@@ -43,7 +43,7 @@ export function createSubscriptions({ connection, editQueue, replica, onChange }
     subscription.resultIds = new Set();
   }
 
-  function markOverdue(subscription) {
+  function markSubscriptionOverdue(subscription) {
     subscription.isOverdue = true;
     onChange();
   }
@@ -57,7 +57,7 @@ export function createSubscriptions({ connection, editQueue, replica, onChange }
     }
     console.warn(`Listener for ${subscription.key} failed and will be restarted:`, error);
     subscription.listenerTimer = setTimeout(() => startListener(subscription), RESTART_DELAY_MS);
-    markOverdue(subscription);
+    markSubscriptionOverdue(subscription);
   }
 
   function startListener(subscription) {
@@ -70,13 +70,13 @@ export function createSubscriptions({ connection, editQueue, replica, onChange }
     const prerequisitePath = query.dependsOn ?? getRootPath(getTargetPath(query));
     subscription.isDeferred = editQueue.isUncreated(prerequisitePath);
     if (subscription.isDeferred) {
-      replica.setAnswered(query, true);
+      replica.setQueryAnswered(query, true);
       return;
     }
 
     subscription.startSequence = replica.getSequence();
     subscription.listenerTimer = setTimeout(
-      () => markOverdue(subscription),
+      () => markSubscriptionOverdue(subscription),
       FIRST_RESULT_TIMEOUT_MS,
     );
     subscription.unsubscribe = connection.listenToQuery(query, {

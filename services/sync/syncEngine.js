@@ -48,7 +48,7 @@ export function createSyncEngine({
     remote,
     onChange() {
       jobRunner.cancelRetries();
-      publishAndFlush();
+      publishStateAndFlush();
     },
   });
 
@@ -169,7 +169,7 @@ export function createSyncEngine({
     updateSyncStore(store, documentsByPath, { editGroups, isOnline, jobs, statuses, summary });
   }
 
-  function publishAndFlush(delayMs = 0) {
+  function publishStateAndFlush(delayMs = 0) {
     publishState();
     editFlusher.scheduleFlush(delayMs);
   }
@@ -190,7 +190,7 @@ export function createSyncEngine({
     async start() {
       await cache.loadIndex();
       await outbox.reloadEntries();
-      publishAndFlush();
+      publishStateAndFlush();
     },
 
     async stop({ purgeCache = false, purgeOutbox = false } = {}) {
@@ -198,7 +198,7 @@ export function createSyncEngine({
       clearTimeout(failoverTimer);
       connection.setHasNetwork(false);
       subscriptions.closeAll();
-      await replica.close({ purgeCache });
+      await replica.closeReplica({ purgeCache });
       await outbox.saveChanges();
       if (purgeOutbox) await removeKeys(storage, keyPrefixes.user);
     },
@@ -207,7 +207,7 @@ export function createSyncEngine({
     async handleStorageChange(key) {
       if (!key.startsWith(keyPrefixes.outbox)) return;
       clearTimeout(failoverTimer);
-      failoverTimer = setTimeout(publishAndFlush, TAB_FAILOVER_DELAY_MS);
+      failoverTimer = setTimeout(publishStateAndFlush, TAB_FAILOVER_DELAY_MS);
       await outbox.reloadEntries();
       subscriptions.startDeferredListeners();
       publishState();
@@ -216,12 +216,12 @@ export function createSyncEngine({
     saveDocuments(writes) {
       if (writes.length === 0) return;
       outbox.addEntry({ id: issueStamp(), writes: mergeWritesByPath(writes) });
-      publishAndFlush(EDIT_DEBOUNCE_MS);
+      publishStateAndFlush(EDIT_DEBOUNCE_MS);
     },
 
     retryEdits(rootPath) {
       editQueue.listPathsWithin(rootPath).forEach(editQueue.clearRefusal);
-      publishAndFlush();
+      publishStateAndFlush();
     },
 
     /** Returns the discarded writes, oldest first. */
@@ -232,21 +232,21 @@ export function createSyncEngine({
         editQueue.removeWrites(path, () => true).forEach(outbox.removeEntry);
         changedPaths.add(path);
       }
-      publishAndFlush();
+      publishStateAndFlush();
       return writes;
     },
 
     enqueueJob(job) {
       const id = issueStamp();
       outbox.addEntry({ id, job });
-      publishAndFlush();
+      publishStateAndFlush();
       return id;
     },
 
     retryJob(jobId) {
       clearJobFailures(jobId);
       jobRunner.cancelRetries();
-      publishAndFlush();
+      publishStateAndFlush();
     },
 
     /** Resolves to false if the job is running or finished, and so cannot be discarded. */
@@ -255,7 +255,7 @@ export function createSyncEngine({
       if (!job || job.status === 'running') return false;
       outbox.removeEntry(jobId);
       clearJobFailures(jobId);
-      publishAndFlush();
+      publishStateAndFlush();
       await jobHandlers.get(job.type).onDiscard?.(job.payload, { jobId, services });
       return true;
     },

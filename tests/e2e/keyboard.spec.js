@@ -9,7 +9,7 @@ import { signIn } from '../support/signIn.js';
 const MAX_TAB_COUNT = 40;
 
 /** Presses Tab until `locator` has the focus. */
-async function tabTo(locator) {
+async function focusControlByTab(locator) {
   for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount += 1) {
     if (await locator.evaluate((element) => element.matches(':focus'))) return;
     await locator.page().keyboard.press('Tab');
@@ -17,13 +17,13 @@ async function tabTo(locator) {
   throw new Error(`${locator} was not focused after ${MAX_TAB_COUNT} presses of Tab.`);
 }
 
-async function tabAndPress(locator, key) {
-  await tabTo(locator);
+async function pressKeyOnControl(locator, key) {
+  await focusControlByTab(locator);
   await locator.page().keyboard.press(key);
 }
 
-async function tabAndType(locator, text) {
-  await tabTo(locator);
+async function typeTextInControl(locator, text) {
+  await focusControlByTab(locator);
   await locator.page().keyboard.insertText(text);
 }
 
@@ -47,15 +47,15 @@ test('a11y: a proposal is created and sent by keyboard alone', async ({ page }) 
   const clientEmail = `client-of-${user.email}`;
   await signIn(page, user);
 
-  await tabAndPress(getButton(page, 'Create your first opportunity'), 'Enter');
-  await tabAndType(getField(page, 'Client name'), 'Robin Sample');
-  await tabAndType(getField(page, 'Client e-mail'), clientEmail);
-  await tabAndPress(page.getByRole('checkbox', { name: 'Doors' }), 'Space');
-  await tabAndPress(getButton(page, 'Save and start proposal'), 'Enter');
-  await tabAndPress(getButton(page, 'Pricing'), 'Space');
-  await tabAndType(getField(page, 'Lump sum'), '4850');
-  await tabAndPress(getButton(page, 'Preview'), 'Enter');
-  await tabAndPress(getButton(page, 'Send'), 'Enter');
+  await pressKeyOnControl(getButton(page, 'Create your first opportunity'), 'Enter');
+  await typeTextInControl(getField(page, 'Client name'), 'Robin Sample');
+  await typeTextInControl(getField(page, 'Client e-mail'), clientEmail);
+  await pressKeyOnControl(page.getByRole('checkbox', { name: 'Doors' }), 'Space');
+  await pressKeyOnControl(getButton(page, 'Save and start proposal'), 'Enter');
+  await pressKeyOnControl(getButton(page, 'Pricing'), 'Space');
+  await typeTextInControl(getField(page, 'Lump sum'), '4850');
+  await pressKeyOnControl(getButton(page, 'Preview'), 'Enter');
+  await pressKeyOnControl(getButton(page, 'Send'), 'Enter');
 
   expect((await waitForMail(clientEmail)).attachments).toHaveLength(1);
 });
@@ -91,7 +91,7 @@ test('a11y: choosing from a dropdown returns the focus to it', async ({ page }) 
   await page.goto('/sign-up');
 
   await page.getByRole('button', { name: 'Your role' }).press('Space');
-  await tabAndPress(page.getByRole('radio', { name: 'Estimator' }), 'Space');
+  await pressKeyOnControl(page.getByRole('radio', { name: 'Estimator' }), 'Space');
 
   await expect(getButton(page, 'Your role: Estimator')).toBeFocused();
 });

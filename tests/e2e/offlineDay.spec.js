@@ -44,7 +44,7 @@ async function priceProposal(page) {
   await getField(page, 'Lump sum').fill('48500');
 }
 
-async function startKitchen(page, clientEmail) {
+async function startKitchenProposal(page, clientEmail) {
   await pressButton(page, 'New opportunity');
   await page.getByLabel('Client name').fill('Robin Sample');
   await page.getByLabel('Client e-mail').fill(clientEmail);
@@ -67,7 +67,7 @@ async function returnToOpportunity(page) {
   }
 }
 
-async function assignAndMessage(page, { email }, body) {
+async function assignAndMessageMember(page, { email }, body) {
   await pressButton(page, 'Assign a member');
   await page.getByLabel('Member e-mail').fill(email);
   await page.getByRole('radio', { name: 'Estimate' }).click();
@@ -109,7 +109,7 @@ test('offline: a whole day’s work survives a killed app, and goes out once on 
   const reconnect = await blockBackend(context);
   await page.reload();
 
-  await startKitchen(page, clientEmail);
+  await startKitchenProposal(page, clientEmail);
   await priceProposal(page);
   await takeCoverPhoto(page);
   await pressButton(page, 'Preview');
@@ -117,7 +117,7 @@ test('offline: a whole day’s work survives a killed app, and goes out once on 
   await pressButton(page, 'Send');
   await expect(getButton(page, 'Cancel send')).toBeVisible();
   await returnToOpportunity(page);
-  await assignAndMessage(page, estimator, 'Can you measure on Friday?');
+  await assignAndMessageMember(page, estimator, 'Can you measure on Friday?');
   await page.goto('/sync');
   await expect(page.getByText('Changes for Robin Sample')).toBeVisible();
   await reconnect();

@@ -73,18 +73,18 @@ test('taps: a kitchen proposal for a new client is sent in at most 15 taps', asy
   await signIn(page, user);
   await expect(page.getByText('No opportunities yet')).toBeVisible();
   const getTapCount = await startTapCounter(page);
-  const tapAndType = async (name, text) => {
+  const fillFieldByTap = async (name, text) => {
     await page.getByRole('textbox', { name }).click();
     await page.keyboard.insertText(text);
   };
 
   await pressButton(page, 'New opportunity');
-  await tapAndType('Client name', 'Robin Sample');
-  await tapAndType('Client e-mail', clientEmail);
+  await fillFieldByTap('Client name', 'Robin Sample');
+  await fillFieldByTap('Client e-mail', clientEmail);
   await page.getByRole('checkbox', { name: 'Kitchen' }).click();
   await pressButton(page, 'Save and start proposal');
   await pressButton(page, 'Pricing');
-  await tapAndType('Lump sum', '48500');
+  await fillFieldByTap('Lump sum', '48500');
   await pressButton(page, 'Preview');
   await pressButton(page, 'Send');
 

@@ -131,8 +131,9 @@ test('an amount or an unknown upgrade in the request has no effect', async () =>
 
 test('two acceptances at once record one', async () => {
   const { user, proposal, version } = await arrangeSentJob();
-  const accept = (signerName) => requestLink(version.linkUrl, { ...ACCEPT_FORM, signerName });
-  await Promise.all([accept('Jordan Sample'), accept('Riley Sample')]);
+  const submitAcceptance = (signerName) =>
+    requestLink(version.linkUrl, { ...ACCEPT_FORM, signerName });
+  await Promise.all([submitAcceptance('Jordan Sample'), submitAcceptance('Riley Sample')]);
   const { signerName } = (await readVersion(proposal)).decision;
   const titles = push.listPayloads(user.userId).map((payload) => payload.title);
   assert.deepEqual(titles, [`${signerName} accepted your proposal`]);

@@ -74,11 +74,11 @@ test('a revoked assignee gets no push', async () => {
 
 test('a thread named after an unassigned user pushes nothing to that user', async () => {
   const { owner, proposal } = await arrangeAssignedJob();
-  const stranger = await arrangeUser();
+  const unrelatedUser = await arrangeUser();
 
-  await postMessage(proposal, owner, stranger.userId);
+  await postMessage(proposal, owner, unrelatedUser.userId);
 
-  assert.deepEqual(countPushes([stranger]), [0]);
+  assert.deepEqual(countPushes([unrelatedUser]), [0]);
 });
 
 test('nothing is pushed once the owner’s plan has expired', async () => {

@@ -23,13 +23,13 @@ process.env.GCLOUD_PROJECT = `demo-seed-${randomUUID().slice(0, 8)}`;
 
 const { services, media } = setUpBackend();
 
-function readMatching(path, field, value) {
+function readMatchingDocuments(path, field, value) {
   return readCollection({ path, where: [[field, '==', value]] });
 }
 
 async function readProposal(clientName) {
-  const [opportunity] = await readMatching('opportunities', 'clientName', clientName);
-  const [proposal] = await readMatching('proposals', 'opportunityId', opportunity.id);
+  const [opportunity] = await readMatchingDocuments('opportunities', 'clientName', clientName);
+  const [proposal] = await readMatchingDocuments('proposals', 'opportunityId', opportunity.id);
   return proposal;
 }
 
@@ -53,13 +53,21 @@ describe('the development seed', () => {
   });
 
   test('gives the Pro contractor an opportunity in every stage', async () => {
-    const owned = await readMatching('opportunities', 'ownerId', TEST_LOGINS.proContractor.userId);
+    const owned = await readMatchingDocuments(
+      'opportunities',
+      'ownerId',
+      TEST_LOGINS.proContractor.userId,
+    );
 
     assert.deepEqual(listStages(owned), new Set(Object.keys(STAGE_LABELS)));
   });
 
   test('gives the Pro contractor one follow-up of each kind', async () => {
-    const proposals = await readMatching('proposals', 'ownerId', TEST_LOGINS.proContractor.userId);
+    const proposals = await readMatchingDocuments(
+      'proposals',
+      'ownerId',
+      TEST_LOGINS.proContractor.userId,
+    );
 
     const kinds = listFollowUps(proposals, getToday()).map(({ kind }) => kind);
     assert.deepEqual(kinds, ['overdueBid', 'expiring', 'unanswered']);
@@ -117,7 +125,7 @@ describe('the development seed', () => {
 
   test('gives the lead provider an open, an accepted and a declined offer', async () => {
     const { userId } = TEST_LOGINS.leadProvider;
-    const offers = await readMatching('opportunities', 'referrerId', userId);
+    const offers = await readMatchingDocuments('opportunities', 'referrerId', userId);
 
     assert.deepEqual(listStages(offers), new Set(['offered', 'new', 'declined']));
   });

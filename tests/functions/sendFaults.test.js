@@ -33,14 +33,18 @@ function expireLease({ user, request }) {
 /** Starts `send` and suspends it while it stores the PDF. Resolves to a function that resumes it. */
 function suspendBeforeMail({ user, request }) {
   return new Promise((resolve) => {
-    const upload = (file, kind) =>
+    const uploadFile = (file, kind) =>
       new Promise((resolveUpload) =>
         resolve(() => {
           resolveUpload(media.upload(file, kind));
           return result;
         }),
       );
-    const result = createCaller({ media: { ...media, upload } })('sendProposal', user, request);
+    const result = createCaller({ media: { ...media, upload: uploadFile } })(
+      'sendProposal',
+      user,
+      request,
+    );
   });
 }
 
@@ -81,9 +85,9 @@ test('a retry after a refused mail sends once', async () => {
 
 test('a failure to store the PDF leaves an uncounted draft', async () => {
   const send = await arrangeSend();
-  const upload = () => Promise.reject(new Error('Injected upload failure.'));
+  const uploadFile = () => Promise.reject(new Error('Injected upload failure.'));
   await assert.rejects(
-    createCaller({ media: { upload } })('sendProposal', send.user, send.request),
+    createCaller({ media: { upload: uploadFile } })('sendProposal', send.user, send.request),
     /Injected/,
   );
   assert.deepEqual(await readOutcome(send), DRAFT);

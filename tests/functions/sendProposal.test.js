@@ -165,10 +165,10 @@ test('a blank price is refused by name', async () => {
   await assert.rejects(call('sendProposal', user, request), /Enter a price for the job/);
 });
 
-test('a colleague of the owner cannot send the proposal', async () => {
+test('a teammate of the owner cannot send the proposal', async () => {
   const { user, request } = await arrangeSend();
-  const colleague = await arrangeUser({ companyId: user.companyId });
-  await assertRefusal(call('sendProposal', colleague, request), 'not-owner');
+  const teammate = await arrangeUser({ companyId: user.companyId });
+  await assertRefusal(call('sendProposal', teammate, request), 'not-owner');
 });
 
 test('a signed-out caller cannot send', async () => {

@@ -12,7 +12,7 @@ const { call } = setUpBackend();
 
 const arrangeProduct = (user) => arrangeLibraryItem(user, 'products');
 
-function setShared(user, products, shared) {
+function setProductSharing(user, products, shared) {
   return call('shareProducts', user, { productIds: products.map(({ id }) => id), shared });
 }
 
@@ -25,7 +25,7 @@ test('a product from before joining is shared with the current team', async () =
   const { member, memberBeforeJoining, companyId } = await arrangeTeam();
   const product = await arrangeProduct(memberBeforeJoining);
 
-  await setShared(member, [product], true);
+  await setProductSharing(member, [product], true);
 
   assert.deepEqual(await readSharing(product), { shared: true, companyId });
 });
@@ -33,10 +33,10 @@ test('a product from before joining is shared with the current team', async () =
 test('unsharing returns it to its first company, even after a repeated share', async () => {
   const { member, memberBeforeJoining } = await arrangeTeam();
   const product = await arrangeProduct(memberBeforeJoining);
-  await setShared(member, [product], true);
-  await setShared(member, [product], true);
+  await setProductSharing(member, [product], true);
+  await setProductSharing(member, [product], true);
 
-  await setShared(member, [product], false);
+  await setProductSharing(member, [product], false);
 
   const expected = { shared: false, companyId: memberBeforeJoining.companyId };
   assert.deepEqual(await readSharing(product), expected);
@@ -44,7 +44,7 @@ test('unsharing returns it to its first company, even after a repeated share', a
 
 test('sharing needs Pro', async () => {
   const user = await arrangeUser();
-  await assertRefusal(setShared(user, [await arrangeProduct(user)], true), 'pro-required');
+  await assertRefusal(setProductSharing(user, [await arrangeProduct(user)], true), 'pro-required');
 });
 
 test('unsharing works on the free plan', async () => {
@@ -52,7 +52,7 @@ test('unsharing works on the free plan', async () => {
   const product = await arrangeProduct(user);
   await writeDocuments({ [product.path]: { shared: true } });
 
-  await setShared(user, [product], false);
+  await setProductSharing(user, [product], false);
 
   assert.equal((await readSharing(product)).shared, false);
 });
@@ -62,7 +62,7 @@ test('one foreign or missing product refuses the whole request', async () => {
   const ownProduct = await arrangeProduct(owner);
 
   for (const otherProduct of [await arrangeProduct(member), { id: 'missing' }]) {
-    await assertRefusal(setShared(owner, [ownProduct, otherProduct], true), 'not-owner');
+    await assertRefusal(setProductSharing(owner, [ownProduct, otherProduct], true), 'not-owner');
   }
   assert.equal((await readSharing(ownProduct)).shared, false);
 });

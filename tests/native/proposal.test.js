@@ -40,7 +40,7 @@ async function renderProposal(options) {
   return proposal;
 }
 
-async function createFromDefaultPresets() {
+async function createDefaultProposal() {
   const { opportunity } = await renderProposal();
   const presets = getDefaultPresets(opportunity.projectTypes);
   return readWorkingCopy(await act(async () => createProposal({ opportunity, presets })));
@@ -51,20 +51,20 @@ const saveLumpSum = (proposal, lumpSum) =>
   saveEdit(proposal, [{ collection: 'prices', id: 'proposal', fields: { lumpSum } }]);
 
 test('a new proposal has a group for each project type', async () => {
-  const { groups } = await createFromDefaultPresets();
+  const { groups } = await createDefaultProposal();
 
   expect(groups.map(({ name }) => name)).toEqual(['Kitchen', 'Bathroom']);
 });
 
 test("a new proposal takes the user's page defaults and the company's tax rate", async () => {
-  const { proposal, prices } = await createFromDefaultPresets();
+  const { proposal, prices } = await createDefaultProposal();
 
   expect(proposal).toMatchObject(PAGE_DEFAULTS);
   expect(prices).toMatchObject([{ id: 'proposal', companyTaxRatePct: '8.875' }]);
 });
 
 test('a proposal moves a new opportunity to in progress', async () => {
-  const { proposal } = await createFromDefaultPresets();
+  const { proposal } = await createDefaultProposal();
 
   expect(readDocument(`opportunities/${proposal.opportunityId}`).stage).toBe('in_progress');
 });

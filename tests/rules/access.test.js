@@ -5,18 +5,18 @@ import { test } from 'node:test';
 
 import { CLIENT_FIELDS, LIVE_ASSIGNEES, MEMBERS, ROLES } from './support/fixtures.js';
 import {
-  deleteAs,
+  deleteDocumentAs,
   deleteAsServer,
   filterAllowed,
-  getAs,
-  listAs,
+  getDocumentAs,
+  listDocumentsAs,
   listGroupAs,
   postMessageAs,
-  setAs,
-  updateAs,
+  setDocumentAs,
+  updateDocumentAs,
 } from './support/rulesHarness.js';
 
-const NOBODY = [];
+const NO_ROLES = [];
 const OWNER = ['owner'];
 const CARD_READERS = ['owner', 'admin', 'referrer', 'offeredTo', ...LIVE_ASSIGNEES];
 // The rival bidder holds every permission.
@@ -36,19 +36,19 @@ const LIBRARIES = ['tradeModules', 'presets', 'keywordRules', 'standardInfo', 'c
 
 // [path, roles that may get it, roles that may update it, roles that may create it]
 const DOCUMENT_ACCESS = [
-  ['users/owner', OWNER, OWNER, NOBODY],
+  ['users/owner', OWNER, OWNER, NO_ROLES],
   ['users/owner/state/recentLines', OWNER, OWNER, OWNER],
-  ['users/owner/invitations/other', OWNER, NOBODY, NOBODY],
-  ['companies/acme', MEMBERS, OWNER, NOBODY],
-  ['companies/acme/members/teammate', MEMBERS, NOBODY, NOBODY],
-  ['companies/acme/usage/2027-01', MEMBERS, NOBODY, NOBODY],
+  ['users/owner/invitations/other', OWNER, NO_ROLES, NO_ROLES],
+  ['companies/acme', MEMBERS, OWNER, NO_ROLES],
+  ['companies/acme/members/teammate', MEMBERS, NO_ROLES, NO_ROLES],
+  ['companies/acme/usage/2027-01', MEMBERS, NO_ROLES, NO_ROLES],
   ['products/private', OWNER, OWNER, OWNER],
   ['products/shared', MEMBERS, OWNER, OWNER],
   ...LIBRARIES.map((library) => [`${library}/item`, MEMBERS, OWNER, OWNER]),
   ['opportunities/job', CARD_READERS, OWNER, OWNER],
   ['opportunities/job/private/details', OWNER, OWNER, OWNER],
-  ['opportunities/job/private/offer', ['referrer', 'offeredTo'], NOBODY, NOBODY],
-  ['opportunities/job/grants/photosAssignee', ['photosAssignee'], NOBODY, NOBODY],
+  ['opportunities/job/private/offer', ['referrer', 'offeredTo'], NO_ROLES, NO_ROLES],
+  ['opportunities/job/grants/photosAssignee', ['photosAssignee'], NO_ROLES, NO_ROLES],
   ['opportunities/job/attachments/photo', PHOTO_READERS, OWNER, OWNER],
   ['opportunities/job/attachments/video', PHOTO_READERS, OWNER, OWNER],
   ['opportunities/job/attachments/plan', FILE_READERS, OWNER, OWNER],
@@ -62,16 +62,16 @@ const DOCUMENT_ACCESS = [
   ['proposals/draft/prices/proposal', PRICE_READERS, OWNER, OWNER],
   ['proposals/draft/prices/section', PRICE_READERS, OWNER, OWNER],
   ['proposals/draft/costs/line', OWNER, OWNER, OWNER],
-  ['proposals/draft/versions/1', OWNER, NOBODY, NOBODY],
-  ['proposals/draft/assignments/bidder', ['owner', 'bidder'], NOBODY, NOBODY],
-  ['proposals/draft/assignments/revoked', ['owner', 'revoked'], NOBODY, NOBODY],
-  ['invites/invite', NOBODY, NOBODY, NOBODY],
-  ['sends/send', NOBODY, NOBODY, NOBODY],
-  ['links/link', NOBODY, NOBODY, NOBODY],
-  ['receipts/receipt', NOBODY, NOBODY, NOBODY],
-  ['users/owner/rateLimits/mail', NOBODY, NOBODY, NOBODY],
-  ['proposals/draft/signedCopies/1', NOBODY, NOBODY, NOBODY],
-  ['unlisted/document', NOBODY, NOBODY, NOBODY],
+  ['proposals/draft/versions/1', OWNER, NO_ROLES, NO_ROLES],
+  ['proposals/draft/assignments/bidder', ['owner', 'bidder'], NO_ROLES, NO_ROLES],
+  ['proposals/draft/assignments/revoked', ['owner', 'revoked'], NO_ROLES, NO_ROLES],
+  ['invites/invite', NO_ROLES, NO_ROLES, NO_ROLES],
+  ['sends/send', NO_ROLES, NO_ROLES, NO_ROLES],
+  ['links/link', NO_ROLES, NO_ROLES, NO_ROLES],
+  ['receipts/receipt', NO_ROLES, NO_ROLES, NO_ROLES],
+  ['users/owner/rateLimits/mail', NO_ROLES, NO_ROLES, NO_ROLES],
+  ['proposals/draft/signedCopies/1', NO_ROLES, NO_ROLES, NO_ROLES],
+  ['unlisted/document', NO_ROLES, NO_ROLES, NO_ROLES],
 ];
 
 // [path, thread, roles that may read and post in it]
@@ -86,38 +86,38 @@ const BY_ASSIGNEE = ['assigneeIds', 'array-contains', 'bidder'];
 
 // [collection path, roles that may run the query, ...filters]
 const QUERY_ACCESS = [
-  ['users', NOBODY],
-  ['users', NOBODY, BY_COMPANY],
+  ['users', NO_ROLES],
+  ['users', NO_ROLES, BY_COMPANY],
   ['users/owner/state', OWNER],
   ['users/owner/invitations', OWNER],
-  ['companies', NOBODY],
+  ['companies', NO_ROLES],
   ['companies/acme/members', MEMBERS],
   ['companies/acme/usage', MEMBERS],
-  ['products', NOBODY],
+  ['products', NO_ROLES],
   ['products', OWNER, BY_OWNER],
-  ['products', NOBODY, BY_COMPANY],
-  ['products', NOBODY, ['shared', '==', true]],
+  ['products', NO_ROLES, BY_COMPANY],
+  ['products', NO_ROLES, ['shared', '==', true]],
   ['products', MEMBERS, BY_COMPANY, ['shared', '==', true]],
   ...LIBRARIES.flatMap((library) => [
-    [library, NOBODY],
+    [library, NO_ROLES],
     [library, OWNER, BY_OWNER],
     [library, MEMBERS, BY_COMPANY],
   ]),
-  ['opportunities', NOBODY],
+  ['opportunities', NO_ROLES],
   ['opportunities', OWNER, BY_OWNER],
   ['opportunities', ['owner', 'admin'], ['ownerCompanyId', '==', 'acme']],
   ['opportunities', ['referrer'], ['referrerId', '==', 'referrer']],
   ['opportunities', ['offeredTo'], ['offeredTo', '==', 'offeredTo']],
   ['opportunities', ['bidder'], BY_ASSIGNEE],
-  ['opportunities/job/private', NOBODY],
-  ['opportunities/job/grants', NOBODY],
+  ['opportunities/job/private', NO_ROLES],
+  ['opportunities/job/grants', NO_ROLES],
   ['opportunities/job/attachments', ['owner', 'offeredTo']],
   ['opportunities/job/attachments', PHOTO_READERS, ['kind', 'in', ['photo', 'video']]],
   ['opportunities/job/attachments', FILE_READERS, ['kind', 'in', ['plan', 'design', 'other']]],
-  ['proposals', NOBODY],
+  ['proposals', NO_ROLES],
   ['proposals', OWNER, BY_OWNER],
-  ['proposals', NOBODY, BY_COMPANY],
-  ['proposals', NOBODY, ['opportunityId', '==', 'job']],
+  ['proposals', NO_ROLES, BY_COMPANY],
+  ['proposals', NO_ROLES, ['opportunityId', '==', 'job']],
   ['proposals', ['bidder'], BY_ASSIGNEE],
   ['proposals/draft/groups', SCOPE_READERS],
   ['proposals/draft/sections', SCOPE_READERS],
@@ -130,13 +130,13 @@ const QUERY_ACCESS = [
   ['proposals/draft/messages', OWNER],
   ['proposals/draft/messages', TEAM_THREAD, ['thread', '==', 'team']],
   ['proposals/draft/messages', BIDDER_THREAD, ['thread', '==', 'bidder']],
-  ['invites', NOBODY, ['email', '==', 'unverified@example.com']],
-  ['sends', NOBODY, BY_OWNER],
-  ['links', NOBODY, BY_OWNER],
-  ['receipts', NOBODY, BY_COMPANY],
-  ['users/owner/rateLimits', NOBODY],
-  ['proposals/draft/signedCopies', NOBODY],
-  ['unlisted', NOBODY, BY_OWNER],
+  ['invites', NO_ROLES, ['email', '==', 'unverified@example.com']],
+  ['sends', NO_ROLES, BY_OWNER],
+  ['links', NO_ROLES, BY_OWNER],
+  ['receipts', NO_ROLES, BY_COMPANY],
+  ['users/owner/rateLimits', NO_ROLES],
+  ['proposals/draft/signedCopies', NO_ROLES],
+  ['unlisted', NO_ROLES, BY_OWNER],
 ];
 
 const SENSITIVE_COLLECTION_IDS = ['assignments', 'costs', 'messages', 'prices', 'versions'];
@@ -157,7 +157,7 @@ function testAccess(title, expectedRoles, sendRequest) {
 function testCreateAccess(path, expectedRoles) {
   test(`create ${path}: ${formatRoles(expectedRoles)}`, async () => {
     await deleteAsServer(path);
-    const createDocument = (role) => setAs(role, path, CLIENT_FIELDS[path]);
+    const createDocument = (role) => setDocumentAs(role, path, CLIENT_FIELDS[path]);
     const otherRoles = ROLES.filter((role) => role !== 'owner');
 
     // The owner goes last: once the document exists, the rules judge a set as an update.
@@ -174,25 +174,25 @@ test('the tables cover every fixture path', () => {
 });
 
 for (const [path, readers, updaters, creators] of DOCUMENT_ACCESS) {
-  testAccess(`get ${path}`, readers, (role) => getAs(role, path));
+  testAccess(`get ${path}`, readers, (role) => getDocumentAs(role, path));
   testCreateAccess(path, creators);
-  testAccess(`update ${path}`, updaters, (role) => updateAs(role, path, STAMP_UPDATE));
-  testAccess(`delete ${path}`, NOBODY, (role) => deleteAs(role, path));
+  testAccess(`update ${path}`, updaters, (role) => updateDocumentAs(role, path, STAMP_UPDATE));
+  testAccess(`delete ${path}`, NO_ROLES, (role) => deleteDocumentAs(role, path));
 }
 
 for (const [path, thread, participants] of MESSAGE_ACCESS) {
-  testAccess(`get ${path}`, participants, (role) => getAs(role, path));
+  testAccess(`get ${path}`, participants, (role) => getDocumentAs(role, path));
   testAccess(`create ${path}`, participants, (role) => postMessageAs(role, { thread }));
-  testAccess(`update ${path}`, NOBODY, (role) => updateAs(role, path, STAMP_UPDATE));
-  testAccess(`delete ${path}`, NOBODY, (role) => deleteAs(role, path));
+  testAccess(`update ${path}`, NO_ROLES, (role) => updateDocumentAs(role, path, STAMP_UPDATE));
+  testAccess(`delete ${path}`, NO_ROLES, (role) => deleteDocumentAs(role, path));
 }
 
 for (const [path, readers, ...filters] of QUERY_ACCESS) {
   const conditions = filters.map((filter) => `where ${filter.join(' ')}`);
   const title = ['list', path, ...conditions].join(' ');
-  testAccess(title, readers, (role) => listAs(role, path, filters));
+  testAccess(title, readers, (role) => listDocumentsAs(role, path, filters));
 }
 
 for (const collectionId of SENSITIVE_COLLECTION_IDS) {
-  testAccess(`list the group ${collectionId}`, NOBODY, (role) => listGroupAs(role, collectionId));
+  testAccess(`list the group ${collectionId}`, NO_ROLES, (role) => listGroupAs(role, collectionId));
 }

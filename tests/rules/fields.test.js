@@ -20,8 +20,8 @@ import {
   deleteAsServer,
   filterAllowed,
   postMessageAs,
-  setAs,
-  updateAs,
+  setDocumentAs,
+  updateDocumentAs,
 } from './support/rulesHarness.js';
 
 // A field type has the largest value that it accepts, and values that it must refuse.
@@ -186,13 +186,13 @@ for (const [path, fieldTypes] of Object.entries(CREATABLE_FIELD_TYPES)) {
   test(`${path} can be created with every field at its limit`, async () => {
     await deleteAsServer(path);
     const fields = { ...CLIENT_FIELDS[path], ...buildLargestFields(fieldTypes) };
-    await assertSucceeds(setAs('owner', path, fields));
+    await assertSucceeds(setDocumentAs('owner', path, fields));
   });
 }
 
 const FIELD_TYPES = { ...UPDATE_ONLY_FIELD_TYPES, ...CREATABLE_FIELD_TYPES };
 for (const [path, fieldTypes] of Object.entries(FIELD_TYPES)) {
-  const updateFields = (fields) => updateAs('owner', path, fields);
+  const updateFields = (fields) => updateDocumentAs('owner', path, fields);
 
   test(`${path} can be updated with every field at its limit`, async () => {
     await assertSucceeds(updateFields(buildLargestFields(fieldTypes)));
@@ -234,6 +234,6 @@ test('a file can be recorded before its upload has a storage key', async () => {
 
 test('the sync fields must have their types', async () => {
   const invalidFields = [{ deleted: 'no' }, { stamps: [] }, { formatVersion: '1' }];
-  const updateFields = (fields) => updateAs('owner', 'proposals/draft', fields);
+  const updateFields = (fields) => updateDocumentAs('owner', 'proposals/draft', fields);
   assert.deepEqual(await filterAllowed(invalidFields, updateFields), []);
 });

@@ -10,8 +10,8 @@ import {
   createSiblingAs,
   filterAllowed,
   postMessageAs,
-  setAs,
-  updateAs,
+  setDocumentAs,
+  updateDocumentAs,
   updateAsServer,
 } from './support/rulesHarness.js';
 
@@ -59,26 +59,26 @@ const splitFields = (fields) => Object.entries(fields).map(([name, value]) => ({
 
 for (const [path, fields] of Object.entries({ ...ACCOUNT_SERVER_FIELDS, ...SERVER_FIELDS })) {
   test(`the owner of ${path} cannot update ${Object.keys(fields).join(', ')}`, async () => {
-    const updateField = (field) => updateAs('owner', path, field);
+    const updateField = (field) => updateDocumentAs('owner', path, field);
     assert.deepEqual(await filterAllowed(splitFields(fields), updateField), []);
   });
 }
 
 for (const [path, fields] of Object.entries(SERVER_FIELDS)) {
   test(`a create beside ${path} cannot choose ${Object.keys(fields).join(', ')}`, async () => {
-    const createWithField = (field) => createSiblingAs('owner', path, field);
-    assert.deepEqual(await filterAllowed(splitFields(fields), createWithField), []);
+    const createDocumentWithField = (field) => createSiblingAs('owner', path, field);
+    assert.deepEqual(await filterAllowed(splitFields(fields), createDocumentWithField), []);
   });
 }
 
 test('the owner cannot remove the expiry of a plan', async () => {
   await updateAsServer('companies/acme', { planExpiresAt: NOW });
-  await assertFails(updateAs('owner', 'companies/acme', { planExpiresAt: deleteField() }));
+  await assertFails(updateDocumentAs('owner', 'companies/acme', { planExpiresAt: deleteField() }));
 });
 
 test('a user and a company cannot be marked as deleted', async () => {
-  const markDeleted = (path) => updateAs('owner', path, { deleted: true });
-  assert.deepEqual(await filterAllowed(['users/owner', 'companies/acme'], markDeleted), []);
+  const markDocumentDeleted = (path) => updateDocumentAs('owner', path, { deleted: true });
+  assert.deepEqual(await filterAllowed(['users/owner', 'companies/acme'], markDocumentDeleted), []);
 });
 
 test('a stranger cannot create a membership, a grant or an assignment for themselves', async () => {
@@ -87,7 +87,7 @@ test('a stranger cannot create a membership, a grant or an assignment for themse
     'opportunities/job/grants/stranger',
     'proposals/draft/assignments/stranger',
   ];
-  assert.deepEqual(await filterAllowed(paths, (path) => setAs('stranger', path, {})), []);
+  assert.deepEqual(await filterAllowed(paths, (path) => setDocumentAs('stranger', path, {})), []);
 });
 
 test('a teammate can create a library item of their own in the company', async () => {
@@ -96,7 +96,7 @@ test('a teammate can create a library item of their own in the company', async (
 
 test('the company owner cannot update a teammate’s library item', async () => {
   await updateAsServer('presets/item', { ownerId: 'teammate' });
-  await assertFails(updateAs('owner', 'presets/item', { name: 'Renamed' }));
+  await assertFails(updateDocumentAs('owner', 'presets/item', { name: 'Renamed' }));
 });
 
 test('a teammate cannot add a proposal of their own to the owner’s opportunity', async () => {

@@ -10,11 +10,11 @@ import {
   createSiblingAs,
   deleteAsServer,
   filterAllowed,
-  getAs,
-  listAs,
+  getDocumentAs,
+  listDocumentsAs,
   postMessageAs,
-  setAs,
-  updateAs,
+  setDocumentAs,
+  updateDocumentAs,
   updateAsServer,
 } from './support/rulesHarness.js';
 
@@ -29,12 +29,12 @@ const UNPAID_PLANS = {
 for (const [planName, planFields] of Object.entries(UNPAID_PLANS)) {
   test(`on ${planName}, a teammate cannot read a shared product`, async () => {
     await updateAsServer('companies/acme', planFields);
-    await assertFails(getAs('teammate', 'products/shared'));
+    await assertFails(getDocumentAs('teammate', 'products/shared'));
   });
 
   test(`on ${planName}, the owner still lists their products`, async () => {
     await updateAsServer('companies/acme', planFields);
-    await assertSucceeds(listAs('owner', 'products', [['ownerId', '==', 'owner']]));
+    await assertSucceeds(listDocumentsAs('owner', 'products', [['ownerId', '==', 'owner']]));
   });
 
   test(`on ${planName}, nobody posts a message, whatever their own plan`, async () => {
@@ -44,7 +44,7 @@ for (const [planName, planFields] of Object.entries(UNPAID_PLANS)) {
 
   test(`on ${planName}, an assignee still reads earlier messages`, async () => {
     await updateAsServer('companies/acme', planFields);
-    await assertSucceeds(getAs('scopeAssignee', 'proposals/draft/messages/team'));
+    await assertSucceeds(getDocumentAs('scopeAssignee', 'proposals/draft/messages/team'));
   });
 }
 
@@ -76,20 +76,21 @@ for (const [description, storedFields, expectedStages] of STAGE_CHANGES) {
     const opportunity = { ...buildStoredDocument('opportunities/job'), ...storedFields };
     const allowedStages = await filterAllowed(STAGES, async (stage) => {
       await updateAsServer(`opportunities/${stage}`, opportunity);
-      await updateAs('owner', `opportunities/${stage}`, { stage });
+      await updateDocumentAs('owner', `opportunities/${stage}`, { stage });
     });
     assert.deepEqual(allowedStages.toSorted(), expectedStages.toSorted());
   });
 }
 
 test('an opportunity cannot be created as offered, declined or sent', async () => {
-  const createWithStage = (stage) => createSiblingAs('owner', 'opportunities/job', { stage });
-  assert.deepEqual(await filterAllowed(STAGES, createWithStage), MANUAL_STAGES);
+  const createOpportunityInStage = (stage) =>
+    createSiblingAs('owner', 'opportunities/job', { stage });
+  assert.deepEqual(await filterAllowed(STAGES, createOpportunityInStage), MANUAL_STAGES);
 });
 
 test('an opportunity cannot be deleted while it is offered', async () => {
   await updateAsServer('opportunities/job', { stage: 'offered' });
-  await assertFails(updateAs('owner', 'opportunities/job', { deleted: true }));
+  await assertFails(updateDocumentAs('owner', 'opportunities/job', { deleted: true }));
 });
 
 test('a proposal cannot be added while the opportunity is offered', async () => {
@@ -99,22 +100,22 @@ test('a proposal cannot be added while the opportunity is offered', async () => 
 
 test('a revoked assignment gives no scope, even with its id left in assigneeIds', async () => {
   await updateAsServer('proposals/draft', { assigneeIds: ['revoked'] });
-  await assertFails(getAs('revoked', 'proposals/draft/lines/line'));
+  await assertFails(getDocumentAs('revoked', 'proposals/draft/lines/line'));
 });
 
 test('the scope of a deleted proposal is hidden from its assignees', async () => {
   await updateAsServer('proposals/draft', { deleted: true });
-  await assertFails(getAs('scopeAssignee', 'proposals/draft/lines/line'));
+  await assertFails(getDocumentAs('scopeAssignee', 'proposals/draft/lines/line'));
 });
 
 test('the photos of a deleted opportunity are hidden from its assignees', async () => {
   await updateAsServer('opportunities/job', { deleted: true });
-  await assertFails(getAs('photosAssignee', 'opportunities/job/attachments/photo'));
+  await assertFails(getDocumentAs('photosAssignee', 'opportunities/job/attachments/photo'));
 });
 
 test('the owner can restore a deleted proposal', async () => {
   await updateAsServer('proposals/draft', { deleted: true });
-  await assertSucceeds(updateAs('owner', 'proposals/draft', { deleted: false }));
+  await assertSucceeds(updateDocumentAs('owner', 'proposals/draft', { deleted: false }));
 });
 
 const MISSING_PATHS = [
@@ -128,19 +129,22 @@ const MISSING_PATHS = [
 ];
 
 test('the owner can get a missing document, as sync does before each create', async () => {
-  const allowedPaths = await filterAllowed(MISSING_PATHS, (path) => getAs('owner', path));
+  const allowedPaths = await filterAllowed(MISSING_PATHS, (path) => getDocumentAs('owner', path));
   assert.deepEqual(allowedPaths, MISSING_PATHS);
 });
 
 test('a signed-out caller cannot get a missing document', async () => {
-  assert.deepEqual(await filterAllowed(MISSING_PATHS, (path) => getAs('signedOut', path)), []);
+  assert.deepEqual(
+    await filterAllowed(MISSING_PATHS, (path) => getDocumentAs('signedOut', path)),
+    [],
+  );
 });
 
 test('an assignee can get a missing message, as sync does before posting it', async () => {
-  await assertSucceeds(getAs('bidder', 'proposals/draft/messages/missing'));
+  await assertSucceeds(getDocumentAs('bidder', 'proposals/draft/messages/missing'));
 });
 
 test('a user whose account was deleted cannot create state', async () => {
   await deleteAsServer('users/owner');
-  await assertFails(setAs('owner', 'users/owner/state/push-device', { value: null }));
+  await assertFails(setDocumentAs('owner', 'users/owner/state/push-device', { value: null }));
 });

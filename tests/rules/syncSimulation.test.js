@@ -29,15 +29,15 @@ async function runHistoryOnEmulator(history, account) {
   await environment.withSecurityRulesDisabled((context) =>
     setDoc(doc(context.firestore(), 'users', userId), { companyId }),
   );
-  const connect = () => environment.authenticatedContext(userId).firestore();
-  const observer = connect();
+  const connectDatabase = () => environment.authenticatedContext(userId).firestore();
+  const observer = connectDatabase();
 
   await runHistory(history, {
     account,
     createRemote: () =>
-      createFirestoreRemote({ database: connect(), getCompanyId: () => companyId }),
+      createFirestoreRemote({ database: connectDatabase(), getCompanyId: () => companyId }),
     fetchDocument: async (path) => (await getDocFromServer(doc(observer, path))).data(),
-    passTime: (durationMs) => delay(Math.min(durationMs, MAX_PAUSE_MS)),
+    advanceTime: (durationMs) => delay(Math.min(durationMs, MAX_PAUSE_MS)),
   });
 }
 

@@ -8,8 +8,8 @@ export default async function setUpStack() {
   try {
     await startTestStack(supervisor);
   } catch (error) {
-    await supervisor.stopAll();
+    await supervisor.releaseResources();
     throw error;
   }
-  return supervisor.stopAll;
+  return supervisor.releaseResources;
 }

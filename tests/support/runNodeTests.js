@@ -7,7 +7,7 @@ import path from 'node:path';
 
 import { getAdminEnvironment } from '../../dev/runner/environment.js';
 import { ROOT_DIRECTORY } from '../../dev/runner/paths.js';
-import { runSupervised } from '../../dev/runner/supervisor.js';
+import { runSupervisedCommand } from '../../dev/runner/supervisor.js';
 import { STACK } from './stack.js';
 import { startTestEmulators } from './startTestStack.js';
 
@@ -21,7 +21,7 @@ function listTestFiles(suite) {
     .map((name) => path.join(directory, name));
 }
 
-await runSupervised(async (supervisor) => {
+await runSupervisedCommand(async (supervisor) => {
   const [suite, ...args] = process.argv.slice(2);
   const nodeOptions = args.filter((arg) => arg.startsWith('-'));
   const files = args.filter((arg) => !arg.startsWith('-'));

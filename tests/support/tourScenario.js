@@ -84,7 +84,7 @@ export async function arrangeTourScenario(content = USUAL_CONTENT) {
   const company = { name: formatText('Sample Remodeling'), taxRatePct: '8' };
   const owner = await arrangeUser({ name: formatText('Dana Sample'), plan: 'pro', company });
   const { companyId } = owner;
-  const [bidder, estimator, referrer, newcomer] = await Promise.all([
+  const [bidder, estimator, referrer, newUser] = await Promise.all([
     arrangeUser({ name: formatText('Tom Sample') }),
     arrangeUser({ name: formatText('Priya Sample'), roleTag: 'estimator', companyId }),
     arrangeUser({ name: formatText('Lena Sample'), roleTag: 'lead_provider' }),
@@ -101,7 +101,7 @@ export async function arrangeTourScenario(content = USUAL_CONTENT) {
       offeredToEmail: owner.email,
     }),
   ]);
-  const scenario = { owner, bidder, estimator, referrer, newcomer, draft, sentProposal, offer };
+  const scenario = { owner, bidder, estimator, referrer, newUser, draft, sentProposal, offer };
   await arrangeCollaboration(scenario, content);
   return { ...scenario, version: await arrangeSentVersion(sentProposal) };
 }

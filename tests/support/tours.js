@@ -86,7 +86,7 @@ const listReferrerViews = ({ offer }) => [
   buildScreen('Missing proposal', '/proposals/missing/scope', 'isn’t available'),
 ];
 
-const listNewcomerViews = () => [{ name: 'Complete profile', clicks: [], text: 'Your role' }];
+const listNewUserViews = () => [{ name: 'Complete profile', clicks: [], text: 'Your role' }];
 
 /** The tour of a signed-out page that was opened at /sign-in-link. */
 export const SIGNED_OUT_VIEWS = [
@@ -105,7 +105,7 @@ export const TOURS = [
   { title: 'a bidder’s screens', userKey: 'bidder', listViews: listBidderViews },
   { title: 'an estimator’s screens', userKey: 'estimator', listViews: listEstimatorViews },
   { title: 'a referrer’s screens', userKey: 'referrer', listViews: listReferrerViews },
-  { title: 'a newcomer’s screens', userKey: 'newcomer', listViews: listNewcomerViews },
+  { title: 'a new user’s screens', userKey: 'newUser', listViews: listNewUserViews },
 ];
 
 // Runs in the page. The app follows a history event without loading again.

@@ -34,7 +34,7 @@ test('stopping ends a running child process', async () => {
   const supervisor = createSupervisor();
   const { child } = supervisor.startProcess(process.execPath, ['-e', 'process.stdin.resume()'], {});
 
-  await supervisor.stopAll();
+  await supervisor.releaseResources();
 
   assert.equal(child.signalCode, 'SIGTERM');
 });
@@ -45,7 +45,7 @@ test('stopping runs the cleanups in reverse order', async () => {
   supervisor.addCleanup(() => stoppedNames.push('inbox'));
   supervisor.addCleanup(() => stoppedNames.push('emulators'));
 
-  await supervisor.stopAll();
+  await supervisor.releaseResources();
 
   assert.deepEqual(stoppedNames, ['emulators', 'inbox']);
 });

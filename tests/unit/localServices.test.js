@@ -23,8 +23,8 @@ async function startServer(context) {
   await once(server, 'listening');
   context.after(() => server.close().closeAllConnections());
   const url = `http://127.0.0.1:${server.address().port}`;
-  const request = (method, urlPath, body) => requestJson(method, url + urlPath, body);
-  return { ...createLocalServices(url), request };
+  const sendRequest = (method, urlPath, body) => requestJson(method, url + urlPath, body);
+  return { ...createLocalServices(url), sendRequest };
 }
 
 test('an upload is served with its type by a later run', async (context) => {
@@ -61,20 +61,20 @@ test('a storage key with a path separator is refused', async (context) => {
 });
 
 test('a delivered push leaves the mailbox and stays on record', async (context) => {
-  const { push, request } = await startServer(context);
+  const { push, sendRequest } = await startServer(context);
   await push.send('recipient', PAYLOAD);
-  const [{ id }] = await request('GET', '/pushes/recipient/undelivered');
+  const [{ id }] = await sendRequest('GET', '/pushes/recipient/undelivered');
 
-  await request('DELETE', `/pushes/recipient/undelivered/${id}`);
+  await sendRequest('DELETE', `/pushes/recipient/undelivered/${id}`);
 
-  assert.deepEqual(await request('GET', '/pushes/recipient/undelivered'), []);
-  assert.deepEqual((await request('GET', '/pushes/recipient'))[0].payload, PAYLOAD);
+  assert.deepEqual(await sendRequest('GET', '/pushes/recipient/undelivered'), []);
+  assert.deepEqual((await sendRequest('GET', '/pushes/recipient'))[0].payload, PAYLOAD);
 });
 
 test('the receipt of a purchase verifies as its product', async (context) => {
-  const { receiptVerifier, request } = await startServer(context);
+  const { receiptVerifier, sendRequest } = await startServer(context);
 
-  const { receipt } = await request('POST', '/store/accounts/buyer/purchases', {
+  const { receipt } = await sendRequest('POST', '/store/accounts/buyer/purchases', {
     productId: 'pro',
   });
 
@@ -88,17 +88,17 @@ test('an unknown receipt does not verify', async (context) => {
 });
 
 test('a cancelled purchase gives no receipt', async (context) => {
-  const { request } = await startServer(context);
-  await request('PATCH', '/store/accounts/canceller', { purchaseOutcome: 'cancellation' });
+  const { sendRequest } = await startServer(context);
+  await sendRequest('PATCH', '/store/accounts/canceller', { purchaseOutcome: 'cancellation' });
 
-  assert.deepEqual(await request('POST', '/store/accounts/canceller/purchases', {}), {
+  assert.deepEqual(await sendRequest('POST', '/store/accounts/canceller/purchases', {}), {
     receipt: null,
   });
 });
 
 test('a failed purchase is an error', async (context) => {
-  const { request } = await startServer(context);
-  await request('PATCH', '/store/accounts/declined', { purchaseOutcome: 'failure' });
+  const { sendRequest } = await startServer(context);
+  await sendRequest('PATCH', '/store/accounts/declined', { purchaseOutcome: 'failure' });
 
-  await assert.rejects(request('POST', '/store/accounts/declined/purchases', {}), /HTTP 402/);
+  await assert.rejects(sendRequest('POST', '/store/accounts/declined/purchases', {}), /HTTP 402/);
 });

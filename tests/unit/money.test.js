@@ -16,14 +16,14 @@ import {
 } from '../../lib/money.js';
 import { AMOUNT_ARBITRARY, assertProperty, toCents } from './support/amounts.js';
 
-function testCases(parse, cases) {
+function defineParseTests(parse, cases) {
   for (const [text, expected] of cases) {
     test(`${JSON.stringify(text)} gives ${expected}`, () => assert.equal(parse(text), expected));
   }
 }
 
 describe('parseAmount', () => {
-  testCases(parseAmount, [
+  defineParseTests(parseAmount, [
     ['2,500.50', '2500.50'],
     ['$ 1,000', '1000.00'],
     [' 18,75 ', '18.75'],
@@ -75,7 +75,7 @@ describe('parseAmount', () => {
     '100000000',
     null,
   ];
-  testCases(
+  defineParseTests(
     parseAmount,
     invalidTexts.map((text) => [text, null]),
   );
@@ -95,7 +95,7 @@ describe('parseAmount', () => {
 });
 
 describe('describeAmountError', () => {
-  testCases(describeAmountError, [
+  defineParseTests(describeAmountError, [
     ['', null],
     ['12.50', null],
     ['1.250', 'Do you mean 1,250 or 1.25?'],
@@ -106,7 +106,7 @@ describe('describeAmountError', () => {
 });
 
 describe('parseTaxRate', () => {
-  testCases(parseTaxRate, [
+  defineParseTests(parseTaxRate, [
     ['8.875', '8.875'],
     ['8,875 %', '8.875'],
     ['08.2500', '8.25'],

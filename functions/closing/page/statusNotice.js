@@ -6,7 +6,7 @@ import { html } from '../../../lib/html.js';
 import { formatMoney } from '../../../lib/money.js';
 import { getSignedCopyAddress } from '../../../lib/sending/versionStatus.js';
 
-function describeAccepted({ version, document }) {
+function describeAcceptedVersion({ version, document }) {
   const { signerName, signature, grandTotal } = version.decision;
   const address = getSignedCopyAddress(version, document);
   const copyNote = signature && address ? ` A signed copy goes to ${address}.` : '';
@@ -17,7 +17,7 @@ function describeAccepted({ version, document }) {
   };
 }
 
-function describeRejected({ document }) {
+function describeRejectedVersion({ document }) {
   const acceptanceNote = isChangeOrder(document) ? ' What you accepted earlier is unchanged.' : '';
   return {
     tone: 'neutral',
@@ -35,8 +35,8 @@ function describeLaterVersion({ document, proposal }) {
 }
 
 const NOTICES_BY_BLOCKER = {
-  accepted: describeAccepted,
-  rejected: describeRejected,
+  accepted: describeAcceptedVersion,
+  rejected: describeRejectedVersion,
   superseded: ({ document }) => ({
     tone: 'warning',
     title: 'There is a newer version',

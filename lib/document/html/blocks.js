@@ -33,7 +33,7 @@ export function renderTitle(eyebrow, title) {
 }
 
 /** Joins the non-blank `texts` with dots, isolating each so that right-to-left text stays put. */
-export function renderDotted(texts) {
+export function renderDottedList(texts) {
   return texts.filter(Boolean).map((text, index) => html`${index > 0 && ' · '}<bdi>${text}</bdi>`);
 }
 

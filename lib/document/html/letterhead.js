@@ -2,7 +2,7 @@
 
 import { html } from '../../html.js';
 import { formatProposalNumber } from '../labels.js';
-import { renderDotted } from './blocks.js';
+import { renderDottedList } from './blocks.js';
 
 function formatLicense({ licenseNumber }) {
   if (!licenseNumber) return '';
@@ -33,9 +33,9 @@ export function renderLetterhead(document, images = {}) {
 export function renderFooter(document) {
   const { company, client } = document;
   return html`<div class="footer new-sheet">
-    <p>${renderDotted([`Proposal ${formatProposalNumber(document)}`, client.name])}</p>
+    <p>${renderDottedList([`Proposal ${formatProposalNumber(document)}`, client.name])}</p>
     <p>
-      ${renderDotted([company.name, company.phone, getContactEmail(document), formatLicense(company)])}
+      ${renderDottedList([company.name, company.phone, getContactEmail(document), formatLicense(company)])}
     </p>
   </div>`;
 }

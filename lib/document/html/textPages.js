@@ -2,7 +2,7 @@
 
 import { formatLongDate } from '../../dates.js';
 import { html } from '../../html.js';
-import { renderDotted, renderHeadedBlocks, renderHeading, renderParagraphs } from './blocks.js';
+import { renderDottedList, renderHeadedBlocks, renderHeading, renderParagraphs } from './blocks.js';
 import { renderLetterhead } from './letterhead.js';
 
 const MAX_UNBREAKABLE_TERMS_LENGTH = 1200;
@@ -17,7 +17,7 @@ export function renderIntroPage({ title, body }, { document, images }) {
       <div class="letter-sender unbreakable">
         <p class="strong">${sender.name}</p>
         <p>${company.name}</p>
-        <p class="secondary">${renderDotted([company.phone, sender.email])}</p>
+        <p class="secondary">${renderDottedList([company.phone, sender.email])}</p>
       </div>
     </div>`;
 }

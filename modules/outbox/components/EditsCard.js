@@ -9,7 +9,7 @@ import { useAccount } from '@modules/account';
 import { retryEdits } from '@services/sync';
 
 import { describeSubject, getSubjectRoute } from '../editSubjects';
-import { discardWithUndo, saveItemCopy, saveOpportunityCopy } from '../recoveryService';
+import { discardEditsWithUndo, saveItemCopy, saveOpportunityCopy } from '../recoveryService';
 import { useLastKnownDocument } from '../useLastKnownDocument';
 import FailedCard from './FailedCard';
 import WaitingCard from './WaitingCard';
@@ -52,7 +52,7 @@ function RefusedEditsNotice({ edits, subject }) {
     <FailureNotice
       message={isReassigned ? NEW_OWNER_MESSAGE : edits.failure.message}
       onRetry={() => edits.failedRootPaths.forEach(retryEdits)}
-      onDiscard={() => discardWithUndo(edits)}
+      onDiscard={() => discardEditsWithUndo(edits)}
     >
       {isReassigned && isCopyable(subject, edits.proposals) && (
         <Button isCompact label="Save as my copy" isBusy={copying.isBusy} onPress={copying.run} />

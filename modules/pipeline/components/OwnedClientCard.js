@@ -22,7 +22,7 @@ export default function OwnedClientCard({ opportunity, onDeleted }) {
   const offerJob = useOfferJob(opportunityId);
   const [isOffering, setIsOffering] = useState(false);
 
-  function deleteWithUndo() {
+  function deleteOpportunityWithUndo() {
     onDeleted();
     showUndo(`Deleted ${clientName}.`, deleteOpportunity(opportunityId, proposals));
   }
@@ -46,7 +46,7 @@ export default function OwnedClientCard({ opportunity, onDeleted }) {
       isDestructive: true,
       // Its proposals are deleted with it, so they must be known.
       disabled: status !== 'ready',
-      onPress: deleteWithUndo,
+      onPress: deleteOpportunityWithUndo,
     },
   ];
   // The contractor answers the offer as it was made, so it is withdrawn before any change.

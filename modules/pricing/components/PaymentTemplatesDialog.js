@@ -8,7 +8,7 @@ import { usePaymentTemplates } from '../usePaymentTemplates';
 export default function PaymentTemplatesDialog({ onPick, onClose }) {
   const { templates, saveTemplate, deleteTemplate } = usePaymentTemplates();
 
-  function deleteWithUndo(template) {
+  function deleteTemplateWithUndo(template) {
     deleteTemplate(template);
     showUndo('Template deleted.', () => saveTemplate(template));
   }
@@ -35,7 +35,7 @@ export default function PaymentTemplatesDialog({ onPick, onClose }) {
                 <IconButton
                   icon="trash-outline"
                   label={`Delete ${template.name}`}
-                  onPress={() => deleteWithUndo(template)}
+                  onPress={() => deleteTemplateWithUndo(template)}
                 />
               )
             }

@@ -19,12 +19,12 @@ export default function ReorderDialog({ workingCopy, collection, parent }) {
 
   function renderSibling({ item: { id, name, text }, index }) {
     const title = name ?? text;
-    const moveBy = (offset) => commands.moveToIndex({ collection, id, index: index + offset });
+    const moveRow = (offset) => commands.moveToIndex({ collection, id, index: index + offset });
     return (
       <ListRow
         title={title}
         actions={
-          <MoveControls name={title} index={index} count={siblings.length} onMove={moveBy} />
+          <MoveControls name={title} index={index} count={siblings.length} onMove={moveRow} />
         }
       />
     );

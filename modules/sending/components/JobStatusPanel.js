@@ -18,7 +18,7 @@ export default function JobStatusPanel({
   recoveryAction = { label: 'Retry', onPress: () => retryJob(job.id) },
 }) {
   const { isStalled } = useSyncSummary();
-  const discard = () => discardJob(job.id);
+  const discardQueuedJob = () => discardJob(job.id);
 
   if (job.failure) {
     return (
@@ -30,7 +30,7 @@ export default function JobStatusPanel({
           action={bannerAction}
         />
         <ButtonRow
-          secondaryAction={{ label: 'Dismiss', onPress: discard }}
+          secondaryAction={{ label: 'Dismiss', onPress: discardQueuedJob }}
           primaryAction={recoveryAction}
         />
       </>
@@ -52,7 +52,7 @@ export default function JobStatusPanel({
           variant="secondary"
           label={cancelLabel}
           disabled={job.status === 'running'}
-          onPress={discard}
+          onPress={discardQueuedJob}
         />
       )}
     </>

@@ -10,11 +10,11 @@ import JobStatusPanel from './JobStatusPanel';
 import MailDialog from './MailDialog';
 
 function getFailureProps(job, openAddressDialog) {
-  const retry = () => retryJob(job.id);
+  const retrySend = () => retryJob(job.id);
   switch (job.failure?.reason) {
     case 'address-refused':
       return {
-        bannerAction: { label: 'Retry', onPress: retry },
+        bannerAction: { label: 'Retry', onPress: retrySend },
         recoveryAction: { label: 'Change address', onPress: openAddressDialog },
       };
     case 'mail-unconfirmed':
@@ -28,11 +28,11 @@ function getFailureProps(job, openAddressDialog) {
       };
     case 'send-limit':
       return {
-        recoveryAction: { label: 'Send with Pro', onPress: () => requirePro('sends', retry) },
+        recoveryAction: { label: 'Send with Pro', onPress: () => requirePro('sends', retrySend) },
       };
     case 'files-omitted':
       return {
-        bannerAction: { label: 'Retry', onPress: retry },
+        bannerAction: { label: 'Retry', onPress: retrySend },
         recoveryAction: {
           label: 'Send anyway',
           onPress: () => replaceSend(job, { canOmitFiles: true }),

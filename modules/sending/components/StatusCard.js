@@ -17,7 +17,7 @@ export function isReadyToShare({ channel, status, resentAt, viewedAt }) {
   return channel === 'share' && status === 'sent' && !resentAt && !viewedAt;
 }
 
-function describeAccepted({ signerName, upgradeIds }, { pricing }) {
+function describeAcceptedVersion({ signerName, upgradeIds }, { pricing }) {
   const titles = pricing.upgrades
     .filter(({ id }) => upgradeIds.includes(id))
     .map(({ title }) => title);
@@ -30,7 +30,11 @@ function describeState({ version, document, findBlocker }) {
   const blocker = findBlocker('device');
 
   if (status === 'accepted')
-    return { ...state, icon: 'ribbon-outline', message: describeAccepted(decision, document) };
+    return {
+      ...state,
+      icon: 'ribbon-outline',
+      message: describeAcceptedVersion(decision, document),
+    };
   if (status === 'rejected') {
     return {
       ...state,

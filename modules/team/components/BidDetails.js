@@ -5,15 +5,15 @@ import { useState } from 'react';
 import { Touchable } from '@components/common';
 import { FileSummary, FileViewer } from '@modules/files';
 
-import LabelledText from './LabelledText';
+import LabeledText from './LabeledText';
 
 export default function BidDetails({ bid }) {
   const { inclusions, exclusions, file } = bid;
   const [isFileOpen, setIsFileOpen] = useState(false);
   return (
     <>
-      <LabelledText label="Excludes" text={exclusions || 'Nothing listed'} />
-      <LabelledText label="Includes" text={inclusions} />
+      <LabeledText label="Excludes" text={exclusions || 'Nothing listed'} />
+      <LabeledText label="Includes" text={inclusions} />
       {file && (
         <Touchable aria-label={`Open ${file.name}`} onPress={() => setIsFileOpen(true)}>
           <FileSummary file={file} />

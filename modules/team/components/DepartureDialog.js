@@ -6,7 +6,7 @@ import { useAccount } from '@modules/account';
 
 import { leaveTeam, removeMember } from '../teamService';
 
-function describeLeaving(company) {
+function describeOwnDeparture(company) {
   return {
     title: 'Leave the team?',
     explanation:
@@ -30,7 +30,7 @@ function describeRemoval({ id, name }) {
 
 export default function DepartureDialog({ member, onClose }) {
   const { userId, company } = useAccount();
-  const departure = member.id === userId ? describeLeaving(company) : describeRemoval(member);
+  const departure = member.id === userId ? describeOwnDeparture(company) : describeRemoval(member);
   const { run, isBusy, errorMessage } = useAsyncAction(async () => {
     await departure.sendRequest();
     onClose();

@@ -10,7 +10,7 @@ import { formatPerms, PURPOSE_PHRASES } from '@lib/team/assignments';
 import { useDocument } from '@services/sync';
 
 import AssignmentChip from './AssignmentChip';
-import LabelledText from './LabelledText';
+import LabeledText from './LabeledText';
 import PersonAvatar from './PersonAvatar';
 
 /** `scope` is the working copy, or null if the scope is not readable or not loaded. */
@@ -31,19 +31,19 @@ export default function RequestCard({ assignment, opportunityId, scope, children
       </Row>
       <Divider />
       <Row>
-        <LabelledText
+        <LabeledText
           label="Due"
           text={dueAt ? formatLongDate(dueAt) : 'No due date'}
           style={styles.fill}
         />
         <AssignmentChip assignment={assignment} />
       </Row>
-      <LabelledText
+      <LabeledText
         label="Job"
         text={[opportunity?.clientName, opportunity?.address].filter(Boolean).join('\n')}
       />
-      <LabelledText label="Sections" text={scope && describeSections(scope, sectionIds)} />
-      <LabelledText label="Shared with you" text={formatPerms(perms)} />
+      <LabeledText label="Sections" text={scope && describeSections(scope, sectionIds)} />
+      <LabeledText label="Shared with you" text={formatPerms(perms)} />
       {children}
     </Card>
   );

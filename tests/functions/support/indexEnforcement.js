@@ -20,7 +20,7 @@ function recordClause(prototype, methodName, describeResult) {
   };
 }
 
-function checkBeforeRead(prototype, methodName, getTarget) {
+function checkIndexBeforeRead(prototype, methodName, getTarget) {
   const readTarget = prototype[methodName];
   prototype[methodName] = function readCheckedTarget(...args) {
     const target = getTarget(this, args);
@@ -45,7 +45,7 @@ export function enforceIndexes() {
   for (const methodName of ['limit', 'select', 'startAfter']) {
     recordClause(Query.prototype, methodName, getDescription);
   }
-  checkBeforeRead(Query.prototype, 'get', (query) => query);
-  checkBeforeRead(Query.prototype, 'count', (query) => query);
-  checkBeforeRead(Transaction.prototype, 'get', (transaction, [target]) => target);
+  checkIndexBeforeRead(Query.prototype, 'get', (query) => query);
+  checkIndexBeforeRead(Query.prototype, 'count', (query) => query);
+  checkIndexBeforeRead(Transaction.prototype, 'get', (transaction, [target]) => target);
 }

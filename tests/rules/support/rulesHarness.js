@@ -90,12 +90,12 @@ export function deleteAsServer(path) {
   return trackWrite(path, commitAsServer([[path, null]]));
 }
 
-export function getAs(role, path) {
+export function getDocumentAs(role, path) {
   return getDocFromServer(doc(databases[role], path));
 }
 
 /** `filters` is an array of [field, operator, value]. */
-export function listAs(role, path, filters = []) {
+export function listDocumentsAs(role, path, filters = []) {
   const constraints = filters.map((filter) => where(...filter));
   return getDocsFromServer(query(collection(databases[role], path), ...constraints));
 }
@@ -104,13 +104,13 @@ export function listGroupAs(role, collectionId) {
   return getDocsFromServer(collectionGroup(databases[role], collectionId));
 }
 
-export function setAs(role, path, fields) {
+export function setDocumentAs(role, path, fields) {
   return trackWrite(path, setDoc(doc(databases[role], path), { ...SYNC_FIELDS, ...fields }));
 }
 
 /** Creates a sibling of the fixture at `path`, with its client fields and `overrides`. */
 export function createSiblingAs(role, path, overrides) {
-  return setAs(role, `${path}-${randomUUID()}`, { ...CLIENT_FIELDS[path], ...overrides });
+  return setDocumentAs(role, `${path}-${randomUUID()}`, { ...CLIENT_FIELDS[path], ...overrides });
 }
 
 export function postMessageAs(role, overrides) {
@@ -118,11 +118,11 @@ export function postMessageAs(role, overrides) {
   return createSiblingAs(role, 'proposals/draft/messages/team', fields);
 }
 
-export function updateAs(role, path, fields) {
+export function updateDocumentAs(role, path, fields) {
   return trackWrite(path, updateDoc(doc(databases[role], path), fields));
 }
 
-export function deleteAs(role, path) {
+export function deleteDocumentAs(role, path) {
   return trackWrite(path, deleteDoc(doc(databases[role], path)));
 }
 

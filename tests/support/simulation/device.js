@@ -6,7 +6,7 @@ import { createFaultyLink } from './faultyLink.js';
 import { createMemoryStorage } from './memoryStorage.js';
 
 const STORAGE_WRITE_METHODS = ['setItem', 'removeItem', 'multiRemove'];
-const neverSettle = () => new Promise(() => {});
+const createPendingPromise = () => new Promise(() => {});
 
 /** `onDurable` is called with the JSON of everything that reaches storage or the server. */
 export function createDevice({ name, userId, remote, getNow, onDurable }) {
@@ -27,7 +27,7 @@ export function createDevice({ name, userId, remote, getNow, onDurable }) {
     const guardWrite = (method) => (key, value) => {
       instance.remainingWriteCount -= 1;
       if (instance.remainingWriteCount < 0) killProcess(instance);
-      if (instance.isKilled) return neverSettle();
+      if (instance.isKilled) return createPendingPromise();
       onDurable(value ?? '');
       return storage[method](key, value);
     };
@@ -35,7 +35,7 @@ export function createDevice({ name, userId, remote, getNow, onDurable }) {
     return { ...storage, ...Object.fromEntries(guardedMethods) };
   }
 
-  async function commitAndReport(path, write) {
+  async function commitAndReportWrite(path, write) {
     const document = await remote.commitWrite(path, write);
     onDurable(JSON.stringify(write));
     return document;
@@ -65,7 +65,7 @@ export function createDevice({ name, userId, remote, getNow, onDurable }) {
   async function startProcess() {
     startCount += 1;
     current = { store: createSyncStore(), remainingWriteCount: Infinity, isKilled: false };
-    current.link = createFaultyLink({ ...remote, commitWrite: commitAndReport }, linkState);
+    current.link = createFaultyLink({ ...remote, commitWrite: commitAndReportWrite }, linkState);
     current.engine = createSyncEngine({
       userId,
       writerId: `${name}${startCount}`,

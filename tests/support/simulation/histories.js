@@ -7,19 +7,19 @@ import { LINK_STATES } from './faultyLink.js';
 const DEVICE_COUNT = 3;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-const weighAction = (weight, type, fields = {}) => ({
+const defineAction = (weight, type, fields = {}) => ({
   weight,
   arbitrary: fc.record({ type: fc.constant(type), ...fields }),
 });
 
 const ACTION = fc.oneof(
-  weighAction(1, 'createProposal'),
-  weighAction(2, 'addLine', { targetIndex: fc.nat() }),
-  weighAction(10, 'editField', { targetIndex: fc.nat(), fieldIndex: fc.nat(1) }),
-  weighAction(1, 'deleteDocument', { targetIndex: fc.nat() }),
-  weighAction(4, 'setLinkState', { linkState: fc.constantFrom('connected', ...LINK_STATES) }),
-  weighAction(2, 'killAfterWrites', { writeCount: fc.nat(6) }),
-  weighAction(1, 'killApp'),
+  defineAction(1, 'createProposal'),
+  defineAction(2, 'addLine', { targetIndex: fc.nat() }),
+  defineAction(10, 'editField', { targetIndex: fc.nat(), fieldIndex: fc.nat(1) }),
+  defineAction(1, 'deleteDocument', { targetIndex: fc.nat() }),
+  defineAction(4, 'setLinkState', { linkState: fc.constantFrom('connected', ...LINK_STATES) }),
+  defineAction(2, 'killAfterWrites', { writeCount: fc.nat(6) }),
+  defineAction(1, 'killApp'),
 );
 
 const STEP = fc.record({

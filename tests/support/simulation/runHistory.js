@@ -59,9 +59,9 @@ function selectVisibleFields(documents) {
 
 /**
  * `createRemote()` returns a device's connection, `fetchDocument(path)` reads the server's copy,
- * and `passTime(durationMs)` lets timers and requests run.
+ * and `advanceTime(durationMs)` lets timers and requests run.
  */
-export async function runHistory(history, { account, createRemote, fetchDocument, passTime }) {
+export async function runHistory(history, { account, createRemote, fetchDocument, advanceTime }) {
   const model = createEditModel({ hasClockSkew: new Set(history.clockOffsetsMs).size > 1 });
   let now = START_INSTANT;
   const devices = DEVICE_NAMES.map((name, index) =>
@@ -90,16 +90,16 @@ export async function runHistory(history, { account, createRemote, fetchDocument
     model.recordEdit(stamp, writes);
   }
 
-  async function playStep({ deviceIndex, action, pauseMs }) {
+  async function runStep({ deviceIndex, action, pauseMs }) {
     const device = devices[deviceIndex];
     await device.openApp();
-    await passTime(0);
+    await advanceTime(0);
     if (action.type === 'setLinkState') device.setLinkState(action.linkState);
     else if (action.type === 'killAfterWrites') device.killAfterWrites(action.writeCount);
     else if (action.type === 'killApp') device.killApp();
     else applyEdit(device, action);
     now += pauseMs;
-    await passTime(pauseMs);
+    await advanceTime(pauseMs);
   }
 
   async function assertConverged() {
@@ -116,7 +116,7 @@ export async function runHistory(history, { account, createRemote, fetchDocument
 
   async function waitUntilConverged(roundCount = 1) {
     for (const device of devices) await device.openApp();
-    await passTime(SETTLE_INTERVAL_MS);
+    await advanceTime(SETTLE_INTERVAL_MS);
     try {
       await assertConverged();
     } catch (error) {
@@ -130,9 +130,9 @@ export async function runHistory(history, { account, createRemote, fetchDocument
   }
 
   try {
-    await playStep({ deviceIndex: 0, action: { type: 'createProposal' }, pauseMs: 1000 });
+    await runStep({ deviceIndex: 0, action: { type: 'createProposal' }, pauseMs: 1000 });
     await waitUntilConverged();
-    for (const step of history.steps) await playStep(step);
+    for (const step of history.steps) await runStep(step);
     for (const device of devices) {
       device.killAfterWrites(Infinity);
       device.setLinkState('connected');

@@ -2,7 +2,7 @@
 
 import FakeTimers from '@sinonjs/fake-timers';
 
-/** Returns `passTime(durationMs)`, which runs the timers that fall due and settles promises. */
+/** Returns `advanceTime(durationMs)`, which runs the timers that fall due and settles promises. */
 export function installVirtualTime(testContext) {
   const clock = FakeTimers.install({ toFake: ['setTimeout', 'clearTimeout'] });
   testContext.after(() => clock.uninstall());

@@ -10,12 +10,12 @@ import { planImport } from '../../../lib/priceList/importPlan.js';
 const TAPE = { name: 'Tape', sku: 'PT-2', unit: 'roll', unitPrice: '7.49' };
 const EXISTING_TAPE = { ...TAPE, id: 'tape', origin: 'own', deleted: false };
 
-function planTape(importedFields, existingFields) {
+function planTapeImport(importedFields, existingFields) {
   return planImport([{ ...TAPE, ...importedFields }], [{ ...EXISTING_TAPE, ...existingFields }]);
 }
 
 test('a product with the same SKU is updated in only its changed fields', () => {
-  const { updates } = planTape({ name: 'Blue tape', unitPrice: '0.00' });
+  const { updates } = planTapeImport({ name: 'Blue tape', unitPrice: '0.00' });
 
   assert.deepEqual(updates, [
     { product: EXISTING_TAPE, fields: { name: 'Blue tape', unitPrice: '0.00' } },
@@ -23,27 +23,27 @@ test('a product with the same SKU is updated in only its changed fields', () => 
 });
 
 test('a row without a SKU matches by name, ignoring case', () => {
-  assert.deepEqual(planTape({ name: 'TAPE', sku: null }).updates[0].fields, { name: 'TAPE' });
+  assert.deepEqual(planTapeImport({ name: 'TAPE', sku: null }).updates[0].fields, { name: 'TAPE' });
 });
 
 test('a product without a SKU gains the SKU of the row with its name', () => {
-  assert.deepEqual(planTape({}, { sku: '' }).updates[0].fields, { sku: 'PT-2' });
+  assert.deepEqual(planTapeImport({}, { sku: '' }).updates[0].fields, { sku: 'PT-2' });
 });
 
 test('the same name under another SKU is a new product', () => {
-  assert.deepEqual(planTape({}, { sku: 'PT-3' }).creations, [TAPE]);
+  assert.deepEqual(planTapeImport({}, { sku: 'PT-3' }).creations, [TAPE]);
 });
 
 test('a blank cell keeps the existing value', () => {
-  assert.equal(planTape({ unit: '', unitPrice: null }).unchangedCount, 1);
+  assert.equal(planTapeImport({ unit: '', unitPrice: null }).unchangedCount, 1);
 });
 
 test('a teammate’s product is never matched', () => {
-  assert.deepEqual(planTape({}, { origin: 'team' }).creations, [TAPE]);
+  assert.deepEqual(planTapeImport({}, { origin: 'team' }).creations, [TAPE]);
 });
 
 test('a deleted product is never matched', () => {
-  assert.deepEqual(planTape({}, { deleted: true }).creations, [TAPE]);
+  assert.deepEqual(planTapeImport({}, { deleted: true }).creations, [TAPE]);
 });
 
 function applyWrites(products, { creations, updates }, writeCount = Infinity) {

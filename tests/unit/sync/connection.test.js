@@ -10,24 +10,24 @@ import { setUpSync } from './syncHarness.js';
 const LINES_QUERY = { path: 'proposals/p/lines' };
 
 test('once the network is known to hang, an unread query is unavailable at once', async (t) => {
-  const { passTime, startEngine, waitUntilIdle } = setUpSync(t);
+  const { advanceTime, startEngine, waitUntilIdle } = setUpSync(t);
   const app = await startEngine({ linkState: 'hanging' });
   await waitUntilIdle();
 
   app.subscribeToQuery(LINES_QUERY);
-  await passTime(0);
+  await advanceTime(0);
 
   assert.equal(app.getStatus(LINES_QUERY), 'unavailable');
 });
 
 test('a query that depends on an unsynced document is ready at once', async (t) => {
-  const { passTime, startEngine } = setUpSync(t);
+  const { advanceTime, startEngine } = setUpSync(t);
   const app = await startEngine({ linkState: 'hanging' });
   app.saveDocuments([{ path: 'opportunities/o', fields: { clientName: 'Robin' }, isNew: true }]);
   const query = { path: 'proposals', dependsOn: 'opportunities/o' };
 
   app.subscribeToQuery(query);
-  await passTime(0);
+  await advanceTime(0);
 
   assert.equal(app.getStatus(query), 'ready');
 });
@@ -44,13 +44,13 @@ test('a job queued on a hanging network can be cancelled', async (t) => {
 });
 
 test('a job shows as waiting when the network hangs while it runs', async (t) => {
-  const { passTime, startEngine, waitUntilIdle } = setUpSync(t);
+  const { advanceTime, startEngine, waitUntilIdle } = setUpSync(t);
   const app = await startEngine({ runJob: () => new Promise(() => {}) });
   await waitUntilIdle();
   app.setLinkState('hanging');
 
   app.enqueueTestJob('send');
-  await passTime(10_000);
+  await advanceTime(10_000);
 
   assert.equal(app.getState().summary.state, 'waiting');
 });
@@ -69,13 +69,13 @@ test('a job held by a hanging network runs when the server answers again', async
 });
 
 test('listeners that stay silent after an outage are restarted', async (t) => {
-  const passTime = installVirtualTime(t);
+  const advanceTime = installVirtualTime(t);
   const remote = { probeServer: async () => {}, restartListeners: t.mock.fn() };
   const connection = createConnectionMonitor({ remote, onChange: () => {} });
   connection.setHasNetwork(false);
 
   connection.setHasNetwork(true);
-  await passTime(10_000);
+  await advanceTime(10_000);
 
   assert.equal(remote.restartListeners.mock.callCount(), 1);
 });

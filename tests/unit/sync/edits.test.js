@@ -9,13 +9,13 @@ const PRICE_PATH = 'proposals/p/prices/proposal';
 const listOutboxKeys = (storage) => [...storage.items.keys()].filter((key) => /:outbox:/.test(key));
 
 test('typing a price writes one document', async (t) => {
-  const { passTime, server, startEngine, waitUntilIdle } = setUpSync(t);
+  const { advanceTime, server, startEngine, waitUntilIdle } = setUpSync(t);
   const app = await startEngine();
   await waitUntilIdle();
 
   for (const lumpSum of ['1', '12', '123', '1234', '12345', '123456']) {
     app.updateDocument(PRICE_PATH, { lumpSum });
-    await passTime(300);
+    await advanceTime(300);
   }
   await waitUntilIdle();
 
@@ -24,12 +24,12 @@ test('typing a price writes one document', async (t) => {
 });
 
 test('keystrokes made offline take one outbox entry', async (t) => {
-  const { passTime, startEngine, storage } = setUpSync(t);
+  const { advanceTime, startEngine, storage } = setUpSync(t);
   const app = await startEngine({ linkState: 'offline' });
 
   for (const lumpSum of ['1', '12', '123']) {
     app.updateDocument(PRICE_PATH, { lumpSum });
-    await passTime(100);
+    await advanceTime(100);
   }
 
   assert.equal(listOutboxKeys(storage).length, 1);

@@ -67,13 +67,13 @@ test('a cached document that the server no longer has is dropped', async (t) => 
 });
 
 test('an acknowledged edit is not undone by a listener that lags behind', async (t) => {
-  const { openLines, passTime, server } = await setUpCachedLine(t);
+  const { openLines, advanceTime, server } = await setUpCachedLine(t);
   const app = await openLines();
 
   app.updateDocument('proposals/p/lines/a', { text: 'Edited' });
-  await passTime(750);
+  await advanceTime(750);
   await server.commitWrite('proposals/p/lines/b', { fields: {}, stamps: {} });
-  await passTime(140);
+  await advanceTime(140);
 
   assert.deepEqual(app.listIds(LINES_QUERY), ['a', 'b']);
   assert.equal(app.getState().summary.state, 'saved');

@@ -9,14 +9,14 @@ import { runHistory } from '../../support/simulation/runHistory.js';
 import { installVirtualTime } from '../../support/simulation/virtualTime.js';
 
 async function runHistories(testContext, histories, serverOptions) {
-  const passTime = installVirtualTime(testContext);
+  const advanceTime = installVirtualTime(testContext);
   for (const [index, history] of histories.entries()) {
     const server = createMemoryServer(serverOptions);
     await runHistory(history, {
       account: { userId: `history${index}`, companyId: 'company' },
       createRemote: () => server,
       fetchDocument: (path) => server.documents.get(path),
-      passTime,
+      advanceTime,
     });
   }
 }

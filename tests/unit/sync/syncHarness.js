@@ -15,7 +15,7 @@ import { installVirtualTime } from '../../support/simulation/virtualTime.js';
 const SETTLE_DURATION_MS = 120_000;
 
 export function setUpSync(testContext) {
-  const passTime = installVirtualTime(testContext);
+  const advanceTime = installVirtualTime(testContext);
   const storage = createMemoryStorage();
   const server = createMemoryServer();
   const refusedPaths = new Set();
@@ -60,6 +60,6 @@ export function setUpSync(testContext) {
     };
   }
 
-  const waitUntilIdle = () => passTime(SETTLE_DURATION_MS);
-  return { passTime, refusedPaths, server, startEngine, storage, waitUntilIdle };
+  const waitUntilIdle = () => advanceTime(SETTLE_DURATION_MS);
+  return { advanceTime, refusedPaths, server, startEngine, storage, waitUntilIdle };
 }

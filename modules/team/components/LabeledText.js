@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@components/common';
 
-export default function LabelledText({ label, text, style }) {
+export default function LabeledText({ label, text, style }) {
   if (!text) return null;
   return (
     <View style={[styles.container, style]}>
