@@ -1,4 +1,4 @@
-// The root component: fonts, providers and the error boundary. An entry point hands in `services`.
+// The root component: fonts, providers and the error boundary. An entry point passes `services`.
 
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';

@@ -1,4 +1,4 @@
-// The production entry point. Hand in real Billing, Push and Media here to enable them.
+// The production entry point. Pass real Billing, Push and Media here to enable them.
 
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';

@@ -1,4 +1,4 @@
-// The colours that a company can choose for its proposals. Each keeps white text readable.
+// The colors that a company can choose for its proposals. Each keeps white text readable.
 
 import { DEFAULT_BRAND_COLOR } from '@lib/document/brandColor';
 

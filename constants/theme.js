@@ -1,4 +1,4 @@
-// Design tokens: colours, spacing, radii, shadows, type and sizes.
+// Design tokens: colors, spacing, radii, shadows, type and sizes.
 
 export const COLORS = {
   rail: '#0F1B2D',
@@ -32,7 +32,7 @@ export const COLORS = {
   transparent: 'transparent',
 };
 
-/** Fill and text colours of status chips. */
+/** Fill and text colors of status chips. */
 export const TONES = {
   grey: { fill: '#F1F5F9', text: '#475569' },
   blue: { fill: '#DBEAFE', text: '#1D4ED8' },

@@ -1,4 +1,4 @@
-// Gives components the services that the entry point handed to the app.
+// Gives components the services that the entry point passed to the app.
 
 import { createContext, useContext } from 'react';
 

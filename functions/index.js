@@ -1,4 +1,4 @@
-// The deployed entry point. Hand in Push, Media and a receipt verifier here to enable them.
+// The deployed entry point. Pass Push, Media and a receipt verifier here to enable them.
 
 import { createFunctions } from './createFunctions.js';
 

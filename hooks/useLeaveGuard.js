@@ -1,4 +1,4 @@
-// Holds back navigation away from a form with unsaved text until the user confirms it.
+// Blocks navigation away from a form with unsaved text until the user confirms it.
 
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';

@@ -1,4 +1,4 @@
-// Counts of things, in words.
+// Formats a count with its singular or plural noun.
 
 // toLocaleString() builds a new formatter on every call, which is slow on Hermes.
 const NUMBER_FORMAT = new Intl.NumberFormat('en-US');

@@ -1,4 +1,4 @@
-// Maps URLs to routes, and holds back a link that needs a signed-in user until there is one.
+// Maps URLs to routes, and defers a link that needs a signed-in user until there is one.
 
 import { getStateFromPath, useNavigation } from '@react-navigation/native';
 import { createURL } from 'expo-linking';

@@ -2,7 +2,7 @@
 
 /**
  * A payload is { title, body, path }, where `path` is the app path that a tap opens. The server's
- * half of the interface, `send(userId, payload)`, is handed to functions/createFunctions.js.
+ * half of the interface, `send(userId, payload)`, is passed to functions/createFunctions.js.
  *
  * @typedef {object} Push
  * @property {boolean} isAvailable

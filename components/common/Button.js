@@ -1,4 +1,4 @@
-// A labelled button. While `isBusy`, it shows a spinner and ignores presses.
+// A labeled button. While `isBusy`, it shows a spinner and ignores presses.
 
 import { ActivityIndicator, StyleSheet } from 'react-native';
 

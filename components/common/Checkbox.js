@@ -1,4 +1,4 @@
-// A labelled checkbox.
+// A labeled checkbox.
 
 import { StyleSheet, View } from 'react-native';
 

@@ -1,4 +1,4 @@
-// A labelled choice among chips. With `isMultiple`, `value` is an array.
+// A labeled choice among chips. With `isMultiple`, `value` is an array.
 
 import { StyleSheet, View } from 'react-native';
 

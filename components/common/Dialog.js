@@ -1,4 +1,4 @@
-// The app's one dialog anatomy: header, body and buttons. It is open while it is rendered.
+// The layout of every dialog: header, body and buttons. It is open while it is rendered.
 
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-// The modal around a dialog: centred when wide, a sheet on a phone, and clear of the keyboard.
+// The modal around a dialog: centered when wide, a sheet on a phone, and clear of the keyboard.
 
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

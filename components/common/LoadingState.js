@@ -1,4 +1,4 @@
-// A centred spinner that fills its parent.
+// A centered spinner that fills its parent.
 
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 

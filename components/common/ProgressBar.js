@@ -1,4 +1,4 @@
-// A thin bar for a `progress` between 0 and 1. Colours are keys of COLORS.
+// A thin bar for a `progress` between 0 and 1. Colors are keys of COLORS.
 
 import { StyleSheet, View } from 'react-native';
 

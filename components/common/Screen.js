@@ -1,4 +1,4 @@
-// The frame of a screen: header, body, and a footer that stays under the thumb and above the keyboard.
+// The frame of a screen: header, body, and a footer fixed at the bottom, above the keyboard.
 
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useState } from 'react';

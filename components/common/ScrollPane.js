@@ -1,4 +1,4 @@
-// A padded, centred column of content that scrolls.
+// A padded, centered column of content that scrolls.
 
 import { StyleSheet } from 'react-native';
 

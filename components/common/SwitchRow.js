@@ -1,4 +1,4 @@
-// A labelled switch whose label also toggles it.
+// A labeled switch whose label also toggles it.
 
 import { Pressable, StyleSheet, View } from 'react-native';
 

@@ -1,4 +1,4 @@
-// A labelled text input. Props that it does not name go to TextInput.
+// A labeled text input. Props that it does not name go to TextInput.
 
 import { use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-// The platform's switch in the app's colours. `label` is its accessible name.
+// The platform's switch in the app's colors. `label` is its accessible name.
 
 import { Switch } from 'react-native';
 

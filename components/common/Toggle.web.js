@@ -1,4 +1,4 @@
-// The switch in browsers, where react-native-web's own is too small a target for a thumb.
+// The switch in browsers, where react-native-web's own is too small a touch target.
 
 import { StyleSheet, View } from 'react-native';
 

@@ -1,4 +1,4 @@
-// A FlatList for a screen: a centred column whose fields stay clear of the keyboard.
+// A FlatList for a screen: a centered column whose fields stay clear of the keyboard.
 
 import { FlatList } from 'react-native';
 

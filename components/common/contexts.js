@@ -1,4 +1,4 @@
-// Values that containers hand to the kit components inside them.
+// Values that containers provide to the kit components inside them.
 
 import { createContext } from 'react';
 

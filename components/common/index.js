@@ -1,4 +1,4 @@
-// The UI kit. It knows no feature and no Firebase.
+// The UI kit. It depends on no feature module and not on Firebase.
 
 export { default as AcceptDeclineButtons } from './AcceptDeclineButtons';
 export { default as ActionMenu } from './ActionMenu';

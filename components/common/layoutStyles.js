@@ -1,4 +1,4 @@
-// The centred column that holds a screen's content.
+// The centered column that holds a screen's content.
 
 import { StyleSheet } from 'react-native';
 

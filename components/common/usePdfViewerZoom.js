@@ -1,4 +1,4 @@
-// The PDF viewer's zoom level. A pinch changes it, and the centre of the view stays in position.
+// The PDF viewer's zoom level. A pinch changes it, and the center of the view stays in position.
 
 import { useCallback, useEffect, useState } from 'react';
 import { flushSync } from 'react-dom';

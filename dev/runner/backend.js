@@ -1,4 +1,4 @@
-// Starts everything that the app talks to: the inbox, the local services and the emulators.
+// Starts the servers that the app uses: the inbox, the local services and the emulators.
 
 import path from 'node:path';
 

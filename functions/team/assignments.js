@@ -87,7 +87,7 @@ export async function assignProposal(input, { caller, services }) {
     try {
       await sendInvite(invite, { account, services, notice, applyInvite });
     } catch (error) {
-      // One refused address must not hold up the others.
+      // One refused address must not block the others.
       errors.push(error);
     }
   }

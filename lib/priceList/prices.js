@@ -1,4 +1,4 @@
-// Reads the cells of a price column, whose other cells settle what "1.250" means.
+// Reads the cells of a price column, whose other cells determine what "1.250" means.
 
 import { describeAmountError, parseAmount } from '../money.js';
 

@@ -1,4 +1,4 @@
-// Keeps a proposal's automatic notes and exclusions in step with the keywords in its lines.
+// Keeps a proposal's automatic notes and exclusions in sync with the keywords in its lines.
 
 import { findById } from '../collections.js';
 import { buildDeletion } from './changes.js';

@@ -1,4 +1,4 @@
-// Words Firebase Auth's refusals for users.
+// Maps Firebase Auth's error codes to messages for users.
 
 import { RefusalError } from '@services/sync';
 

@@ -1,4 +1,4 @@
-// What the device remembers about signing in, between launches.
+// The sign-in records that the device stores between launches.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 

@@ -63,7 +63,7 @@ async function handleSignedOut() {
   if (!activeSession) useSessionStore.setState({ status: 'signedOut' });
 }
 
-/** Keeps the session in step with Auth until the returned function is called. */
+/** Keeps the session in sync with Auth until the returned function is called. */
 export function watchSession(services) {
   let hasAuthReported = false;
 

@@ -55,7 +55,7 @@ export async function readFileBytes(file, services) {
   return readUriBytes(await resolveFileUri(file, services));
 }
 
-/** Caches `file` for offline use, last in line for eviction. Resolves to the URI of that copy. */
+/** Caches `file` for offline use, to be evicted last. Resolves to the URI of that copy. */
 export async function pinFile(file, services) {
   const userId = getSyncUserId();
   const cachedPath = getCachedPath(file);

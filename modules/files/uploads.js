@@ -25,7 +25,7 @@ import {
 
 export const UPLOAD_JOB_TYPE = 'upload';
 
-// A large video on a weak signal is slow but alive, so the tight limit is on time without progress.
+// A large video uploads slowly on a weak signal, so the short timeout measures only inactivity.
 export const UPLOAD_TIMEOUT_MS = 60 * 60_000;
 const IDLE_TIMEOUT_MS = 45_000;
 

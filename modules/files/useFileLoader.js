@@ -1,4 +1,4 @@
-// Loads something from FileRefs, and loads it again when they change or the connection returns.
+// Loads a value from FileRefs, and loads it again when they change or the connection returns.
 
 import { useEffect, useState } from 'react';
 

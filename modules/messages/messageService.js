@@ -1,7 +1,7 @@
 // Queries a thread's messages, and sends messages through the outbox.
 //
 // A message is a job and not an edit, because it can never be updated, must follow its attachment's
-// upload, and when refused must fail alone without holding up the proposal's edits.
+// upload, and when refused must fail alone without blocking the proposal's edits.
 
 import { doc, runTransaction, serverTimestamp } from 'firebase/firestore';
 

@@ -1,4 +1,4 @@
-// The plan: its status, the gate in front of Pro features, and purchases.
+// The plan: its status, the access check for Pro features, and purchases.
 
 export { default as PlanRow } from './components/PlanRow';
 export { default as PlanView } from './PlanView';

@@ -1,4 +1,4 @@
-// Gates an action behind Pro, and holds it while the upsell is open.
+// Requires Pro for an action, and defers the action while the upsell is open.
 
 import { create } from 'zustand';
 

@@ -1,4 +1,4 @@
-// The card that lists who is assigned to a proposal, with Assign and the way to their bids.
+// The card that lists who is assigned to a proposal, with Assign and a link to their bids.
 
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';

@@ -1,4 +1,4 @@
-// Classifies errors as refusals or connection failures, and words them for users.
+// Classifies errors as refusals or connection failures, and maps them to messages for users.
 
 const REFUSAL_CODES = new Set([
   'permission-denied',

@@ -1,4 +1,4 @@
-// Initializes the Firebase app from the settings that the entry point hands in.
+// Initializes the Firebase app from the settings that the entry point passes.
 
 import { getApps, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, getAuth, initializeAuth } from 'firebase/auth';

@@ -1,4 +1,4 @@
-// Tracks whether the server answers, because a device can report a network that carries nothing.
+// Tracks whether the server answers, because a device can report a network that passes no data.
 //
 // The status is offline (no network), unconfirmed (no response yet), reachable or unreachable.
 

@@ -1,4 +1,4 @@
-// Helpers for slash-separated Firestore paths.
+// Splits and compares slash-separated Firestore paths.
 
 export function splitDocumentPath(path) {
   const separatorIndex = path.lastIndexOf('/');

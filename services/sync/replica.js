@@ -175,7 +175,7 @@ export function createReplica({ cache, hasUnsyncedEdits, onChange }) {
     return hasDocument || answeredQueries.has(serializeQuery(query));
   }
 
-  /** Forgets the document or collection at `path` and everything under it. */
+  /** Removes the document or collection at `path` and everything under it. */
   async function purgePath(path) {
     const isPurged = (candidatePath) => isWithinPath(candidatePath, path);
     const isDocumentPath = path.split('/').length % 2 === 0;

@@ -1,4 +1,4 @@
-// What VoiceOver and TalkBack are told.
+// The labels and announcements for VoiceOver and TalkBack.
 
 import { render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';

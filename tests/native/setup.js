@@ -1,4 +1,4 @@
-// Replaces the edges of the app, Firebase and native modules, for every test in this directory.
+// Mocks Firebase and the native modules for every test in this directory.
 
 import 'react-native-gesture-handler/jestSetup';
 

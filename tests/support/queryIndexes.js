@@ -1,7 +1,7 @@
 // Checks a query against firestore.indexes.json, which the Firestore emulator does not do.
 //
 // It is stricter than Firestore in one respect: it relies on index merging only for a query that
-// has nothing but equality filters. An index is modelled as a list of "<field> <mode>" keys.
+// has nothing but equality filters. An index is modeled as a list of "<field> <mode>" keys.
 
 import DECLARED_INDEXES from '../../firestore.indexes.json' with { type: 'json' };
 

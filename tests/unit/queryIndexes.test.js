@@ -1,4 +1,4 @@
-// The checker that holds the tests' queries to firestore.indexes.json.
+// The checker that validates the tests' queries against firestore.indexes.json.
 
 import assert from 'node:assert/strict';
 import { test } from 'node:test';

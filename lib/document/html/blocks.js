@@ -32,7 +32,7 @@ export function renderTitle(eyebrow, title) {
   </div>`;
 }
 
-/** Joins the non-blank `texts` with dots, isolating each so that right-to-left text stays put. */
+/** Joins the non-blank `texts` with dots, isolating each so that right-to-left text keeps order. */
 export function renderDottedList(texts) {
   return texts.filter(Boolean).map((text, index) => html`${index > 0 && ' · '}<bdi>${text}</bdi>`);
 }

@@ -1,4 +1,4 @@
-// The centred column on a blueprint that the signed-out screens share.
+// The centered column on a blueprint that the signed-out screens share.
 
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';

@@ -1,4 +1,4 @@
-// A choice of the colour that the company's proposals use.
+// A choice of the color that the company's proposals use.
 
 import { StyleSheet } from 'react-native';
 

@@ -1,4 +1,4 @@
-// Shows a file full screen while it is rendered. From an image, the other images are a swipe away.
+// Shows a file full screen while it is rendered. An image opens in a gallery of all the images.
 
 import { findById } from '@lib/collections';
 import { getFileCategory } from '@lib/files';

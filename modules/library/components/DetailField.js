@@ -1,4 +1,4 @@
-// A labelled, read-only value. It renders nothing when the value is blank.
+// A labeled, read-only value. It renders nothing when the value is blank.
 
 import { FieldFrame, Text } from '@components/common';
 

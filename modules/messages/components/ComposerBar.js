@@ -1,4 +1,4 @@
-// The white bar under a thread, with its content in the screen's centred column.
+// The white bar under a thread, with its content in the screen's centered column.
 
 import { StyleSheet, View } from 'react-native';
 

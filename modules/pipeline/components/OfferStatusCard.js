@@ -1,4 +1,4 @@
-// Where the user's offer stands, with withdrawing it and offering it again.
+// The status of the user's offer, with the actions that withdraw and repeat it.
 
 import { useState } from 'react';
 

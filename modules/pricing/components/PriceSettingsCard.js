@@ -1,4 +1,4 @@
-// The tax rate and the cost worksheet, each folded until it is needed.
+// The tax rate and the cost worksheet, each collapsed until it is needed.
 
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -57,7 +57,7 @@ export default function CatalogSearch({
   const { companyModules } = useTradeModules();
   const [lineIdsByKey, setLineIdsByKey] = useState({});
   const usedKeys = useMemo(() => collectGroupKeys(workingCopy, group.id), [workingCopy, group.id]);
-  // Computed once, so that no row moves under the user's thumb when a line is added.
+  // Computed once, so that no row changes position when a line is added.
   const [suggestionSections] = useState(() =>
     buildSuggestionSections({ group, history, modules, usedKeys }),
   );

@@ -1,4 +1,4 @@
-// The pages of a proposal's PDF, or its HTML while the PDF is out of reach.
+// The pages of a proposal's PDF, or its HTML while the PDF is unavailable.
 
 import { StyleSheet, View } from 'react-native';
 

@@ -1,4 +1,4 @@
-// A proposal as HTML, shown while its PDF is out of reach.
+// A proposal as HTML, shown while its PDF is unavailable.
 
 import { EmptyState, HtmlViewer, LoadingState } from '@components/common';
 import { useFileLoader } from '@modules/files';

@@ -1,4 +1,4 @@
-// Where a sent version stands, what that means, and its price.
+// The status of a sent version, its explanation, and its price.
 
 import { StyleSheet, View } from 'react-native';
 

@@ -1,4 +1,4 @@
-// The addresses to assign, with teammates and recent assignees one tap away.
+// The addresses to assign, with teammates and recent assignees as suggestions.
 
 import { StyleSheet, View } from 'react-native';
 

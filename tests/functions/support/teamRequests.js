@@ -1,4 +1,4 @@
-// Shorthands for the team callables, for tests that run them through `call` of setUpBackend.
+// Wrappers for the team callables, for tests that run them through `call` of setUpBackend.
 
 import { randomUUID } from 'node:crypto';
 

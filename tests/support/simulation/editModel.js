@@ -1,4 +1,4 @@
-// The expected outcome of a history, worked out without the sync engine's merge code.
+// The expected outcome of a history, computed without the sync engine's merge code.
 
 const STAMP_PATTERN = /[0-9a-z]{9}-[a-z]\d+/g;
 

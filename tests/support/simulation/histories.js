@@ -1,4 +1,4 @@
-// Generates seeded random histories of what three devices do and suffer.
+// Generates seeded random histories of edits and faults on three devices.
 
 import fc from 'fast-check';
 

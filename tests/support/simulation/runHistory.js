@@ -1,4 +1,4 @@
-// Plays one history on three devices, heals every fault, and asserts that all copies converge.
+// Runs one history on three devices, ends every fault, and asserts that all copies converge.
 
 import assert from 'node:assert/strict';
 

@@ -1,4 +1,4 @@
-// Saved proposals and company presets refer to catalog ids, so a published id must never vanish.
+// Saved proposals and company presets refer to catalog ids, so a published id is never removed.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { BUILT_IN_PRESETS, BUILT_IN_RULES } from '../../../lib/catalog/index.js';

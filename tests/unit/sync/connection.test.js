@@ -1,4 +1,4 @@
-// How sync behaves on a network that is reported as connected and carries nothing.
+// How sync behaves on a network that is reported as connected and passes no data.
 
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
