@@ -3,13 +3,13 @@
 export function createPrefetcher({ replica, subscriptions, onLoad }) {
   /**
    * Reads `query` from the server unless the cache holds its results for `revision`, a value that
-   * changes whenever they do. With a null `revision` it keeps listening. Returns `cancel`.
+   * changes whenever they do. With a null `revision` it keeps listening. Returns `cancelPrefetch`.
    */
   return function prefetchQuery(query, revision) {
     let isCancelled = false;
     let unsubscribe = null;
 
-    function cancel() {
+    function cancelPrefetch() {
       isCancelled = true;
       unsubscribe?.();
       unsubscribe = null;
@@ -25,10 +25,10 @@ export function createPrefetcher({ replica, subscriptions, onLoad }) {
       await subscriptions.waitForServerResults(query);
       if (isCancelled || revision === null) return;
       replica.setRevision(query, revision);
-      cancel();
+      cancelPrefetch();
     }
 
     refreshResults();
-    return cancel;
+    return cancelPrefetch;
   };
 }

@@ -32,7 +32,7 @@ export function renderTitle(eyebrow, title) {
   </div>`;
 }
 
-/** Joins the non-blank `texts` with dots, isolating each so that right-to-left text keeps order. */
+/** Joins the non-blank `texts` with dots. <bdi> stops right-to-left text from reordering them. */
 export function renderDottedList(texts) {
   return texts.filter(Boolean).map((text, index) => html`${index > 0 && ' · '}<bdi>${text}</bdi>`);
 }
