@@ -11,7 +11,6 @@ import { useLeaveGuard } from '@hooks/useLeaveGuard';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { OPPORTUNITY_SCHEMA } from '@lib/schemas/opportunity';
 import { useAccount } from '@modules/account';
-import { useProductDownload } from '@modules/library';
 import { createProposal, getDefaultPresets } from '@modules/proposal';
 import { offerOpportunity } from '@modules/team';
 
@@ -34,7 +33,6 @@ export default function NewOpportunityView({ isOffer }) {
   const navigation = useNavigation();
   const { user } = useAccount();
   // A preset's lines take their products' current prices.
-  useProductDownload();
   // The screen stays pressable while it animates away, and a second tap must not save a second copy.
   const [isSaved, setIsSaved] = useState(false);
   const form = useSchemaForm({

@@ -1,4 +1,4 @@
-// Keeps the user's most recent jobs, and the contact details of the first page, on the device.
+// Keeps the user's products, most recent jobs and first page of contact details on the device.
 
 import { useEffect, useState } from 'react';
 
@@ -7,6 +7,7 @@ import { getAttachmentsPath, getDetailsPath } from '@lib/documentPaths';
 import { CONTENT_COLLECTIONS } from '@lib/scope/workingCopy';
 import { useAccount } from '@modules/account';
 import { useOfflineFiles } from '@modules/files';
+import { useProductDownload } from '@modules/library';
 import {
   createCollectionQuery,
   createProposalsQuery,
@@ -59,6 +60,7 @@ function JobPrefetch({ opportunity, now }) {
 }
 
 function PipelinePrefetch() {
+  useProductDownload();
   const now = useNow();
   const query = createListQuery(useAccount(), { tab: 'mine', limit: FIRST_PAGE_SIZE });
   const { documents: opportunities } = useCollection(query);

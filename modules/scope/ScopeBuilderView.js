@@ -1,7 +1,6 @@
 // The scope builder: a proposal's groups, sections and lines, and the dialogs that edit them.
 
 import { QueryState, Screen } from '@components/common';
-import { useProductDownload } from '@modules/library';
 import { useWorkingCopy } from '@modules/proposal';
 
 import BuilderLayout from './components/BuilderLayout';
@@ -9,7 +8,6 @@ import BuilderLayout from './components/BuilderLayout';
 /** `sidePane` is shown beside the scope when wide. `OpportunityPicker` takes { onPick }. */
 export default function ScopeBuilderView({ proposalId, sidePane, OpportunityPicker }) {
   const { workingCopy, status } = useWorkingCopy(proposalId);
-  useProductDownload();
 
   if (!workingCopy) {
     return (

@@ -70,8 +70,8 @@ export function useProductSync() {
 }
 
 /**
- * Downloads the lists if the device has no copy. That costs one read for each product, so only
- * the screens that lead to a use of products ask for it.
+ * Downloads the lists if the device has no copy. That costs one read for each product, so it waits
+ * for a screen that shows products, or for the background prefetch.
  */
 export function useProductDownload() {
   useEffect(() => {

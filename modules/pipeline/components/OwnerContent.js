@@ -5,7 +5,6 @@ import { useState } from 'react';
 
 import { ROUTES } from '@constants/routes';
 import { AttachmentsPanel } from '@modules/files';
-import { useProductDownload } from '@modules/library';
 import { useProposals } from '@modules/proposal';
 import { NewProposalDialog } from '@modules/scope';
 
@@ -22,7 +21,6 @@ export default function OwnerContent({ opportunity, onClose }) {
   const offerJob = useOfferJob(opportunity.id);
   const [isCreatingProposal, setIsCreatingProposal] = useState(false);
   const openProposalDialog = () => setIsCreatingProposal(true);
-  useProductDownload();
 
   function openNewProposal(proposalId) {
     setIsCreatingProposal(false);
