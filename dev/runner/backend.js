@@ -25,6 +25,8 @@ export async function startBackend(supervisor, { stack, dataDirectory, logPath, 
     env: {
       ...getFunctionsEnvironment(stack),
       FUNCTIONS_DISCOVERY_TIMEOUT: String(FUNCTIONS_DISCOVERY_TIMEOUT_SECONDS),
+      // By default the CLI lists the functions over a random port, which another process may take.
+      FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
     },
   });
   relayAuthMail(stack, emulatorOutput);
