@@ -7,6 +7,7 @@ import Toast from 'react-native-toast-message';
 
 import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '@constants/theme';
 
+import IconButton from './IconButton';
 import { useKeyboardHeight } from './keyboardViews';
 import Text from './Text';
 import { hideToast, presentActiveToast } from './toasts';
@@ -17,7 +18,21 @@ const FOOTER_AND_TABS_CLEARANCE = 140;
 // A browser announces only changes inside an existing live region. Phones announce in showToast.
 const LIVE_REGION_MODE = Platform.OS === 'web' ? 'polite' : 'off';
 
-function ToastCard({ message, action, isError }) {
+// Two single lines fit within the header's height.
+function PushSummary({ title, message }) {
+  return (
+    <View style={[styles.message, styles.pushSummary]}>
+      <Text variant="strong" color="onDark" numberOfLines={1}>
+        {title}
+      </Text>
+      <Text variant="caption" color="onDark" numberOfLines={1}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+function ToastCard({ title, message, action, isError, isPush }) {
   function runAction() {
     hideToast();
     action.onPress();
@@ -25,17 +40,30 @@ function ToastCard({ message, action, isError }) {
 
   return (
     <View role={isError ? 'alert' : 'status'} style={[styles.card, isError && styles.error]}>
-      <View style={styles.message}>
-        <Text color="onDark" numberOfLines={4}>
-          {message}
-        </Text>
-      </View>
+      {isPush ? (
+        <PushSummary title={title} message={message} />
+      ) : (
+        <View style={styles.message}>
+          <Text color="onDark" numberOfLines={4}>
+            {message}
+          </Text>
+        </View>
+      )}
       {action && (
-        <Touchable onPress={runAction} style={styles.action}>
+        <Touchable onPress={runAction} style={[styles.action, isPush && styles.pushAction]}>
           <Text variant="strong" color="onDarkAccent">
             {action.label}
           </Text>
         </Touchable>
+      )}
+      {isPush && (
+        <IconButton
+          icon="close"
+          label="Hide notice"
+          color="onDark"
+          onPress={hideToast}
+          style={styles.hideButton}
+        />
       )}
     </View>
   );
@@ -65,7 +93,7 @@ function ToastHost({ position = 'bottom' }) {
       config={TOAST_CONFIG}
       position={position}
       swipeable={false}
-      topOffset={insets.top + SIZES.header + SPACING.xs}
+      topOffset={insets.top + SPACING.xs}
       bottomOffset={Math.max(
         insets.bottom + FOOTER_AND_TABS_CLEARANCE,
         keyboardHeight + FOOTER_CLEARANCE,
@@ -96,4 +124,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   action: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  pushSummary: { paddingVertical: SPACING.xs, paddingRight: 0 },
+  pushAction: { paddingHorizontal: SPACING.sm },
+  hideButton: { alignSelf: 'center' },
 });

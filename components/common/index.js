@@ -51,4 +51,11 @@ export { default as VirtualList } from './VirtualList';
 export { ScreenSlotsContext, SubmitContext } from './contexts';
 export { createLazyComponent } from './createLazyComponent';
 export { KeyboardProvider } from './keyboardViews';
-export { hideToast, showError, showNotice, showPushNotice, showUndo } from './toasts';
+export {
+  hideToast,
+  showError,
+  showNotice,
+  showPushNotice,
+  showUndo,
+  suppressNotices,
+} from './toasts';

@@ -7,6 +7,7 @@ const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
 
 let activeToast = null;
+let areNoticesSuppressed = false;
 
 /** Shows the active toast in the topmost ToastHost for the rest of its duration. */
 export function presentActiveToast() {
@@ -17,9 +18,12 @@ export function presentActiveToast() {
 }
 
 function showToast(props, durationMs, position) {
+  if (areNoticesSuppressed && !props.isError) return;
   activeToast = { props, position, expiresAt: Date.now() + durationMs };
   presentActiveToast();
-  AccessibilityInfo.announceForAccessibility(props.message);
+  AccessibilityInfo.announceForAccessibility(
+    [props.title, props.message].filter(Boolean).join('\n'),
+  );
 }
 
 export function hideToast() {
@@ -27,14 +31,23 @@ export function hideToast() {
   Toast.hide();
 }
 
+/** Hides the active toast, and drops all but errors until the returned function is called. */
+export function suppressNotices() {
+  hideToast();
+  areNoticesSuppressed = true;
+  return () => {
+    areNoticesSuppressed = false;
+  };
+}
+
 /** `action` is an optional { label, onPress }. */
 export function showNotice(message, action) {
   showToast({ message, action }, action ? LONG_DURATION_MS : SHORT_DURATION_MS);
 }
 
-/** Like a system notification, it shows at the top, where it covers no conversation or form. */
-export function showPushNotice(message, action) {
-  showToast({ message, action }, LONG_DURATION_MS, 'top');
+/** Like a system notification, it shows over the header, where it covers no tabs or content. */
+export function showPushNotice({ title, body }, action) {
+  showToast({ title, message: body, action, isPush: true }, LONG_DURATION_MS, 'top');
 }
 
 export function showError(message) {

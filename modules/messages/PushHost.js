@@ -17,7 +17,7 @@ export default function PushHost() {
 
   const showPush = useEffectEvent(({ title, body, path }) => {
     const action = path ? { label: 'Open', onPress: () => linkTo(path) } : null;
-    showPushNotice([title, body].filter(Boolean).join('\n'), action);
+    showPushNotice({ title, body }, action);
   });
 
   useEffect(() => {

@@ -28,7 +28,8 @@ function FailedSendBanner() {
   const navigation = useNavigation();
   const route = useRoute();
   const jobs = useJobs(SEND_JOB_TYPE).filter((job) => job.failure && !isShownByRoute(job, route));
-  if (jobs.length === 0) return null;
+  // On the signing screen, the banner would show one client the name of another.
+  if (jobs.length === 0 || route.name === ROUTES.SIGNING) return null;
 
   return (
     <Banner

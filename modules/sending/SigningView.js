@@ -1,6 +1,8 @@
 // Sign on this device, or the reason why a version cannot be signed.
 
-import { EmptyState, QueryState, Screen } from '@components/common';
+import { useFocusEffect } from '@react-navigation/native';
+
+import { EmptyState, QueryState, Screen, suppressNotices } from '@components/common';
 import { ROUTES } from '@constants/routes';
 import { BLOCKER_MESSAGES } from '@lib/sending/versionStatus';
 
@@ -9,6 +11,8 @@ import { useVersionContext } from './useVersionContext';
 
 export default function SigningView({ proposalId, versionNumber }) {
   const { context, status } = useVersionContext(proposalId, versionNumber);
+  // The client holds the device, and a notice can quote a bid or name another client.
+  useFocusEffect(suppressNotices);
   const blocker = context?.findBlocker('device');
   const screenProps = {
     title: 'Accept and sign',
