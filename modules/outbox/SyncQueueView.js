@@ -12,6 +12,8 @@ import { listQueueRows } from './queueRows';
 
 const ONLINE_HINT = 'When there’s no signal, your work waits here and goes out by itself later.';
 const OFFLINE_HINT = 'You’re offline. Keep working: it all goes out when you’re back online.';
+const WAITING_HINT = 'It goes out while the app is open and online.';
+const REFUSED_HINT = 'What needs attention goes out only when you retry it.';
 
 function renderRow({ item: { heading, job, isBlocked, edits } }) {
   if (job) return <JobCard job={job} isBlocked={isBlocked} />;
@@ -24,7 +26,7 @@ function renderRow({ item: { heading, job, isBlocked, edits } }) {
 }
 
 export default function SyncQueueView() {
-  const { isStalled, isStorageFull } = useSyncSummary();
+  const { state, isStalled, isStorageFull } = useSyncSummary();
   const editGroups = useEditGroups();
   const jobs = useJobs();
   const storedProposals = useStoredDocuments({ path: 'proposals' });
@@ -39,8 +41,8 @@ export default function SyncQueueView() {
   );
   const footnote = (
     <Text variant="caption" align="center" style={styles.footnote}>
-      All of this stays on this device, even if you close Miterline. It goes out while the app is
-      open and online.
+      All of this stays on this device, even if you close Miterline.{' '}
+      {state === 'attention' ? REFUSED_HINT : WAITING_HINT}
     </Text>
   );
 

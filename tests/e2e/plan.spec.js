@@ -1,10 +1,12 @@
 // The plan's status, and buying, restoring and renewing Pro.
 
 import { readDocument } from '../../functions/shared/documents.js';
-import { arrangeUser } from '../support/arrange.js';
+import { arrangeUser, writeDocuments } from '../support/arrange.js';
 import { expect, test } from '../support/fixtures.js';
 import { setStoreAccount } from '../support/localServices.js';
+import { getField, pressButton } from '../support/locators.js';
 import { signIn } from '../support/signIn.js';
+import { arrangeAssignedJob, readAssignment } from '../support/teamScenarios.js';
 
 const LAPSED_PRO = { plan: 'pro', company: { planExpiresAt: Date.UTC(2024, 2, 14, 12) } };
 
@@ -67,4 +69,22 @@ test('plan: the blocked action carries on after an upgrade', async ({ page }) =>
   await page.getByRole('button', { name: 'Upgrade to Pro' }).click();
 
   await expect(page.getByRole('dialog', { name: /^Invite/ })).toBeVisible();
+});
+
+test('plan: Retry on an assignment refused after a downgrade offers the upgrade, then assigns', async ({
+  page,
+  allowConsoleError,
+}) => {
+  allowConsoleError(/api-updateAssignment/);
+  const [{ owner, proposal }, invitee] = await Promise.all([arrangeAssignedJob(), arrangeUser()]);
+  await signIn(page, owner, `/proposals/${proposal.id}/bids`);
+  await pressButton(page, 'Assign');
+  await getField(page, 'Member e-mail').fill(invitee.email);
+  await writeDocuments({ [`companies/${owner.companyId}`]: { plan: 'free' } });
+  await pressButton(page, 'Send invitation');
+
+  await pressButton(page, 'Retry');
+  await pressButton(page, 'Upgrade to Pro');
+
+  await expect.poll(() => readAssignment(proposal, invitee)).toMatchObject({ status: 'invited' });
 });

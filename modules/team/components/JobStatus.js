@@ -2,7 +2,17 @@
 
 import { Button, FailureNotice, Row, StatusChip } from '@components/common';
 import { DELIVERY_STATES } from '@constants/deliveryStates';
+import { requirePro } from '@modules/plan';
 import { discardJob, retryJob, useSyncSummary } from '@services/sync';
+
+const PRO_FEATURES_BY_REASON = { 'send-limit': 'sends', 'pro-required': 'assign' };
+
+// Without an upgrade, a job that the free plan refused would be refused again.
+function retryRefusedJob({ id, failure }) {
+  const feature = PRO_FEATURES_BY_REASON[failure.reason];
+  if (feature) requirePro(feature, () => retryJob(id));
+  else retryJob(id);
+}
 
 /** `children` are further buttons for a refused job. */
 export default function JobStatus({ job, children }) {
@@ -12,7 +22,7 @@ export default function JobStatus({ job, children }) {
     return (
       <FailureNotice
         message={job.failure.message}
-        onRetry={() => retryJob(job.id)}
+        onRetry={() => retryRefusedJob(job)}
         onDiscard={() => discardJob(job.id)}
       >
         {children}
