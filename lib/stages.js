@@ -28,6 +28,15 @@ export function buildStageChange(opportunity, stage, now) {
   return { stage, stageHistory: [...history, { stage, changedAt }], updatedAt: now };
 }
 
+/**
+ * Returns `stageHistory`, newest entry first. An offered job's history starts at its first offer,
+ * since the 'new' of its creation would read as an acceptance.
+ */
+export function listVisibleStageChanges(stageHistory) {
+  const firstOfferIndex = stageHistory.findIndex(({ stage }) => stage === 'offered');
+  return stageHistory.slice(Math.max(firstOfferIndex, 0)).reverse();
+}
+
 /** Returns the union of two stage histories, oldest entry first. */
 export function mergeStageHistories(firstHistory, secondHistory) {
   const entriesByKey = new Map(

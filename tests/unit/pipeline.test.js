@@ -11,7 +11,7 @@ import {
 } from '../../lib/pipeline/clientSearch.js';
 import { buildMailUrl, buildPhoneUrl } from '../../lib/pipeline/contactUrls.js';
 import { listFollowUps } from '../../lib/pipeline/followUps.js';
-import { buildStageChange, getReopenedStage } from '../../lib/stages.js';
+import { buildStageChange, getReopenedStage, listVisibleStageChanges } from '../../lib/stages.js';
 import { applyStampedWrite, stampFields } from '../../lib/stamps.js';
 
 const TODAY = '2027-03-14';
@@ -80,6 +80,22 @@ describe('follow-ups', () => {
 
 describe('stages', () => {
   const created = buildStageChange({}, 'new', 1000);
+
+  const listVisibleStages = (stages) =>
+    listVisibleStageChanges(stages.map((stage) => ({ stage }))).map(({ stage }) => stage);
+
+  test('the visible history of an offered job starts at its first offer', () => {
+    assert.deepEqual(listVisibleStages(['new', 'offered', 'declined', 'offered', 'new']), [
+      'new',
+      'offered',
+      'declined',
+      'offered',
+    ]);
+  });
+
+  test('the visible history of a job that was never offered is complete', () => {
+    assert.deepEqual(listVisibleStages(['new', 'sent']), ['sent', 'new']);
+  });
 
   test('a job that was never sent reopens as it was', () => {
     assert.equal(getReopenedStage(buildStageChange(created, 'lost', 2000)), 'new');

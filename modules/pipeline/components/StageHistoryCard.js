@@ -1,11 +1,11 @@
-// Every stage that an opportunity has had, with its date, newest first.
+// The stages that an opportunity has had, with their dates, newest first.
 
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, ListRow } from '@components/common';
 import { SPACING, TONES } from '@constants/theme';
 import { formatInstant } from '@lib/dates';
-import { STAGE_LABELS } from '@lib/stages';
+import { listVisibleStageChanges, STAGE_LABELS } from '@lib/stages';
 
 import { STAGE_APPEARANCE } from '../stageAppearance';
 import StageChip from './StageChip';
@@ -26,7 +26,7 @@ export default function StageHistoryCard({ opportunity }) {
       action={currentStage}
       isList
     >
-      {[...opportunity.stageHistory].reverse().map(({ stage, changedAt }) => {
+      {listVisibleStageChanges(opportunity.stageHistory).map(({ stage, changedAt }) => {
         const { icon, tone } = STAGE_APPEARANCE[stage];
         return (
           <ListRow
