@@ -64,6 +64,14 @@ export function countUnreadMessages({ messages, readMarkers, userId }) {
   ).length;
 }
 
+/** A change of purpose can move the assignee out of the thread of `lastIncomingMessage`. */
+export function hasUnreadMessage({ thread, lastIncomingMessage }, readMarkers) {
+  return (
+    lastIncomingMessage.thread === thread &&
+    lastIncomingMessage.createdAt > (readMarkers[thread] ?? 0)
+  );
+}
+
 /** Returns the ids of the users who can read `message`, except its author. */
 export function listRecipientIds({ message, ownerId, assignments }) {
   const assigneeIds = assignments

@@ -5,8 +5,10 @@ import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@components/common';
-import { COLORS, SIZES } from '@constants/theme';
+import { ROUTES } from '@constants/routes';
+import { COLORS, SIZES, SPACING } from '@constants/theme';
 import { useIsWide } from '@hooks/useIsWide';
+import { InvitationBadge } from '@modules/team';
 
 import { TAB_ROUTES } from './routeTable';
 
@@ -20,6 +22,7 @@ function TabItem({ route, isSelected, onPress }) {
       <Text variant="label" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {route.title}
       </Text>
+      {route.name === ROUTES.TEAM && <InvitationBadge style={styles.badge} />}
     </Touchable>
   );
 }
@@ -58,4 +61,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
   },
+  badge: { position: 'absolute', top: 2, left: '50%', marginLeft: SPACING.sm },
 });

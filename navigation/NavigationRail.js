@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BrandMark, Icon, Row, Text, Touchable } from '@components/common';
+import { ROUTES } from '@constants/routes';
 import { COLORS, RADII, SIZES, SPACING } from '@constants/theme';
 import { useAccount } from '@modules/account';
+import { InvitationBadge } from '@modules/team';
 
 import { TAB_ROUTES } from './routeTable';
 
@@ -23,6 +25,7 @@ function RailItem({ route, isSelected, onPress }) {
       <Text variant="strong" color={color}>
         {route.title}
       </Text>
+      {route.name === ROUTES.TEAM && <InvitationBadge />}
     </Touchable>
   );
 }

@@ -2,4 +2,5 @@
 
 export { default as MessagesView } from './MessagesView';
 export { default as PushHost } from './PushHost';
+export { default as UnreadChip } from './UnreadChip';
 export { useUnreadCount } from './useThreads';

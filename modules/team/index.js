@@ -11,6 +11,7 @@ export {
 export { default as AssignmentsPanel } from './AssignmentsPanel';
 export { default as BidsView } from './BidsView';
 export { default as JobStatus } from './components/JobStatus';
+export { default as InvitationBadge } from './InvitationBadge';
 export { answerOffer, offerOpportunity, useOfferJobs, withdrawOffer } from './offerService';
 export { default as TeamHost } from './TeamHost';
 export { default as TeamView } from './TeamView';

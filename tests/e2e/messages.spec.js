@@ -4,7 +4,7 @@ import { buildMessages } from '../../dev/seed/messageBuilder.js';
 import { readCollection } from '../../functions/shared/documents.js';
 import { arrangeAssignment, arrangeUser, writeDocuments } from '../support/arrange.js';
 import { expect, test } from '../support/fixtures.js';
-import { openTab } from '../support/locators.js';
+import { getButton, openTab, pressButton } from '../support/locators.js';
 import { pickFiles } from '../support/pickFiles.js';
 import { createTextPdf } from '../support/printSamples.js';
 import { signIn } from '../support/signIn.js';
@@ -79,6 +79,40 @@ test('team: a thread’s unread badge clears when the thread is opened', async (
 
   await expect(getThread(page)).toContainText('I can do $4,200');
   await expect(bidderTab).toHaveAccessibleName('Rosa Sample');
+});
+
+test('team: an Assigned row shows an unread message until its thread is opened', async ({
+  page,
+}) => {
+  const { owner, assignee, proposal } = await arrangeAssignedJob({ purpose: 'estimate' });
+  await signIn(page, assignee, '/pipeline?tab=assigned');
+  const row = page.getByRole('button', { name: /Jordan Sample/ });
+
+  await writeDocuments(buildMessages(proposal, owner, 'team', ['Can you measure on Friday?']));
+  await expect(row).toContainText('Unread message');
+
+  await row.click();
+  await pressButton(page, 'Messages');
+  await expect(getThread(page)).toContainText('Can you measure on Friday?');
+  await page.goBack();
+  await pressButton(page, 'Back');
+  await expect(row).not.toContainText('Unread message');
+});
+
+test('team: a push notice does not cover the Pipeline’s tabs', async ({ page }) => {
+  const { owner, assignee, proposal } = await arrangeAssignedJob({ purpose: 'estimate' });
+  await signIn(page, assignee);
+  const tabsBox = await page.getByRole('tablist', { name: 'Pipeline' }).boundingBox();
+
+  await writeDocuments(buildMessages(proposal, owner, 'team', ['A long question. '.repeat(9)]));
+
+  // Hovering waits for the end of the notice's animation.
+  await getButton(page, 'Hide notice').hover();
+  const noticeBox = await page
+    .getByRole('status')
+    .filter({ hasText: 'A long question.' })
+    .boundingBox();
+  expect(noticeBox.y + noticeBox.height).toBeLessThanOrEqual(tabsBox.y);
 });
 
 test('team: an unsent message stays with its own thread', async ({ page }) => {

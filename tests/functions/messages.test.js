@@ -7,7 +7,7 @@ import { buildMessages } from '../../dev/seed/messageBuilder.js';
 import { createFunctions } from '../../functions/createFunctions.js';
 import { getDatabase } from '../../functions/shared/admin.js';
 import { arrangeAssignment, arrangeUser, writeDocuments } from '../support/arrange.js';
-import { arrangeAssignedJob } from '../support/teamScenarios.js';
+import { arrangeAssignedJob, readAssignment } from '../support/teamScenarios.js';
 import { setUpBackend } from './support/backend.js';
 
 const { call, push, services } = setUpBackend();
@@ -60,6 +60,17 @@ test('a bidder’s message is pushed only to the owner', async () => {
   await postMessage(job.proposal, job.assignee, job.assignee.userId);
 
   assert.deepEqual(countPushes([job.owner, rival, estimator]), [1, 0, 0]);
+});
+
+test('a message is recorded on the assignments of its recipients alone', async () => {
+  const job = await arrangeAssignedJob({ purpose: 'estimate' });
+  const users = [await addAssignee(job, 'consult'), job.assignee, await addAssignee(job, 'bid')];
+
+  await postMessage(job.proposal, job.assignee, 'team');
+
+  const assignments = await Promise.all(users.map((user) => readAssignment(job.proposal, user)));
+  const threads = assignments.map(({ lastIncomingMessage }) => lastIncomingMessage?.thread);
+  assert.deepEqual(threads, ['team', undefined, undefined]);
 });
 
 test('a revoked assignee gets no push', async () => {

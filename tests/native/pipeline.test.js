@@ -23,6 +23,18 @@ test('a row opens its opportunity, whose phone number starts a call', async () =
   expect(openUrl).toHaveBeenCalledWith('tel:5035550199');
 });
 
+test.each([
+  ['1 job assigned to you', { assigneeIds: [user.userId] }],
+  ['1 job offered by you', { referrerId: user.userId }],
+])('an empty Mine tab links to %s', async (linkTitle, fields) => {
+  const otherUsersJob = buildOpportunity(buildUser().user, fields);
+  await renderApp({ user, documents: otherUsersJob.documents });
+
+  fireEvent.press(await screen.findByText(linkTitle));
+
+  expect(await screen.findByText('Jordan Sample')).toBeOnTheScreen();
+});
+
 test('a tablet shows the opportunity beside the list', async () => {
   await renderApp({ user, documents, viewport: TABLET_VIEWPORT });
 

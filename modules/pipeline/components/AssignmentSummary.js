@@ -6,6 +6,7 @@ import { formatShortDate } from '@lib/dates';
 import { getAssignmentPath } from '@lib/documentPaths';
 import { countDaysLate, PURPOSE_LABELS } from '@lib/team/assignments';
 import { useAccount } from '@modules/account';
+import { UnreadChip } from '@modules/messages';
 import { useDocument } from '@services/sync';
 
 function describeProgress({ bid, dueAt }) {
@@ -29,6 +30,9 @@ export default function AssignmentSummary({ proposalId }) {
         {PURPOSE_LABELS[assignment.purpose]}
         {describeProgress(assignment)}
       </Text>
+      {assignment.lastIncomingMessage && (
+        <UnreadChip proposalId={proposalId} assignment={assignment} />
+      )}
     </>
   );
 }

@@ -16,6 +16,7 @@ import FollowUpCard from './FollowUpCard';
 import IncomingOffers from './IncomingOffers';
 import OpportunityList from './OpportunityList';
 import OpportunityRow from './OpportunityRow';
+import OtherTabLinks from './OtherTabLinks';
 import StageFilter from './StageFilter';
 
 const ADD_BUTTON_SIZE = 56;
@@ -77,6 +78,7 @@ export default function PipelineTab({ tab, selectedId, detailPane, onOpen, onCre
     <View style={styles.header}>
       <VerificationBanner />
       {tab === 'mine' && <IncomingOffers onOpen={onOpen} />}
+      {tab === 'mine' && isEmpty && <OtherTabLinks />}
       {!isEmpty && (
         <>
           <StageFilter
