@@ -1,8 +1,14 @@
 // The Pipeline and an opportunity, as their owner uses them.
 
+import { buildOpportunity } from '../../dev/seed/opportunityBuilder.js';
 import { readDocument } from '../../functions/shared/documents.js';
 import { addCalendarDays, getToday } from '../../lib/dates.js';
-import { arrangeOpportunity, arrangeProposal, arrangeUser } from '../support/arrange.js';
+import {
+  arrangeOpportunity,
+  arrangeProposal,
+  arrangeUser,
+  writeDocuments,
+} from '../support/arrange.js';
 import { arrangeSentJob, readStage } from '../support/closingScenarios.js';
 import { expect, test } from '../support/fixtures.js';
 import { waitForMail } from '../support/inbox.js';
@@ -22,8 +28,8 @@ async function arrangeLongPipeline() {
     stage: index % 3 === 0 ? 'won' : 'new',
     createdAt: Date.now() - index * DAY_MS,
   });
-  const indexes = [...Array(45).keys()];
-  await Promise.all(indexes.map((index) => arrangeOpportunity(user, buildFields(index))));
+  const buildDocuments = (index) => buildOpportunity(user, buildFields(index)).documents;
+  await writeDocuments(Object.assign({}, ...[...Array(45).keys()].map(buildDocuments)));
   return user;
 }
 
