@@ -11,11 +11,11 @@ import { readSettings } from '@services/settings';
 
 import App from './App';
 
-const { appUrl, firebaseConfig, missingNames } = readSettings();
+const { firebaseConfig, missingNames, ...urls } = readSettings();
 
 const services = {
   firebase: { config: firebaseConfig },
-  appUrl,
+  ...urls,
   billing: UNAVAILABLE_BILLING,
   push: UNAVAILABLE_PUSH,
   media: UNAVAILABLE_MEDIA,

@@ -1,6 +1,6 @@
 // The production settings, which Expo inlines from the environment or .env when the app is built.
 
-/** Returns { firebaseConfig, appUrl }, and in `missingNames` the variables that are not set. */
+/** Returns the settings, and in `missingNames` the required variables that are not set. */
 export function readSettings() {
   // Expo replaces only a literal `process.env.NAME`.
   const variables = {
@@ -12,6 +12,8 @@ export function readSettings() {
   };
   return {
     appUrl: variables.EXPO_PUBLIC_APP_URL?.replace(/\/$/, ''),
+    privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
+    termsUrl: process.env.EXPO_PUBLIC_TERMS_URL,
     firebaseConfig: {
       apiKey: variables.EXPO_PUBLIC_FIREBASE_API_KEY,
       appId: variables.EXPO_PUBLIC_FIREBASE_APP_ID,

@@ -2,6 +2,7 @@
 
 import { Banner, Button, Card, ScrollPane, Text } from '@components/common';
 
+import LegalLinks from './components/LegalLinks';
 import PlanStatusCard from './components/PlanStatusCard';
 import ProFeatureList from './components/ProFeatureList';
 import { usePlan } from './usePlan';
@@ -24,6 +25,7 @@ export default function PlanView() {
       <Text variant="caption" align="center">
         Pro is billed by your app store, where you can cancel at any time.
       </Text>
+      <LegalLinks />
     </ScrollPane>
   );
 }

@@ -84,3 +84,9 @@ test('a purchase that cannot be redeemed points to Restore purchases', async () 
 
   expect(await screen.findByText(/Use Restore purchases/)).toBeOnTheScreen();
 });
+
+test('the upsell links to the privacy policy that the build names', async () => {
+  await openUpsell({ services: { privacyPolicyUrl: 'https://example.com/privacy' } });
+
+  expect(screen.getByRole('link')).toHaveTextContent('Privacy policy');
+});

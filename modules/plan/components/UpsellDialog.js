@@ -4,6 +4,7 @@ import { Banner, Dialog, Text } from '@components/common';
 
 import { PRO_FEATURES } from '../proFeatures';
 import { usePurchase } from '../usePurchase';
+import LegalLinks from './LegalLinks';
 import ProFeatureList from './ProFeatureList';
 
 export default function UpsellDialog({ feature, onClose }) {
@@ -23,6 +24,7 @@ export default function UpsellDialog({ feature, onClose }) {
       <Text variant="caption">
         Your app store shows the price before you pay. You then pick up right where you left off.
       </Text>
+      <LegalLinks />
     </Dialog>
   );
 }
