@@ -16,10 +16,12 @@ import { COLORS } from '@constants/theme';
 import { ServicesContext } from '@contexts/ServicesContext';
 import { SessionWatcher } from '@modules/account';
 import RootNavigator from '@navigation/RootNavigator';
+import { configureListScheduling } from '@utils/listScheduling';
 
 const FONT_SOURCES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, ...Ionicons.font };
 
 SplashScreen.preventAutoHideAsync();
+configureListScheduling();
 
 export default function App({ services }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
