@@ -25,13 +25,12 @@ function listSectionNodes(workingCopy) {
 /** Maps each keyword in the scope to the { sectionId, matchedWord } of its first occurrence. */
 function findTriggers(workingCopy, matcher) {
   const triggers = new Map();
-  for (const { section, lines } of listSectionNodes(workingCopy)) {
-    for (const line of lines) {
-      for (const { keyword, matchedWord } of matcher.findMatches(line.text)) {
-        if (!triggers.has(keyword)) triggers.set(keyword, { sectionId: section.id, matchedWord });
-      }
-    }
+  function addLineTriggers({ sectionId, text }) {
+    matcher.findMatches(text).forEach(({ keyword, matchedWord }) => {
+      if (!triggers.has(keyword)) triggers.set(keyword, { sectionId, matchedWord });
+    });
   }
+  listSectionNodes(workingCopy).forEach(({ lines }) => lines.forEach(addLineTriggers));
   return triggers;
 }
 

@@ -16,7 +16,12 @@ import {
   TOUCH_INTERVAL_MS,
 } from '@modules/proposal';
 import { createAssignmentsQuery } from '@modules/team';
-import { createDocumentQuery, useCollection, usePrefetch } from '@services/sync';
+import {
+  createDocumentQuery,
+  useCollection,
+  usePrefetch,
+  usePrefetchedDocuments,
+} from '@services/sync';
 
 import { createListQuery, FIRST_PAGE_SIZE } from './pipelineQueries';
 
@@ -46,8 +51,8 @@ function ProposalPrefetch({ proposal, opportunity, now }) {
 function JobPrefetch({ opportunity, now }) {
   const { id, ownerId } = opportunity;
   const revision = getRevision(opportunity, now);
-  const attachments = usePrefetch([{ path: getAttachmentsPath(id) }], revision);
-  const proposals = [...usePrefetch([createProposalsQuery(ownerId, id)], revision)]
+  const attachments = usePrefetchedDocuments({ path: getAttachmentsPath(id) }, revision);
+  const proposals = [...usePrefetchedDocuments(createProposalsQuery(ownerId, id), revision)]
     .sort((left, right) => right.updatedAt - left.updatedAt)
     .slice(0, MAX_PROPOSAL_COUNT_PER_JOB);
   const photoIds = proposals.flatMap(listPrintedPhotoIds);

@@ -16,6 +16,7 @@ export {
   useIsPending,
   useJobs,
   usePrefetch,
+  usePrefetchedDocuments,
   useStoredDocuments,
   useSyncSummary,
 } from './syncHooks';

@@ -64,14 +64,19 @@ export function useCollections(queries) {
   return useSelectedDocuments(queries);
 }
 
-/** As useCollections, but reads from the server only once for each `revision` of the results. */
+/** Copies the results of `queries` to the device, once for each `revision` of those results. */
 export function usePrefetch(queries, revision) {
   const queriesKey = JSON.stringify(queries);
   useEffect(() => {
     const cancellations = JSON.parse(queriesKey).map((query) => prefetchQuery(query, revision));
     return () => cancellations.forEach((cancel) => cancel?.());
   }, [queriesKey, revision]);
-  return useSelectedDocuments(queries);
+}
+
+/** As usePrefetch, for one query, and returns the documents on the device that it selects. */
+export function usePrefetchedDocuments(query, revision) {
+  usePrefetch([query], revision);
+  return useSelectedDocuments([query]);
 }
 
 /** Returns true while the document at `path`, or one under it, has unsynced edits. */

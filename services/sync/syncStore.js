@@ -43,6 +43,8 @@ export function updateSyncStore(store, documentsByPath, values) {
     const changedValues = Object.entries(values).filter(
       ([name, value]) => !dequal(state[name], value),
     );
+    // Returning the same state spares every mounted selector a run.
+    if (changedValues.length === 0 && documentsByPath.length === 0) return state;
     return {
       ...Object.fromEntries(changedValues),
       collections: replaceDocuments(state.collections, documentsByPath),
