@@ -20,29 +20,23 @@ const renderRow = ({ item }) => <PriceListRow row={item} />;
 
 export default function PriceTab({ workingCopy, content, problems }) {
   const { groups, sections, lines, costs, prices } = workingCopy;
-  const { method } = content.pricing;
+  // The control and the total show a new method at once. Its fields follow in an interruptible render.
+  const method = useDeferredValue(content.pricing.method);
+  const pricing = { ...content.pricing, method };
   const [isOpenByMethod, setIsOpenByMethod] = useState({ per_product: true });
   const isWorksheetOpen = Boolean(isOpenByMethod[method]);
   const worksheet = useMemo(
     () => buildWorksheet({ groups, sections, lines, costs }),
     [groups, sections, lines, costs],
   );
-  // A new method shows at once, and its rows follow in an interruptible render.
-  const rowMethod = useDeferredValue(method);
-  const rows = buildPriceRows({
-    worksheet,
-    prices,
-    problems,
-    method: rowMethod,
-    isWorksheetOpen: Boolean(isOpenByMethod[rowMethod]),
-  });
+  const rows = buildPriceRows({ worksheet, prices, problems, method, isWorksheetOpen });
   const scrollingProps = useProblemScrolling(rows);
 
   const header = (
     <View style={styles.header}>
-      <MethodControl method={method} />
+      <MethodControl method={content.pricing.method} />
       {lines.length === 0 && <Banner message="The scope is empty. Go back to add its lines." />}
-      <JobPriceCard pricing={content.pricing} problems={problems} worksheet={worksheet} />
+      <JobPriceCard pricing={pricing} problems={problems} worksheet={worksheet} />
       {method === 'none' ? (
         <EmptyState
           icon="eye-off-outline"

@@ -1,6 +1,6 @@
 // A catalog line in the search list. Once added, it shows its quantity, and a press removes it.
 
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, ListRow } from '@components/common';
@@ -16,7 +16,9 @@ function describePlacement({ module, addedLine, isInGroup }) {
 
 function CatalogRow({ module, item, option, addedLine, isInGroup, onToggle }) {
   const title = composeLineText({ itemLabel: item.label, optionLabel: option.label });
-  const quantityField = addedLine && (
+  // The check mark shows at once, and the field follows in an interruptible render.
+  const hasQuantityField = useDeferredValue(Boolean(addedLine));
+  const quantityField = addedLine && hasQuantityField && (
     <QuantityField
       key={addedLine.id}
       line={addedLine}
