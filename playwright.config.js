@@ -27,7 +27,8 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: findChromium(),
+      // The headless shell has no window to build for each test, which saves a third of the time.
+      executablePath: findChromium(['chromium-headless-shell']),
       // After a network error the Firestore SDK probes a Google host. Tests stay on loopback.
       args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
     },

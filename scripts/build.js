@@ -5,10 +5,10 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { bundleFunctions } from './bundleFunctions.js';
-import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './expoCli.js';
+import { buildExportArgs, EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './expoCli.js';
 
 function exportApp(outputDirectory) {
-  const args = ['export', '--platform', 'all', '--output-dir', outputDirectory];
+  const args = buildExportArgs('all', outputDirectory);
   // The Hermes compiler is not published for Linux on Arm.
   if (process.platform === 'linux' && process.arch === 'arm64') args.push('--no-bytecode');
   const { status } = spawnSync(process.execPath, [EXPO_CLI_PATH, ...args], {

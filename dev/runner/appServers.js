@@ -4,7 +4,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import express from 'express';
 
-import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../../scripts/expoCli.js';
+import { buildExportArgs, EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../../scripts/expoCli.js';
 import { LOOPBACK_HOST } from '../stackConfig.js';
 import { DEV_DIRECTORY } from './paths.js';
 
@@ -47,7 +47,7 @@ export async function startMetro(supervisor, { stack, expoArgs }) {
 /** Exports the web build once and serves it as a single-page app. */
 export async function serveWebExport(supervisor, stack) {
   const outputDirectory = await supervisor.createTemporaryDirectory();
-  const args = ['export', '--platform', 'web', '--output-dir', outputDirectory];
+  const args = buildExportArgs('web', outputDirectory);
   const exitCode = await startExpoCli(supervisor, args).exitCode;
   if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}.`);
 

@@ -10,11 +10,14 @@ const INSTALL_PATHS = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
-/** Returns CHROMIUM_PATH, else the first match on PATH or among INSTALL_PATHS, else null. */
-export function findChromium() {
+/**
+ * Returns CHROMIUM_PATH, else the first match on PATH or among INSTALL_PATHS, else null.
+ * `preferredNames` are executable names to try before the usual ones.
+ */
+export function findChromium(preferredNames = []) {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   const searchPaths = PATH.split(path.delimiter).flatMap((directory) =>
-    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+    [...preferredNames, ...EXECUTABLE_NAMES].map((name) => path.join(directory, name)),
   );
   return CHROMIUM_PATH || ([...searchPaths, ...INSTALL_PATHS].find(existsSync) ?? null);
 }

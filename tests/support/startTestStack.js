@@ -20,6 +20,8 @@ export async function startTestEmulators(supervisor) {
     stack: STACK,
     names: ['auth', 'firestore'],
     logPath: LOG_PATH,
+    // These runs are too short for Java's optimizing compiler to repay its CPU time.
+    env: { JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1' },
   });
 }
 
