@@ -87,5 +87,7 @@ export const SIZES = {
   listPane: 380,
   dialog: 520,
   content: 720,
-  wideBreakpoint: 900,
 };
+
+/** Minimum window sizes. `tabletWidth` is that of an iPad mini in portrait. */
+export const BREAKPOINTS = { tabletWidth: 744, tabletHeight: 500, railWidth: 1024 };

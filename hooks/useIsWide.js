@@ -1,9 +1,12 @@
-// Whether the window is wide enough for the rail and two panes.
+// Whether the window has room for two panes: a tablet in either orientation, but never a phone.
 
 import { useWindowDimensions } from 'react-native';
 
-import { SIZES } from '@constants/theme';
+import { BREAKPOINTS } from '@constants/theme';
 
 export function useIsWide() {
-  return useWindowDimensions().width >= SIZES.wideBreakpoint;
+  const { width, height } = useWindowDimensions();
+  if (width >= BREAKPOINTS.railWidth) return true;
+  // A phone in landscape is as wide as a tablet in portrait, so the height tells them apart.
+  return width >= BREAKPOINTS.tabletWidth && height >= BREAKPOINTS.tabletHeight;
 }

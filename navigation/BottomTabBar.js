@@ -1,4 +1,4 @@
-// The tab bar of a phone. When wide it collapses to no height, and the rail takes its place.
+// The tab bar of a phone or a tablet in portrait. It has no height while the rail shows.
 
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
@@ -7,10 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '@components/common';
 import { ROUTES } from '@constants/routes';
 import { COLORS, SIZES, SPACING } from '@constants/theme';
-import { useIsWide } from '@hooks/useIsWide';
 import { InvitationBadge } from '@modules/team';
 
 import { TAB_ROUTES } from './routeTable';
+import { useHasRail } from './useHasRail';
 
 const MAX_LABEL_SCALE = 1.5;
 
@@ -29,11 +29,11 @@ function TabItem({ route, isSelected, onPress }) {
 
 export default function BottomTabBar({ state, navigation, insets }) {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
-  const isWide = useIsWide();
+  const hasRail = useHasRail();
 
   return (
     <View onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}>
-      {!isWide && (
+      {!hasRail && (
         <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
           <View role="tablist" aria-label="Main" style={styles.items}>
             {TAB_ROUTES.map((route, index) => (

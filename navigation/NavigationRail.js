@@ -1,4 +1,4 @@
-// The navy rail that replaces the bottom tabs when wide, and stays beside detail screens.
+// The navy rail that replaces the bottom tabs in the widest windows, and stays beside detail screens.
 
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

@@ -7,7 +7,6 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { hideToast, ScreenSlotsContext } from '@components/common';
 import { ROUTES } from '@constants/routes';
-import { useIsWide } from '@hooks/useIsWide';
 import { SyncBanners, SyncIndicator } from '@modules/outbox';
 import { navigateToTab } from '@utils/navigateToTab';
 import { schedulePreload } from '@utils/preloadModule';
@@ -15,6 +14,7 @@ import { schedulePreload } from '@utils/preloadModule';
 import NavigationRail from './NavigationRail';
 import { DETAIL_ROUTES, TAB_ROUTES } from './routeTable';
 import SessionHosts from './SessionHosts';
+import { useHasRail } from './useHasRail';
 
 const SCREEN_SLOTS = { indicator: <SyncIndicator />, banner: <SyncBanners /> };
 
@@ -26,14 +26,14 @@ function getSelectedTabName({ routes }) {
 }
 
 export default function ShellLayout({ state, navigation, children }) {
-  const isWide = useIsWide();
+  const hasRail = useHasRail();
   useEffect(() => schedulePreload(), []);
   // A toast can name one user's data, so it ends with their session.
   useEffect(() => hideToast, []);
 
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.shell}>
-      {isWide && (
+      {hasRail && (
         <NavigationRail
           selectedName={getSelectedTabName(state)}
           onSelect={(routeName) => navigateToTab(navigation, routeName)}

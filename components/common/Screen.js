@@ -5,7 +5,7 @@ import { use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLORS, SIZES, SPACING } from '@constants/theme';
+import { COLORS, SPACING } from '@constants/theme';
 import { useIsWide } from '@hooks/useIsWide';
 
 import BlueprintBackdrop from './BlueprintBackdrop';
@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   footerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   bothPanes: { maxWidth: '100%' },
   primaryPane: { alignSelf: 'flex-start', maxWidth: '50%' },
-  listPane: { alignSelf: 'flex-start', maxWidth: SIZES.listPane },
+  listPane: { ...layoutStyles.listPane, alignSelf: 'flex-start' },
 });

@@ -2,8 +2,10 @@
 
 import { StyleSheet, View } from 'react-native';
 
-import { COLORS, SIZES } from '@constants/theme';
+import { COLORS } from '@constants/theme';
 import { useIsWide } from '@hooks/useIsWide';
+
+import { layoutStyles } from './layoutStyles';
 
 /**
  * With `isList`, the primary pane is a narrow list; otherwise the panes share the width.
@@ -21,7 +23,7 @@ export default function TwoPane({
   return (
     <View style={styles.panes}>
       {(isSplit || !isSecondaryOpen) && (
-        <View style={isSplit && isList ? styles.listPane : styles.pane}>{primary}</View>
+        <View style={isSplit && isList ? layoutStyles.listPane : styles.pane}>{primary}</View>
       )}
       {(isSplit || isSecondaryOpen) && (
         <View style={[styles.pane, isSplit && styles.secondaryPane]}>{secondary}</View>
@@ -33,6 +35,5 @@ export default function TwoPane({
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
-  listPane: { width: SIZES.listPane, maxWidth: '50%' },
   secondaryPane: { borderLeftWidth: 1, borderLeftColor: COLORS.border },
 });

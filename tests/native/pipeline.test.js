@@ -35,13 +35,24 @@ test.each([
   expect(await screen.findByText('Jordan Sample')).toBeOnTheScreen();
 });
 
-test('a tablet shows the opportunity beside the list', async () => {
-  await renderApp({ user, documents, viewport: TABLET_VIEWPORT });
+test.each([
+  ['landscape', TABLET_VIEWPORT],
+  ['portrait', { width: 768, height: 1024 }],
+])('a tablet in %s shows the opportunity beside the list', async (_orientation, viewport) => {
+  await renderApp({ user, documents, viewport });
 
   fireEvent.press(await screen.findByText('Jordan Sample'));
 
   expect(await screen.findByRole('button', { name: 'Mark won' })).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: 'New: 1' })).toBeOnTheScreen();
+});
+
+test('a phone in landscape shows the list alone', async () => {
+  await renderApp({ user, documents, viewport: { width: 932, height: 430 } });
+
+  await screen.findByText('Jordan Sample');
+
+  expect(screen.queryByText('Nothing selected')).not.toBeOnTheScreen();
 });
 
 test('saving a new opportunity can start its proposal', async () => {
