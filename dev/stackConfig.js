@@ -21,6 +21,7 @@ const PORT_NAMES = [
   'hub',
   'eventarc',
   'tasks',
+  'logging',
 ];
 
 /** Returns the addresses of the stack whose app is served at `appUrl`. */

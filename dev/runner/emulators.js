@@ -26,6 +26,7 @@ async function writeFirebaseConfig(supervisor, { bindHost: host, ports }) {
       functions: { host, port: ports.functions },
       eventarc: { port: ports.eventarc },
       hub: { port: ports.hub },
+      logging: { port: ports.logging },
       tasks: { port: ports.tasks },
       ui: { enabled: false },
       singleProjectMode: false,
