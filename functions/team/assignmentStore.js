@@ -1,5 +1,8 @@
 // Writes assignments together with the fields derived from them, which the rules and lists read:
 // `assigneeIds` and `nextBidDueAt` of the proposal, and `assigneeIds` and grants of its opportunity.
+//
+// Each transaction here reads the opportunity first and then writes it, which serializes them.
+// The queries after that read therefore take no locks, which would block other users' writes.
 
 import {
   getAssignmentPath,
@@ -17,8 +20,8 @@ import {
   writeStampedDocument,
 } from '../shared/documents.js';
 
-export function readAssignments(proposalId, transaction) {
-  return readCollection({ path: getAssignmentsPath(proposalId) }, transaction);
+export function readAssignments(proposalId) {
+  return readCollection({ path: getAssignmentsPath(proposalId) });
 }
 
 /** Resolves to the opportunity, and the assignments of each undeleted proposal of its owner. */
@@ -30,8 +33,8 @@ async function loadOpportunityAccess(opportunityId, transaction) {
     ['deleted', '==', false],
   ];
   const assignmentsByProposalId = new Map();
-  for (const { id } of await readCollection({ path: 'proposals', where }, transaction)) {
-    assignmentsByProposalId.set(id, await readAssignments(id, transaction));
+  for (const { id } of await readCollection({ path: 'proposals', where })) {
+    assignmentsByProposalId.set(id, await readAssignments(id));
   }
   return { opportunity, assignmentsByProposalId };
 }
@@ -54,7 +57,7 @@ function writeOpportunityAccess(transaction, { opportunity, assignmentsByProposa
 /** Stores the complete `assignment` under its `id`. It reads, so it must precede other writes. */
 export async function saveAssignment(transaction, proposal, assignment) {
   const access = await loadOpportunityAccess(proposal.opportunityId, transaction);
-  const storedAssignments = await readAssignments(proposal.id, transaction);
+  const storedAssignments = await readAssignments(proposal.id);
   const assignments = [...storedAssignments.filter(({ id }) => id !== assignment.id), assignment];
   if (access.assignmentsByProposalId.has(proposal.id)) {
     access.assignmentsByProposalId.set(proposal.id, assignments);

@@ -1,7 +1,6 @@
 // The development seed gives the sample data that dev/README.md describes.
 
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { before, describe, test } from 'node:test';
 
@@ -17,9 +16,6 @@ import { STAGE_LABELS } from '../../lib/stages.js';
 import { arrangeSentVersion, captureDraft } from '../support/arrange.js';
 import { readPdfPages } from '../support/pdfText.js';
 import { assertRefusal, setUpBackend } from './support/backend.js';
-
-// The seed has fixed ids and backdates its sends, so it gets an emulator project of its own.
-process.env.GCLOUD_PROJECT = `demo-seed-${randomUUID().slice(0, 8)}`;
 
 const { services, media } = setUpBackend();
 

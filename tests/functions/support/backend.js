@@ -1,6 +1,7 @@
 // Runs the functions in the test's process, against the emulators and a loopback SMTP server.
 
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { env } from 'node:process';
 import { after, before } from 'node:test';
 
@@ -32,6 +33,8 @@ export function createCaller(services) {
 export function setUpBackend(serviceOverrides = {}) {
   assert.ok(env.FIRESTORE_EMULATOR_HOST, 'FIRESTORE_EMULATOR_HOST is not set.');
   assert.ok(env.FIREBASE_AUTH_EMULATOR_HOST, 'FIREBASE_AUTH_EMULATOR_HOST is not set.');
+  // Test files run concurrently. In a project of its own, each has its own data and locks.
+  env.GCLOUD_PROJECT = `demo-functions-${randomUUID().slice(0, 8)}`;
   enforceIndexes();
   const smtp = createSmtpServer();
   const services = { push: createPushRecorder(), media: createMemoryMedia(), ...serviceOverrides };
