@@ -43,6 +43,11 @@ service cloud.firestore {
       return company.plan == 'pro' && (expiresAt == null || expiresAt > request.time);
     }
 
+    // A tombstone keeps its content so that its owner can undo the deletion.
+    function isUndeleted() {
+      return resource.data.deleted == false;
+    }
+
     // Writes
 
     function isMissing() {
@@ -309,9 +314,13 @@ service cloud.firestore {
       }
 
       match /attachments/{attachmentId} {
-        allow read: if isOpportunityOwner() || isNamedOnOpportunity('offeredTo')
-          || (resource.data.kind in ['photo', 'video'] && isGranted('photos'))
-          || (resource.data.kind in ['plan', 'design', 'other'] && isGranted('files'));
+        function isSharedWithCaller() {
+          return isNamedOnOpportunity('offeredTo')
+            || (resource.data.kind in ['photo', 'video'] && isGranted('photos'))
+            || (resource.data.kind in ['plan', 'design', 'other'] && isGranted('files'));
+        }
+
+        allow read: if isOpportunityOwner() || (isUndeleted() && isSharedWithCaller());
         allow create, update: if isOpportunityOwner()
           && writesOnly(['uploadedBy', 'createdAt'], ['kind', 'file'])
           && (resource != null || isUser(request.resource.data.uploadedBy))
@@ -341,7 +350,8 @@ service cloud.firestore {
       }
 
       function canRead(permission) {
-        return isProposalOwner() || (isLiveAssignee() && permission in getAssignment().perms);
+        return isProposalOwner()
+          || (isUndeleted() && isLiveAssignee() && permission in getAssignment().perms);
       }
 
       function canWrite(fields) {

@@ -2,6 +2,7 @@
 
 import { groupByField } from '../collections.js';
 import { countDaysBetween } from '../dates.js';
+import { SCOPE_COLLECTIONS } from '../scope/workingCopy.js';
 
 export const PURPOSE_LABELS = {
   bid: 'Bid',
@@ -28,6 +29,12 @@ export const TEAM_THREAD = 'team';
 export const REQUIRED_PERMS_MESSAGE = 'A take-off needs access to the scope.';
 
 const SUBMISSION_PURPOSES = ['bid', 'estimate', 'takeoff'];
+const COLLECTIONS_BY_PERM = { scope: [...SCOPE_COLLECTIONS, 'clauses'], pricing: ['prices'] };
+
+/** Returns the subcollections of a proposal that an assignee with `perms` can read. */
+export function listPermittedCollections(perms) {
+  return perms.flatMap((perm) => COLLECTIONS_BY_PERM[perm] ?? []);
+}
 
 export function formatPerms(perms) {
   return perms.map((perm) => PERM_LABELS[perm]).join(', ') || 'Messages only';

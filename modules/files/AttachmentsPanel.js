@@ -15,7 +15,7 @@ import { useAttachments } from './useAttachments';
 const OWNER_EMPTY_HINT = 'Add job photos, video, plans and designs. It works without signal, too.';
 const READER_EMPTY_HINT = 'No photos or files have been added.';
 
-/** `perms` are an assignee's permissions. With them, the panel is always read-only. */
+/** `perms` are the permissions of a reader other than the owner, whose panel is read-only. */
 export default function AttachmentsPanel({ opportunityId, perms, isReadOnly = Boolean(perms) }) {
   const { attachments, status } = useAttachments(opportunityId, perms);
   const [openFileId, setOpenFileId] = useState(null);

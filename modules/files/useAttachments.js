@@ -11,7 +11,11 @@ function createQuery(opportunityId, perms) {
   const path = getAttachmentsPath(opportunityId);
   if (!perms) return { path };
   const kinds = listPermittedKinds(perms);
-  return kinds.length > 0 ? { path, where: [['kind', 'in', kinds]] } : null;
+  const where = [
+    ['kind', 'in', kinds],
+    ['deleted', '==', false],
+  ];
+  return kinds.length > 0 ? { path, where } : null;
 }
 
 // `createdAt` is the time of the sync, so it would shuffle files that were added offline or
@@ -20,7 +24,7 @@ function compareNewestFirst(left, right) {
   return right.stamps.createdAt.localeCompare(left.stamps.createdAt, 'en');
 }
 
-/** An assignee passes their `perms`, because the rules refuse a query for other kinds. */
+/** All but the owner pass `perms`, because the rules refuse them other kinds and tombstones. */
 export function useAttachments(opportunityId, perms) {
   const { documents, status } = useCollection(createQuery(opportunityId, perms));
   const attachments = useMemo(() => [...documents].sort(compareNewestFirst), [documents]);

@@ -6,18 +6,19 @@ import { getProposalPath } from '@lib/documentPaths';
 import { assembleScope, dropOrphanedAmounts } from '@lib/scope/workingCopy';
 import { mergeStatuses, useCollection, useDocument } from '@services/sync';
 
-import { createCollectionQuery } from './proposalQueries';
+import { createAssigneeQuery, createCollectionQuery } from './proposalQueries';
 
-function useSubcollection(proposalId, collection, isReadable) {
-  return useCollection(
-    proposalId && isReadable ? createCollectionQuery(proposalId, collection) : null,
-  );
+function useSubcollection(proposalId, collection, perms) {
+  const query = perms
+    ? createAssigneeQuery(proposalId, collection, perms)
+    : createCollectionQuery(proposalId, collection);
+  return useCollection(proposalId ? query : null);
 }
 
-function useScope(proposalId, isReadable) {
-  const groups = useSubcollection(proposalId, 'groups', isReadable);
-  const sections = useSubcollection(proposalId, 'sections', isReadable);
-  const lines = useSubcollection(proposalId, 'lines', isReadable);
+function useScope(proposalId, perms) {
+  const groups = useSubcollection(proposalId, 'groups', perms);
+  const sections = useSubcollection(proposalId, 'sections', perms);
+  const lines = useSubcollection(proposalId, 'lines', perms);
   const scope = useMemo(
     () =>
       assembleScope({
@@ -31,8 +32,8 @@ function useScope(proposalId, isReadable) {
 }
 
 /** `scope` is null for an assignee who cannot read it, and so cannot tell which are orphans. */
-function useAmounts(proposalId, collection, isReadable, scope) {
-  const { documents, status } = useSubcollection(proposalId, collection, isReadable);
+function useAmounts(proposalId, collection, perms, scope) {
+  const { documents, status } = useSubcollection(proposalId, collection, perms);
   const amounts = useMemo(
     () => (scope ? dropOrphanedAmounts(documents, scope) : documents),
     [documents, scope],
@@ -46,15 +47,13 @@ function useAmounts(proposalId, collection, isReadable, scope) {
  * `perms`, and gets empty arrays for what they cannot read.
  */
 export function useWorkingCopy(proposalId, { perms } = {}) {
-  const isOwner = !perms;
-  const canReadScope = isOwner || perms.includes('scope');
-  const canReadPrices = isOwner || perms.includes('pricing');
+  const canReadScope = !perms || perms.includes('scope');
 
   const proposal = useDocument(proposalId ? getProposalPath(proposalId) : null);
-  const { scope, status: scopeStatus } = useScope(proposalId, canReadScope);
-  const clauses = useSubcollection(proposalId, 'clauses', canReadScope);
-  const prices = useAmounts(proposalId, 'prices', canReadPrices, canReadScope ? scope : null);
-  const costs = useAmounts(proposalId, 'costs', isOwner, scope);
+  const { scope, status: scopeStatus } = useScope(proposalId, perms);
+  const clauses = useSubcollection(proposalId, 'clauses', perms);
+  const prices = useAmounts(proposalId, 'prices', perms, canReadScope ? scope : null);
+  const costs = useAmounts(proposalId, 'costs', perms, scope);
   const status = mergeStatuses([
     proposal.status,
     scopeStatus,

@@ -128,6 +128,17 @@ test('a take-off names the line whose quantity is not a number', async () => {
   expect(await screen.findByText(/Check the quantity of Kitchen cabinets/)).toBeOnTheScreen();
 });
 
+test('a line that the owner deletes leaves the assignee’s screen and storage', async () => {
+  await renderAssignment();
+  await waitFor(async () => expect(await readStorageText()).toMatch(SCOPE_PATTERN));
+  const linePath = Object.keys(documents).find((path) => SCOPE_PATTERN.test(documents[path].text));
+
+  await act(async () => writeServerDocument(linePath, { deleted: true }));
+
+  expect(screen.queryByText(SCOPE_PATTERN)).toBeNull();
+  await waitFor(async () => expect(await readStorageText()).not.toMatch(SCOPE_PATTERN));
+});
+
 test('a revocation clears the screen and the phone’s storage', async () => {
   await renderAssignment();
   await waitFor(async () => expect(await readStorageText()).toMatch(SCOPE_PATTERN));

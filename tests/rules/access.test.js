@@ -83,6 +83,9 @@ const MESSAGE_ACCESS = [
 const BY_OWNER = ['ownerId', '==', 'owner'];
 const BY_COMPANY = ['companyId', '==', 'acme'];
 const BY_ASSIGNEE = ['assigneeIds', 'array-contains', 'bidder'];
+const BY_PHOTO_KINDS = ['kind', 'in', ['photo', 'video']];
+const BY_FILE_KINDS = ['kind', 'in', ['plan', 'design', 'other']];
+const UNDELETED = ['deleted', '==', false];
 
 // [collection path, roles that may run the query, ...filters]
 const QUERY_ACCESS = [
@@ -111,19 +114,22 @@ const QUERY_ACCESS = [
   ['opportunities', ['bidder'], BY_ASSIGNEE],
   ['opportunities/job/private', NO_ROLES],
   ['opportunities/job/grants', NO_ROLES],
-  ['opportunities/job/attachments', ['owner', 'offeredTo']],
-  ['opportunities/job/attachments', PHOTO_READERS, ['kind', 'in', ['photo', 'video']]],
-  ['opportunities/job/attachments', FILE_READERS, ['kind', 'in', ['plan', 'design', 'other']]],
+  ['opportunities/job/attachments', OWNER],
+  ['opportunities/job/attachments', OWNER, BY_PHOTO_KINDS],
+  ['opportunities/job/attachments', ['owner', 'offeredTo'], UNDELETED],
+  ['opportunities/job/attachments', PHOTO_READERS, BY_PHOTO_KINDS, UNDELETED],
+  ['opportunities/job/attachments', FILE_READERS, BY_FILE_KINDS, UNDELETED],
   ['proposals', NO_ROLES],
   ['proposals', OWNER, BY_OWNER],
   ['proposals', NO_ROLES, BY_COMPANY],
   ['proposals', NO_ROLES, ['opportunityId', '==', 'job']],
   ['proposals', ['bidder'], BY_ASSIGNEE],
-  ['proposals/draft/groups', SCOPE_READERS],
-  ['proposals/draft/sections', SCOPE_READERS],
-  ['proposals/draft/lines', SCOPE_READERS],
-  ['proposals/draft/clauses', SCOPE_READERS],
-  ['proposals/draft/prices', PRICE_READERS],
+  ...['groups', 'sections', 'lines', 'clauses'].flatMap((collectionId) => [
+    [`proposals/draft/${collectionId}`, OWNER],
+    [`proposals/draft/${collectionId}`, SCOPE_READERS, UNDELETED],
+  ]),
+  ['proposals/draft/prices', OWNER],
+  ['proposals/draft/prices', PRICE_READERS, UNDELETED],
   ['proposals/draft/costs', OWNER],
   ['proposals/draft/versions', OWNER],
   ['proposals/draft/assignments', OWNER],

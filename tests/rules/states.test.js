@@ -5,13 +5,14 @@ import { test } from 'node:test';
 
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
-import { buildStoredDocument } from './support/fixtures.js';
+import { buildStoredDocument, ROLES } from './support/fixtures.js';
 import {
   createSiblingAs,
   deleteAsServer,
   filterAllowed,
   getDocumentAs,
   listDocumentsAs,
+  listenToDocumentsAs,
   postMessageAs,
   setDocumentAs,
   updateDocumentAs,
@@ -116,6 +117,30 @@ test('the photos of a deleted opportunity are hidden from its assignees', async 
 test('the owner can restore a deleted proposal', async () => {
   await updateAsServer('proposals/draft', { deleted: true });
   await assertSucceeds(updateDocumentAs('owner', 'proposals/draft', { deleted: false }));
+});
+
+for (const path of [
+  'opportunities/job/attachments/photo',
+  'opportunities/job/attachments/plan',
+  'proposals/draft/lines/line',
+  'proposals/draft/prices/section',
+]) {
+  test(`only the owner reads the tombstone of ${path}`, async () => {
+    await updateAsServer(path, { deleted: true });
+    assert.deepEqual(await filterAllowed(ROLES, (role) => getDocumentAs(role, path)), ['owner']);
+  });
+}
+
+test('an assignee’s listener follows the deletion of a line and its undo', async () => {
+  const filters = [['deleted', '==', false]];
+  const waitForIds = listenToDocumentsAs('scopeAssignee', 'proposals/draft/lines', filters);
+  assert.deepEqual(await waitForIds(), ['line']);
+
+  await updateDocumentAs('owner', 'proposals/draft/lines/line', { deleted: true });
+  assert.deepEqual(await waitForIds(), []);
+
+  await updateDocumentAs('owner', 'proposals/draft/lines/line', { deleted: false });
+  assert.deepEqual(await waitForIds(), ['line']);
 });
 
 const MISSING_PATHS = [

@@ -2,6 +2,7 @@
 
 import { Card, Text } from '@components/common';
 import { getOfferPath } from '@lib/documentPaths';
+import { PERMS } from '@lib/team/assignments';
 import { AttachmentsPanel } from '@modules/files';
 import { useDocument } from '@services/sync';
 
@@ -22,7 +23,7 @@ export default function OfferContent({ opportunity, onClose }) {
         </Text>
         <OfferAnswerButtons opportunity={opportunity} onDeclined={onClose} />
       </Card>
-      <AttachmentsPanel opportunityId={id} isReadOnly />
+      <AttachmentsPanel opportunityId={id} perms={PERMS} />
     </>
   );
 }
