@@ -2,6 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 
+import { lacksAcceptedTerms } from '../../lib/document/acceptedTerms.js';
 import { listDocumentFiles } from '../../lib/document/traversal.js';
 import {
   getOpportunityPath,
@@ -11,8 +12,7 @@ import {
 } from '../../lib/documentPaths.js';
 import { FREE_SENDS_PER_MONTH } from '../../lib/limits.js';
 import { getUsageMonth } from '../../lib/plan.js';
-import { hasFixedPrice } from '../../lib/pricing/methods.js';
-import { calculateTotals, listOptionalUpgrades } from '../../lib/pricing/totals.js';
+import { calculateTotals } from '../../lib/pricing/totals.js';
 import { loadOwnedDocument } from '../shared/access.js';
 import { readDocument, runTransaction, writeDocument } from '../shared/documents.js';
 import { createRefusal, createRetryableError } from '../shared/refusals.js';
@@ -60,22 +60,21 @@ function buildPendingVersion({ document, contentHash, mail }, { user, company })
   };
 }
 
-// A queued document can predate an acceptance, and its total then lacks the accepted upgrades.
-function requireAcceptedUpgrades(document, { acceptedUpgradeIds = [] }) {
-  if (!hasFixedPrice(document.pricing.method)) return;
-  if (!listOptionalUpgrades(document).some(({ id }) => acceptedUpgradeIds.includes(id))) return;
-  const message =
-    'Your client accepted upgrades in the meantime. Review this version and send it again.';
-  throw createRefusal('failed-precondition', message, 'version-conflict');
-}
-
-async function reserveNewVersion(transaction, { input, account, proposal }) {
-  const versionNumber = input.document.version;
-  if (versionNumber !== (proposal.version ?? 0) + 1) {
+// A queued document can predate another device's send, or the client's acceptance.
+function requireCurrentDocument(document, proposal) {
+  if (document.version !== (proposal.version ?? 0) + 1) {
     const message = 'Another version was sent in the meantime. Review this one and send it again.';
     throw createRefusal('failed-precondition', message, 'version-conflict');
   }
-  requireAcceptedUpgrades(input.document, proposal);
+  if (lacksAcceptedTerms(document, proposal)) {
+    const message = 'Your client accepted in the meantime. Review this version and send it again.';
+    throw createRefusal('failed-precondition', message, 'version-conflict');
+  }
+}
+
+async function reserveNewVersion(transaction, { input, account, proposal }) {
+  requireCurrentDocument(input.document, proposal);
+  const versionNumber = input.document.version;
   const versionPath = getVersionPath(proposal.id, versionNumber);
   if (await readDocument(versionPath, transaction)) throw createInProgressError();
 

@@ -1,5 +1,6 @@
 // Reads and writes a version, keeping its proposal's summary and its opportunity's stage current.
 
+import { buildAcceptedTerms } from '../../lib/document/acceptedTerms.js';
 import { getOpportunityPath, getProposalPath, getVersionPath } from '../../lib/documentPaths.js';
 import { buildStageChange } from '../../lib/stages.js';
 import { readDocument, writeDocument, writeStampedDocument } from '../shared/documents.js';
@@ -48,7 +49,7 @@ function updateProposal(transaction, proposal, version) {
     sentAt: version.sentAt,
     viewedAt: version.viewedAt,
     sentValidUntil: version.validUntil,
-    ...(version.status === 'accepted' && { acceptedUpgradeIds: version.decision.upgradeIds }),
+    ...(version.status === 'accepted' && buildAcceptedTerms(proposal, version)),
   });
 }
 

@@ -54,17 +54,24 @@ export function listUpgrades(prices) {
     .sort((left, right) => left.sort - right.sort);
 }
 
-function buildUpgrades(prices, { pricingMethod, acceptedUpgradeIds = [] }) {
-  const isAccepted = (id) => hasFixedPrice(pricingMethod) && acceptedUpgradeIds.includes(id);
+function buildUpgrades(prices, { acceptedUpgradeIds = [] }) {
   return listUpgrades(prices)
     .map(({ id, title = '', description = '', amount = null }) => ({
       id,
       title: title.trim(),
       description: description.trim(),
       amount,
-      ...(isAccepted(id) && { isAccepted: true }),
+      ...(acceptedUpgradeIds.includes(id) && { isAccepted: true }),
     }))
     .filter(({ title, description, amount }) => title || description || amount);
+}
+
+function buildPaymentSchedule(payments, { pricingMethod, paymentBaseTotal }) {
+  if (!hasFixedPrice(pricingMethod)) return { payments: [] };
+  return {
+    payments: payments.map(({ label, basis, value }) => ({ label, basis, value })),
+    ...(paymentBaseTotal && { paymentBaseTotal }),
+  };
 }
 
 function buildPricing({ proposal, prices }, proposalPrices, companyTaxRatePct) {
@@ -80,9 +87,7 @@ function buildPricing({ proposal, prices }, proposalPrices, companyTaxRatePct) {
     ballparkHigh: method === 'ballpark' ? ballparkHigh : null,
     taxRatePct: method === 'none' ? null : taxRatePct,
     upgrades: method === 'none' ? [] : buildUpgrades(prices, proposal),
-    payments: hasFixedPrice(method)
-      ? payments.map(({ label, basis, value }) => ({ label, basis, value }))
-      : [],
+    ...buildPaymentSchedule(payments, proposal),
   };
 }
 

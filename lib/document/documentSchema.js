@@ -82,6 +82,7 @@ const PRICING = v.strictObject({
   taxRatePct: v.nullable(TAX_RATE),
   upgrades: v.array(UPGRADE),
   payments: v.pipe(v.array(PAYMENT), v.maxLength(MAX_PAYMENT_COUNT)),
+  paymentBaseTotal: v.optional(CALCULATED_AMOUNT),
 });
 
 const CHANGE = v.strictObject({

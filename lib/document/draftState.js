@@ -2,6 +2,7 @@
 
 import MurmurHash3 from 'imurmurhash';
 
+import { NO_ACCEPTED_TERMS } from './acceptedTerms.js';
 import { buildContent } from './buildContent.js';
 
 export const PRINTED_PROPOSAL_FIELDS = [
@@ -20,8 +21,8 @@ const COMPANY_TAX_RATE_PLACEHOLDER = 'company';
 
 /** Hashes what `workingCopy` prints. Costs, stamps and other methods' prices have no effect. */
 export function hashWorkingCopy(workingCopy) {
-  // An acceptance sets `acceptedUpgradeIds`, and must not turn the accepted version into a draft.
-  const proposal = { ...workingCopy.proposal, acceptedUpgradeIds: [] };
+  // An acceptance must not turn the accepted version into a draft.
+  const proposal = { ...workingCopy.proposal, ...NO_ACCEPTED_TERMS };
   const json = JSON.stringify([
     PRINTED_PROPOSAL_FIELDS.map((field) => proposal[field]),
     buildContent({ ...workingCopy, proposal }, COMPANY_TAX_RATE_PLACEHOLDER),

@@ -3,7 +3,12 @@
 import { formatLongDate } from '../dates.js';
 import { compareAmounts, formatMoney, formatPercent } from '../money.js';
 import { formatAllowance } from '../pricing/allowances.js';
-import { calculateTotals, formatBallpark, formatPrice } from '../pricing/totals.js';
+import {
+  calculateTotals,
+  formatBallpark,
+  formatPrice,
+  listAcceptedUpgrades,
+} from '../pricing/totals.js';
 
 export const SUPPLY_LABELS = { owner: 'Owner supplies', others: 'By others' };
 
@@ -49,28 +54,47 @@ export function listScheduleFacts({ validUntil, startDate, duration }) {
   ].filter((fact) => fact.value);
 }
 
+function describeUpgrade({ title, amount }) {
+  return { label: title, value: formatPrice(amount) };
+}
+
+function isTaxed({ pricing }) {
+  return compareAmounts(pricing.taxRatePct, 0) > 0;
+}
+
+function summarizeBallpark(document) {
+  const { pricing } = document;
+  const upgrades = listAcceptedUpgrades(document);
+  return {
+    rows: [{ label: 'Subtotal', value: formatBallpark(pricing) }, ...upgrades.map(describeUpgrade)],
+    total: {
+      label: isTaxed(document) ? 'Ballpark, before tax' : 'Ballpark',
+      value: formatBallpark(pricing, upgrades),
+    },
+  };
+}
+
+function summarizeFixedPrice(document, upgradeIds) {
+  const { subtotal, upgrades, taxRatePct, tax, grandTotal } = calculateTotals(document, upgradeIds);
+  const taxRow = { label: `Tax (${formatPercent(taxRatePct)})`, value: formatMoney(tax) };
+  return {
+    rows: [
+      { label: 'Subtotal', value: formatMoney(subtotal) },
+      ...upgrades.map(describeUpgrade),
+      ...(isTaxed(document) ? [taxRow] : []),
+    ],
+    total: { label: 'Total', value: formatMoney(grandTotal) },
+  };
+}
+
 /**
  * Returns { rows, total }, each { label, value }, or null under the none method. `rows` lead up to
  * the total, and are empty when the subtotal alone would repeat it.
  */
 export function summarizePrice(document, upgradeIds) {
-  const { pricing } = document;
-  if (pricing.method === 'none') return null;
-
-  const hasTax = compareAmounts(pricing.taxRatePct, 0) > 0;
-  if (pricing.method === 'ballpark') {
-    const label = hasTax ? 'Ballpark, before tax' : 'Ballpark';
-    return { rows: [], total: { label, value: formatBallpark(pricing) } };
-  }
-
-  const { subtotal, upgrades, taxRatePct, tax, grandTotal } = calculateTotals(document, upgradeIds);
-  const rows = [
-    { label: 'Subtotal', value: formatMoney(subtotal) },
-    ...upgrades.map(({ title, amount }) => ({ label: title, value: formatPrice(amount) })),
-    ...(hasTax ? [{ label: `Tax (${formatPercent(taxRatePct)})`, value: formatMoney(tax) }] : []),
-  ];
-  return {
-    rows: rows.length > 1 ? rows : [],
-    total: { label: 'Total', value: formatMoney(grandTotal) },
-  };
+  const { method } = document.pricing;
+  if (method === 'none') return null;
+  const { rows, total } =
+    method === 'ballpark' ? summarizeBallpark(document) : summarizeFixedPrice(document, upgradeIds);
+  return { rows: rows.length > 1 ? rows : [], total };
 }

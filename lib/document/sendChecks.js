@@ -67,6 +67,7 @@ function findBlankPayments({ payments }) {
 function findTotalProblems(document) {
   const totals = calculateTotals(document);
   if (!totals) return [];
+  const { payments, paymentBaseTotal } = document.pricing;
   return [
     ...listProblemIf(
       !isWithinAmountLimit(totals.subtotal),
@@ -79,7 +80,7 @@ function findTotalProblems(document) {
       'The allowances add up to more than the price that includes them.',
     ),
     ...listProblemIf(
-      exceedsTotal(document.pricing.payments, totals.grandTotal),
+      exceedsTotal(payments, totals.grandTotal, paymentBaseTotal),
       'payments',
       'The payments add up to more than the total.',
     ),

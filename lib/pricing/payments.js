@@ -44,13 +44,14 @@ function isWithinRoundingError(amount, scheduledAmount, paymentCount) {
 
 /**
  * Returns [{ label, percent, amount }] whose amounts sum to `total`: no payment exceeds the unpaid
- * balance, and the last one is that balance. `percent` is null unless it describes the amount.
+ * balance, and the last one is that balance. Scheduled percents apply to `baseTotal`. The returned
+ * `percent` is null unless the amount is that percent of `total`.
  */
-export function calculatePayments(payments, total) {
+export function calculatePayments(payments, total, baseTotal = total) {
   let balance = sumAmounts([total]);
 
   return payments.map((payment, index) => {
-    const scheduledAmount = calculateScheduledAmount(payment, total);
+    const scheduledAmount = calculateScheduledAmount(payment, baseTotal);
     const isLast = index === payments.length - 1;
     const amount =
       isLast || compareAmounts(scheduledAmount, balance) > 0 ? balance : scheduledAmount;
@@ -58,7 +59,7 @@ export function calculatePayments(payments, total) {
 
     const hasPercent =
       payment.basis === 'percent' &&
-      isWithinRoundingError(amount, scheduledAmount, payments.length);
+      isWithinRoundingError(amount, calculateScheduledAmount(payment, total), payments.length);
     return {
       label: payment.label.trim() || `Payment ${index + 1}`,
       percent: hasPercent ? payment.value : null,
@@ -77,7 +78,9 @@ export function balancePayments(payments) {
 }
 
 /** Returns whether the payments before the last one already sum to more than `total`. */
-export function exceedsTotal(payments, total) {
-  const amounts = payments.slice(0, -1).map((payment) => calculateScheduledAmount(payment, total));
+export function exceedsTotal(payments, total, baseTotal = total) {
+  const amounts = payments
+    .slice(0, -1)
+    .map((payment) => calculateScheduledAmount(payment, baseTotal));
   return compareAmounts(sumAmounts(amounts), total) > 0;
 }

@@ -25,6 +25,11 @@ export function listRequiredPrices({ pricing, groups }) {
   }
 }
 
+/** Returns the upgrades that the client accepted with an earlier version. */
+export function listAcceptedUpgrades({ pricing }) {
+  return pricing.upgrades.filter((upgrade) => upgrade.isAccepted);
+}
+
 /** Returns the upgrades that the client can choose: those not accepted with an earlier version. */
 export function listOptionalUpgrades({ pricing }) {
   return pricing.upgrades.filter((upgrade) => !upgrade.isAccepted);
@@ -36,7 +41,7 @@ export function listOptionalUpgrades({ pricing }) {
  * `upgradeIds` and those accepted with an earlier version. Every amount but `subtotal` has them.
  */
 export function calculateTotals(document, upgradeIds = []) {
-  const { method, taxRatePct, payments } = document.pricing;
+  const { method, taxRatePct, payments, paymentBaseTotal } = document.pricing;
   if (!hasFixedPrice(method)) return null;
 
   const subtotal = sumAmounts(listRequiredPrices(document).map((price) => price.amount));
@@ -53,7 +58,7 @@ export function calculateTotals(document, upgradeIds = []) {
     taxRatePct,
     tax: subtractAmounts(total, totalBeforeTax),
     grandTotal: total,
-    payments: calculatePayments(payments, total),
+    payments: calculatePayments(payments, total, paymentBaseTotal),
   };
 }
 
@@ -62,7 +67,10 @@ export function formatPrice(amount) {
   return amount === null ? 'Not priced' : formatMoney(amount);
 }
 
-export function formatBallpark({ ballparkLow, ballparkHigh }) {
+/** Formats the ballpark range, with the amounts of `upgrades` added to both bounds. */
+export function formatBallpark({ ballparkLow, ballparkHigh }, upgrades = []) {
   if (ballparkLow === null && ballparkHigh === null) return formatPrice(null);
-  return `${formatPrice(ballparkLow)} – ${formatPrice(ballparkHigh)}`;
+  const upgradeAmounts = upgrades.map((upgrade) => upgrade.amount);
+  const formatBound = (bound) => formatPrice(bound && sumAmounts([bound, ...upgradeAmounts]));
+  return `${formatBound(ballparkLow)} – ${formatBound(ballparkHigh)}`;
 }

@@ -20,6 +20,12 @@ async function arrangeChangeOrder() {
   return { ...job, changeOrder: await arrangeSentVersion(job.proposal) };
 }
 
+test('the page of a change order keeps the deposit that was due at signing', async () => {
+  const { changeOrder } = await arrangeChangeOrder();
+  const { body } = await requestLink(changeOrder.linkUrl);
+  assert.match(body, /Deposit[^$]*\$2,700\.00[^$]*On completion[^$]*\$10,260\.00/);
+});
+
 test('the recorded consent names the change order', async () => {
   const { proposal, changeOrder } = await arrangeChangeOrder();
   await requestLink(changeOrder.linkUrl, ACCEPT_FORM);

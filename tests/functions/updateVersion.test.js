@@ -3,14 +3,13 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { captureDraft } from '../../dev/seed/sendingArrangers.js';
 import { deliverSignedCopy } from '../../functions/closing/signedCopy.js';
 import { closeBrowser } from '../../functions/printing/printHtml.js';
 import { arrangeSentVersion, arrangeUser, writeDocuments } from '../support/arrange.js';
 import { arrangeSentJob, readStage, readVersion } from '../support/closingScenarios.js';
 import { readPdfPages } from '../support/pdfText.js';
 import { assertRefusal, setUpBackend } from './support/backend.js';
-import { arrangeSend, SENT_PDF } from './support/sendRequests.js';
+import { arrangeSend, buildSendRequest, SENT_PDF } from './support/sendRequests.js';
 
 const { call, smtp, media, services } = setUpBackend();
 
@@ -68,21 +67,18 @@ test('a repeated signature on a change order changes nothing', async () => {
   assert.deepEqual(await readVersion(job.proposal, 2), expectedVersion);
 });
 
-test('a draft captured before upgrades were accepted is not sent', async () => {
-  const job = await arrangeSentJob();
-  const draft = await captureDraft(job.proposal);
-  await callAction(job, SIGN);
+for (const [description, jobOptions, upgradeIds] of [
+  ['an upgrade', { prices: { lumpSum: '10000.00' } }, ['lighting']],
+  ['a payment schedule', {}, []],
+]) {
+  test(`a draft captured before ${description} was accepted is not sent`, async () => {
+    const job = await arrangeSentJob(jobOptions);
+    const request = await buildSendRequest(job.proposal);
+    await callAction(job, { ...SIGN, upgradeIds });
 
-  const request = {
-    ...draft,
-    kind: 'share',
-    sendId: 'queued',
-    proposalId: job.proposal.id,
-    pdf: null,
-  };
-
-  await assertRefusal(call('sendProposal', job.user, request), 'version-conflict');
-});
+    await assertRefusal(call('sendProposal', job.user, request), 'version-conflict');
+  });
+}
 
 for (const [description, fields] of [
   ['has a new owner', { stage: 'new', ownerId: 'other-user' }],

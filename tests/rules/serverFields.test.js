@@ -51,6 +51,8 @@ const SERVER_FIELDS = {
     version: 2,
     sentAt: NOW,
     viewedAt: NOW,
+    acceptedUpgradeIds: ['upgrade'],
+    paymentBaseTotal: '1000.00',
     nextBidDueAt: '2027-03-14',
   },
 };

@@ -1,4 +1,4 @@
-// A change order keeps the upgrades that the client accepted with an earlier version.
+// A change order keeps the upgrades and payments that the client accepted with an earlier version.
 
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
@@ -6,9 +6,12 @@ import { test } from 'node:test';
 import * as v from 'valibot';
 
 import { findById } from '../../lib/collections.js';
+import { buildAcceptedTerms } from '../../lib/document/acceptedTerms.js';
 import { DOCUMENT_SCHEMA } from '../../lib/document/documentSchema.js';
 import { hashWorkingCopy } from '../../lib/document/draftState.js';
 import { renderScopePage } from '../../lib/document/html/scopePage.js';
+import { summarizePrice } from '../../lib/document/labels.js';
+import { findSendProblems } from '../../lib/document/sendChecks.js';
 import { html } from '../../lib/html.js';
 import { calculateTotals } from '../../lib/pricing/totals.js';
 import {
@@ -20,12 +23,12 @@ import {
 // 4,000.00 and the 900.00 upgrade, with 8% tax, were accepted for 5,292.00.
 const ACCEPTED_VERSION = {
   ...createVersion(createDocument(), 'accepted'),
-  decision: { upgradeIds: ['lighting'] },
+  decision: { upgradeIds: ['lighting'], grandTotal: '5292.00' },
 };
 
 function createAcceptedWorkingCopy(lumpSum) {
   const workingCopy = createPricedWorkingCopy('lump_sum');
-  workingCopy.proposal.acceptedUpgradeIds = ['lighting'];
+  Object.assign(workingCopy.proposal, buildAcceptedTerms({}, ACCEPTED_VERSION));
   findById(workingCopy.prices, 'proposal').lumpSum = lumpSum;
   return workingCopy;
 }
@@ -38,12 +41,41 @@ function createChangeOrder(workingCopy = createAcceptedWorkingCopy('4100.00')) {
   });
 }
 
-test('the payments include an accepted upgrade', () => {
-  const { payments } = calculateTotals(createChangeOrder());
+function createBallparkChangeOrder() {
+  const workingCopy = createAcceptedWorkingCopy('4000.00');
+  workingCopy.proposal.pricingMethod = 'ballpark';
+  return createChangeOrder(workingCopy);
+}
+
+function listUpgradeHeadings(document) {
+  return String(html`${renderScopePage({}, { document, images: {} })}`).match(/\w+ upgrades/g);
+}
+
+test('the deposit keeps its accepted amount, and the balance takes the difference', () => {
+  assert.deepEqual(calculateTotals(createChangeOrder()).payments, [
+    { label: 'Deposit', percent: null, amount: '2646.00' },
+    { label: 'On completion', percent: null, amount: '2754.00' },
+  ]);
+});
+
+test('a total below the accepted deposit blocks sending', () => {
+  const problems = findSendProblems(createChangeOrder(createAcceptedWorkingCopy('1000.00')));
   assert.deepEqual(
-    payments.map(({ amount }) => amount),
-    ['2700.00', '2700.00'],
+    problems.map(({ field }) => field),
+    ['payments'],
   );
+});
+
+test('a later acceptance keeps the first payment base', () => {
+  const terms = buildAcceptedTerms({ paymentBaseTotal: '4320.00' }, ACCEPTED_VERSION);
+  assert.equal(terms.paymentBaseTotal, '4320.00');
+});
+
+test('an acceptance without a payment schedule sets no payment base', () => {
+  const document = createDocument();
+  document.pricing.payments = [];
+  const version = { ...ACCEPTED_VERSION, ...createVersion(document, 'accepted') };
+  assert.equal(buildAcceptedTerms({}, version).paymentBaseTotal, null);
 });
 
 test('the difference is measured from the total that the client accepted', () => {
@@ -52,8 +84,15 @@ test('the difference is measured from the total that the client accepted', () =>
 });
 
 test('an accepted upgrade prints as included, not as optional', () => {
-  const blocks = renderScopePage({}, { document: createChangeOrder(), images: {} });
-  assert.deepEqual(String(html`${blocks}`).match(/\w+ upgrades/g), ['Accepted upgrades']);
+  assert.deepEqual(listUpgradeHeadings(createChangeOrder()), ['Accepted upgrades']);
+});
+
+test('a ballpark does not offer an accepted upgrade again', () => {
+  assert.deepEqual(listUpgradeHeadings(createBallparkChangeOrder()), ['Accepted upgrades']);
+});
+
+test('a ballpark range includes an accepted upgrade', () => {
+  assert.equal(summarizePrice(createBallparkChangeOrder()).total.value, '$15,900.00 – $20,900.00');
 });
 
 test('removing an accepted upgrade is listed as a credit', () => {
@@ -69,7 +108,7 @@ test('removing an accepted upgrade is listed as a credit', () => {
   assert.equal(price.difference, '-972.00');
 });
 
-test('the document schema allows an accepted upgrade', () => {
+test('the document schema allows the accepted terms', () => {
   assert.ok(v.is(DOCUMENT_SCHEMA, createChangeOrder()));
 });
 

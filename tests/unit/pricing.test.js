@@ -89,7 +89,7 @@ describe('payments', () => {
     });
   });
 
-  test('payments sum to the grand total for any price, tax and choice of upgrades', () => {
+  test('payments sum to the grand total for any price, tax, upgrades and base total', () => {
     const document = createDocument();
     const upgradeIds = ['first', 'second', 'third'];
     const pricingArbitrary = fc.record({
@@ -100,6 +100,7 @@ describe('payments', () => {
         ...upgradeIds.map((id) => AMOUNT_ARBITRARY.map((amount) => ({ id, amount }))),
       ),
       payments: scheduleArbitrary,
+      paymentBaseTotal: fc.option(AMOUNT_ARBITRARY, { nil: undefined }),
     });
     assertProperty(pricingArbitrary, fc.subarray(upgradeIds), (pricing, chosenIds) => {
       const { payments, grandTotal } = calculateTotals({ ...document, pricing }, chosenIds);

@@ -3,7 +3,12 @@
 import { html } from '../../html.js';
 import { formatMoney, formatPercent } from '../../money.js';
 import { formatAllowance, summarizeAllowances } from '../../pricing/allowances.js';
-import { calculateTotals, formatPrice, listOptionalUpgrades } from '../../pricing/totals.js';
+import {
+  calculateTotals,
+  formatPrice,
+  listAcceptedUpgrades,
+  listOptionalUpgrades,
+} from '../../pricing/totals.js';
 import { isChangeOrder, summarizePrice } from '../labels.js';
 import {
   renderAmountRow,
@@ -67,8 +72,8 @@ function describeUpgrade({ title, description, amount }) {
   };
 }
 
-export function renderAcceptedUpgrades({ pricing }) {
-  const rows = pricing.upgrades.filter((upgrade) => upgrade.isAccepted).map(describeUpgrade);
+export function renderAcceptedUpgrades(document) {
+  const rows = listAcceptedUpgrades(document).map(describeUpgrade);
   return renderTable(renderHeading('Accepted upgrades', 'Included in the total'), rows);
 }
 

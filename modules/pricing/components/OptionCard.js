@@ -36,7 +36,7 @@ export default function OptionCard({
           {error}
         </Text>
       )}
-      {Children.count(children) > 0 ? (
+      {Children.toArray(children).length > 0 ? (
         children
       ) : (
         <Text variant="caption" style={optionStyles.entry}>

@@ -2,7 +2,7 @@
 
 import { Banner, ScrollPane } from '@components/common';
 import { listUpgrades } from '@lib/document/buildContent';
-import { calculateTotals } from '@lib/pricing/totals';
+import { calculateTotals, listAcceptedUpgrades } from '@lib/pricing/totals';
 
 import AllowancesCard from './AllowancesCard';
 import DatesCard from './DatesCard';
@@ -15,7 +15,7 @@ const METHOD_NOTICES = {
 };
 
 export default function OptionsTab({ workingCopy, content, problems }) {
-  const { method, payments } = content.pricing;
+  const { method, payments, paymentBaseTotal } = content.pricing;
   const totals = calculateTotals(content);
   return (
     <ScrollPane>
@@ -23,6 +23,7 @@ export default function OptionsTab({ workingCopy, content, problems }) {
       {totals && (
         <PaymentsCard
           payments={payments}
+          baseTotal={paymentBaseTotal}
           calculatedPayments={totals.payments}
           problems={problems}
         />
@@ -32,7 +33,7 @@ export default function OptionsTab({ workingCopy, content, problems }) {
           <AllowancesCard content={content} scopeLines={workingCopy.lines} problems={problems} />
           <UpgradesCard
             upgrades={listUpgrades(workingCopy.prices)}
-            acceptedIds={totals?.upgrades.map(({ id }) => id)}
+            acceptedIds={listAcceptedUpgrades(content).map(({ id }) => id)}
             problems={problems}
           />
         </>

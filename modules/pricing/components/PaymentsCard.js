@@ -2,19 +2,21 @@
 
 import { useState } from 'react';
 
-import { ActionMenu } from '@components/common';
+import { ActionMenu, Text } from '@components/common';
 import { MAX_PAYMENT_COUNT } from '@lib/limits';
+import { formatMoney } from '@lib/money';
 
 import { usePricingActions } from '../PricingContext';
 import { findProblemMessage } from '../pricingProblems';
 import OptionCard from './OptionCard';
+import { optionStyles } from './optionStyles';
 import PaymentRow from './PaymentRow';
 import PaymentTemplatesDialog from './PaymentTemplatesDialog';
 import SaveTemplateDialog from './SaveTemplateDialog';
 
 const BLANK_PAYMENT = { label: '', basis: 'percent', value: null };
 
-export default function PaymentsCard({ payments, calculatedPayments, problems }) {
+export default function PaymentsCard({ payments, baseTotal, calculatedPayments, problems }) {
   const { savePayments, replacePayments } = usePricingActions();
   const [openDialog, setOpenDialog] = useState(null);
   const closeDialog = () => setOpenDialog(null);
@@ -77,6 +79,12 @@ export default function PaymentsCard({ payments, calculatedPayments, problems })
           )
         }
       >
+        {hasSchedule && baseTotal && (
+          <Text variant="caption" style={optionStyles.entry}>
+            Percents are of the {formatMoney(baseTotal)} that your client first accepted, so those
+            payments keep their amounts. The balance takes any change.
+          </Text>
+        )}
         {payments.map((payment, index) => (
           <PaymentRow
             key={index}
