@@ -53,6 +53,11 @@ export function getFileCategory({ mimeType }) {
   return mimeType === 'application/pdf' ? 'pdf' : 'other';
 }
 
+/** Returns true for an image format that the server or a teammate's browser cannot decode. */
+export function needsJpegConversion({ mimeType }) {
+  return ['image/heic', 'image/heif', 'image/bmp'].includes(mimeType);
+}
+
 /** Returns the attachment kinds that `file` can have. The first is its default. */
 export function listAttachmentKinds(file) {
   return KINDS_BY_CATEGORY[getFileCategory(file)];

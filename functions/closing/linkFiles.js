@@ -39,9 +39,10 @@ async function servePdf(file, services) {
 
 async function serveImage(file, document, services) {
   const { loadScaledImage } = await import('./scaledImage.js');
-  const { bytes, mimeType } = await loadScaledImage(services, document, file);
-  const headers = { 'Cache-Control': 'private, max-age=3600', 'Content-Type': mimeType };
-  return createResponse(200, headers, bytes);
+  const image = await loadScaledImage(services, document, file);
+  if (!image) return createResponse(404);
+  const headers = { 'Cache-Control': 'private, max-age=3600', 'Content-Type': image.mimeType };
+  return createResponse(200, headers, image.bytes);
 }
 
 export async function serveFile(context, fileId, services) {

@@ -6,19 +6,22 @@ import sharp from 'sharp';
 import { getPrintImageLimits } from '../../lib/printImages.js';
 import { readStoredFile } from '../shared/media.js';
 
-/** Resolves to { bytes, mimeType }: the image `file` of `document`, upright and without EXIF. */
+/**
+ * Resolves to { bytes, mimeType }: the image `file` of `document`, upright and without EXIF. After
+ * a failure it resolves to null, never to the stored bytes, whose EXIF can hold a location.
+ */
 export async function loadScaledImage(services, document, file) {
-  const storedBytes = await readStoredFile(services, file.storageKey);
   const { maxEdge } = getPrintImageLimits(document, file);
   try {
-    const bytes = await sharp(storedBytes, { autoOrient: true })
+    const storedBytes = await readStoredFile(services, file.storageKey);
+    // By default sharp also fails on a decoder warning, which the JPEGs of some phones cause.
+    const bytes = await sharp(storedBytes, { autoOrient: true, failOn: 'error' })
       .resize(maxEdge, maxEdge, { fit: 'inside', withoutEnlargement: true })
       .webp()
       .toBuffer();
     return { bytes, mimeType: 'image/webp' };
   } catch (error) {
-    // A browser may decode what sharp cannot, such as BMP or HEIC.
-    logger.warn(`Scaling of ${file.storageKey} failed, so its stored bytes are used.`, error);
-    return { bytes: storedBytes, mimeType: file.mimeType };
+    logger.warn(`Loading of the image ${file.storageKey} failed.`, error);
+    return null;
   }
 }

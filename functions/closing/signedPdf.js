@@ -1,7 +1,6 @@
 // Builds the signed copy: a sheet that records the acceptance, followed by the PDF as it was sent.
 
 import { PDFDocument } from '@cantoo/pdf-lib';
-import * as logger from 'firebase-functions/logger';
 
 import { formatInstantInZone } from '../../lib/dates.js';
 import { renderTitle } from '../../lib/document/html/blocks.js';
@@ -61,14 +60,9 @@ function renderAcceptanceSheet(version, document, images) {
 /** Resolves to the logo's data URI by its file id. A missing logo must not block the signed copy. */
 async function loadLetterheadImages(services, document) {
   const { logo } = document.company;
-  if (!logo?.storageKey) return {};
-  try {
-    const { bytes, mimeType } = await loadScaledImage(services, document, logo);
-    return { [logo.id]: `data:${mimeType};base64,${bytes.toString('base64')}` };
-  } catch (error) {
-    logger.warn(`Loading of the logo ${logo.storageKey} failed.`, error);
-    return {};
-  }
+  const image = logo?.storageKey && (await loadScaledImage(services, document, logo));
+  if (!image) return {};
+  return { [logo.id]: `data:${image.mimeType};base64,${image.bytes.toString('base64')}` };
 }
 
 async function loadSentPdf(services, version, document) {

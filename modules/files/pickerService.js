@@ -11,13 +11,16 @@ import { Image } from 'react-native';
 import {
   findFileProblem,
   getFileCategory,
+  getNameStem,
   IMAGE_MIME_TYPES,
+  needsJpegConversion,
   normalizeFileMetadata,
 } from '@lib/files';
 import { MAX_RECORDING_SECONDS } from '@lib/limits';
 import { pickDocuments } from '@utils/pickDocuments';
 
 import { measureAssetBytes } from './assetSize';
+import { convertToJpeg } from './convertToJpeg';
 import { stageFile } from './localFiles';
 
 const MEDIA_TYPES_BY_CATEGORY = { image: 'images', video: 'videos' };
@@ -85,6 +88,11 @@ function canDecodeImage(uri) {
   });
 }
 
+async function convertPickedImage({ uri, name }) {
+  const metadata = { name: `${getNameStem(name)}.jpg`, mimeType: 'image/jpeg' };
+  return { ...normalizeFileMetadata(metadata), ...(await convertToJpeg(uri)) };
+}
+
 /** Resolves to { file } or to { problem }. */
 async function stageValidFile(pickedFile, accept) {
   const problem = findFileProblem(pickedFile, accept);
@@ -95,7 +103,10 @@ async function stageValidFile(pickedFile, accept) {
     };
   }
   try {
-    return { file: await stageFile(pickedFile) };
+    const source = needsJpegConversion(pickedFile)
+      ? await convertPickedImage(pickedFile)
+      : pickedFile;
+    return { file: await stageFile(source) };
   } catch (error) {
     console.warn(`Staging ${pickedFile.uri} failed:`, error);
     return {

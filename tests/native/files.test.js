@@ -3,6 +3,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Dimensions, Image, Linking } from 'react-native';
 
@@ -17,6 +18,7 @@ import { findButton, pressButton } from './support/buttons';
 import { listServerDocuments } from './support/fakeFirestore';
 
 jest.mock('expo-document-picker');
+jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() } }));
 jest.mock('expo-image-picker');
 
 const AFTER_UNDO_PERIOD_MS = 15_000;
@@ -79,6 +81,23 @@ test('a photo from the camera is uploaded and attached', async () => {
   await waitFor(() =>
     expect(listAttachments()).toMatchObject([{ kind: 'photo', file: expectedFile }]),
   );
+});
+
+test('a HEIC photo is attached as a JPEG', async () => {
+  const { listAttachments } = await openOpportunity();
+  const jpeg = new File(Paths.cache, 'converted.jpg');
+  jpeg.write('JPEG');
+  const image = { saveAsync: async () => ({ uri: jpeg.uri }), release: jest.fn() };
+  ImageManipulator.manipulate.mockReturnValue({
+    renderAsync: async () => image,
+    release: jest.fn(),
+  });
+  getDocumentAsync.mockResolvedValue(createPickerResult('Sink.HEIC', 'image/heic'));
+
+  await pressButton('Files');
+
+  const expectedFile = { name: 'Sink.jpg', mimeType: 'image/jpeg', sizeBytes: 4 };
+  await waitFor(() => expect(listAttachments()).toMatchObject([{ file: expectedFile }]));
 });
 
 test('a photo taken offline waits, and uploads once on reconnection', async () => {
