@@ -4,10 +4,10 @@ import { getUserPath } from '../../lib/documentPaths.js';
 import { createDeletionSchema } from '../../lib/schemas/account.js';
 import { isInProgress } from '../sending/sendRecords.js';
 import { getAdminAuth } from '../shared/admin.js';
-import { readDocument } from '../shared/documents.js';
+import { readDocument, runTransaction, writeDocument } from '../shared/documents.js';
+import { queueMediaRemoval, removeQueuedMedia } from '../shared/mediaRemoval.js';
 import { parseInput } from '../shared/refusals.js';
 import { deleteInBatches } from '../team/batches.js';
-import { queueMediaRemoval, removeQueuedMedia } from './mediaRemoval.js';
 import { deleteOwnedWork } from './ownedWork.js';
 import { readByField, readChildren } from './queries.js';
 import { closeOpenRequests, closeOwnTeam, leaveOtherTeams } from './teamRelations.js';
@@ -16,6 +16,14 @@ import { closeOpenRequests, closeOwnTeam, leaveOtherTeams } from './teamRelation
 async function deleteSendRecords(userId) {
   const records = await readByField('sends', 'userId', userId);
   await deleteInBatches(records.filter((record) => !isInProgress(record)));
+}
+
+// The company is deleted after the files, so its reference to the logo is cleared first.
+function queueLogoRemoval(company) {
+  return runTransaction(async (transaction) => {
+    queueMediaRemoval(transaction, [company], company.ownerId);
+    writeDocument(transaction, company.path, { logo: null });
+  });
 }
 
 // The user can sign in and try again until the last batch, after which their devices sign out.
@@ -28,15 +36,14 @@ async function deleteProfile(userId, company) {
 }
 
 async function deleteUserData(user, context) {
-  const { media } = context.services;
   const [company] = await readByField('companies', 'ownerId', user.id);
   await leaveOtherTeams(user, company.id, context);
   await closeOwnTeam(company);
   await closeOpenRequests(context);
   await deleteOwnedWork(user.id);
   await deleteSendRecords(user.id);
-  await queueMediaRemoval([company], user.id);
-  if (media) await removeQueuedMedia(user.id, media);
+  await queueLogoRemoval(company);
+  await removeQueuedMedia(context.services, user.id);
   await deleteProfile(user.id, company);
 }
 

@@ -3,16 +3,19 @@
 import { splitIntoChunks } from '../../lib/collections.js';
 import { getUserPath } from '../../lib/documentPaths.js';
 import { LIBRARY_COLLECTIONS } from '../../lib/library/collections.js';
+import { getDatabase } from '../shared/admin.js';
 import { readCollection, readDocument } from '../shared/documents.js';
+import { queueMediaRemoval } from '../shared/mediaRemoval.js';
 import { deleteInBatches } from '../team/batches.js';
 import { returnAcceptedOffer } from '../team/offers.js';
-import { queueMediaRemoval } from './mediaRemoval.js';
 import { readByField, readChildren, readInvites } from './queries.js';
 
 const MAX_CONCURRENT_DELETION_COUNT = 10;
 
 async function deleteWithMedia(documents, userId) {
-  await queueMediaRemoval(documents, userId);
+  const batch = getDatabase().batch();
+  queueMediaRemoval(batch, documents, userId);
+  await batch.commit();
   await deleteInBatches(documents);
 }
 

@@ -1,8 +1,11 @@
 // What an assignee does with an assignment: accept it, and submit a bid, estimate or take-off.
 
+import * as logger from 'firebase-functions/logger';
+
 import { getAssignmentPath, getProposalPath, getUserPath } from '../../lib/documentPaths.js';
 import { expectsSubmission, getLiveStatus, isLive } from '../../lib/team/assignments.js';
 import { readDocument, runTransaction } from '../shared/documents.js';
+import { queueMediaRemoval, removeQueuedMedia } from '../shared/mediaRemoval.js';
 import { sendPush } from '../shared/push.js';
 import { createRefusal } from '../shared/refusals.js';
 import { saveAssignment } from './assignmentStore.js';
@@ -43,17 +46,23 @@ function requireMatchingPurpose(assignment, { amount, quantities }) {
   throw createRefusal('failed-precondition', message, 'wrong-purpose');
 }
 
-/** A later submission replaces the earlier one. */
+/** A later submission replaces the earlier one, whose file is removed unless it is still in use. */
 export async function submitBid({ proposalId, bid, requestId }, { caller, services }) {
   const submission = await runTransaction(async (transaction) => {
     const own = await loadOwnAssignment(proposalId, caller.userId, transaction);
-    if (own.assignment.bid?.requestId === requestId) return null;
+    const previousBid = own.assignment.bid;
+    if (previousBid?.requestId === requestId) return null;
     requireMatchingPurpose(own.assignment, bid);
     const storedBid = { ...bid, requestId, submittedAt: Date.now() };
-    return { proposal: own.proposal, assignment: await saveAnswer(transaction, own, storedBid) };
+    const assignment = await saveAnswer(transaction, own, storedBid);
+    if (previousBid) queueMediaRemoval(transaction, [previousBid], caller.userId);
+    return { proposal: own.proposal, assignment };
   });
   if (!submission) return;
 
   const { proposal, assignment } = submission;
   await sendPush(services, proposal.ownerId, buildSubmissionNotice(proposal, assignment));
+  await removeQueuedMedia(services, caller.userId).catch((error) =>
+    logger.warn(`Media removal for user ${caller.userId} failed, and stays queued.`, error),
+  );
 }

@@ -25,26 +25,14 @@ import { assertRefusal, setUpBackend } from './support/backend.js';
 import { createTeamRequests } from './support/teamRequests.js';
 
 const { call, media } = setUpBackend();
-const { updateOffer, updateTeam } = createTeamRequests(call);
+const { isStored, storeFile } = media;
+const { updateAssignment, updateOffer, updateTeam } = createTeamRequests(call);
 
 const deleteAccount = (user) => call('deleteAccount', user, { email: user.email });
 
 async function hasLogin({ userId }) {
   return (await getAdminAuth().getUsers([{ uid: userId }])).users.length > 0;
 }
-
-async function storeFile() {
-  const storageKey = await media.upload({ bytes: [1] }, 'photo');
-  return {
-    id: storageKey.slice(-12),
-    storageKey,
-    name: 'a.png',
-    mimeType: 'image/png',
-    sizeBytes: 1,
-  };
-}
-
-const isStored = ({ storageKey }) => media.getFile(storageKey) !== null;
 
 async function attachFile(opportunityId, { userId }, file) {
   const attachment = { kind: 'photo', file, uploadedBy: userId };
@@ -181,6 +169,17 @@ test('a deleted bidder’s bid and its file stay with the proposal’s owner', a
 
   assert.equal((await readAssignment(proposal, assignee)).status, 'submitted');
   assert.equal(isStored(file), true);
+});
+
+test('deleting removes a replaced bid’s file that a Media failure left behind', async (t) => {
+  const file = await storeFile();
+  const { assignee, target } = await arrangeAssignedJob({ bid: { amount: '4200.00', file } });
+  t.mock.method(media, 'remove', () => Promise.reject(new Error('Injected.')), { times: 1 });
+  await updateAssignment(assignee, 'submit', { ...target, bid: { amount: '3900.00' } });
+
+  await deleteAccount(assignee);
+
+  assert.equal(isStored(file), false);
 });
 
 test('a deleted user’s unanswered assignment is revoked', async () => {

@@ -4,12 +4,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { readDocument } from '../../functions/shared/documents.js';
-import { arrangeAssignment, arrangeUser } from '../support/arrange.js';
+import { arrangeAssignment, arrangeUser, writeDocuments } from '../support/arrange.js';
 import { arrangeAssignedJob, readAssignment } from '../support/teamScenarios.js';
 import { assertRefusal, setUpBackend } from './support/backend.js';
 import { createTeamRequests } from './support/teamRequests.js';
 
-const { call, push } = setUpBackend();
+const { call, media, push } = setUpBackend();
 const { updateAssignment } = createTeamRequests(call);
 
 const BID = { amount: '4200.00' };
@@ -67,6 +67,35 @@ test('a later bid replaces the earlier one', async () => {
   await submitBid(job, { amount: '3900' });
 
   assert.equal((await readAssignment(job.proposal, job.assignee)).bid.amount, '3900.00');
+});
+
+test('a later bid with another file removes the earlier file', async () => {
+  const files = [await media.storeFile(), await media.storeFile()];
+  const job = await arrangeAssignedJob({ bid: { ...BID, file: files[0] } });
+
+  await submitBid(job, { ...BID, file: files[1] });
+
+  assert.deepEqual(files.map(media.isStored), [false, true]);
+});
+
+test('a later bid with the same file keeps it', async () => {
+  const file = await media.storeFile();
+  const job = await arrangeAssignedJob({ bid: { ...BID, file } });
+
+  await submitBid(job, { amount: '3900', file });
+
+  assert.equal(media.isStored(file), true);
+});
+
+test('a replaced bid’s file is kept while an attachment refers to it', async () => {
+  const file = await media.storeFile();
+  const job = await arrangeAssignedJob({ bid: { ...BID, file } });
+  const attachmentPath = `opportunities/${job.proposal.opportunityId}/attachments/${file.id}`;
+  await writeDocuments({ [attachmentPath]: { kind: 'photo', file } });
+
+  await submitBid(job, BID);
+
+  assert.equal(media.isStored(file), true);
 });
 
 test('a repeated submission pushes to the owner once, and never to a rival', async () => {

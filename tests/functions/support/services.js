@@ -19,12 +19,15 @@ export function createPushRecorder() {
 
 export function createMemoryMedia() {
   const filesByKey = new Map();
+
+  async function uploadFile(file, kind) {
+    const storageKey = `${kind}/${randomUUID()}`;
+    filesByKey.set(storageKey, file);
+    return storageKey;
+  }
+
   return {
-    async upload(file, kind) {
-      const storageKey = `${kind}/${randomUUID()}`;
-      filesByKey.set(storageKey, file);
-      return storageKey;
-    },
+    upload: uploadFile,
     async getUrl(storageKey) {
       const { bytes, mimeType } = filesByKey.get(storageKey);
       return `data:${mimeType};base64,${Buffer.from(bytes).toString('base64')}`;
@@ -33,5 +36,12 @@ export function createMemoryMedia() {
       filesByKey.delete(storageKey);
     },
     getFile: (storageKey) => filesByKey.get(storageKey) ?? null,
+    isStored: ({ storageKey }) => filesByKey.has(storageKey),
+
+    /** Uploads a one-byte photo, and resolves to its FileRef. */
+    async storeFile() {
+      const storageKey = await uploadFile({ bytes: [1] }, 'photo');
+      return { id: randomUUID(), storageKey, name: 'a.png', mimeType: 'image/png', sizeBytes: 1 };
+    },
   };
 }

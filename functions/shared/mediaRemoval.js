@@ -1,4 +1,4 @@
-// Removes the stored files of deleted documents, unless a remaining document uses them.
+// Removes the stored files of deleted documents and replaced bids, unless a document still uses them.
 //
 // Storage keys are queued before their documents are deleted, so an interrupted run loses none.
 
@@ -6,8 +6,8 @@ import { randomUUID } from 'node:crypto';
 
 import { splitIntoChunks } from '../../lib/collections.js';
 import { getUserPath } from '../../lib/documentPaths.js';
-import { getDatabase } from '../shared/admin.js';
-import { readCollection, writeDocument } from '../shared/documents.js';
+import { getDatabase } from './admin.js';
+import { readCollection, writeDocument } from './documents.js';
 
 // Firestore's limit on the operands of one filter.
 const MAX_OPERAND_COUNT = 30;
@@ -30,26 +30,26 @@ function listStorageKeys({ logo, file, attachment, bid, retainedBids = {}, media
   return [...fileKeys, ...mediaKeys].filter(Boolean);
 }
 
-export async function queueMediaRemoval(documents, userId) {
+/** Adds the files of `documents` to the queue of `userId`. `writer` is a transaction or a batch. */
+export function queueMediaRemoval(writer, documents, userId) {
   const allKeys = [...new Set(documents.flatMap(listStorageKeys))];
-  if (allKeys.length === 0) return;
-  const batch = getDatabase().batch();
   for (const storageKeys of splitIntoChunks(allKeys, MAX_OPERAND_COUNT)) {
-    writeDocument(batch, `${getQueuePath(userId)}/${randomUUID()}`, { storageKeys });
+    writeDocument(writer, `${getQueuePath(userId)}/${randomUUID()}`, { storageKeys });
   }
-  await batch.commit();
 }
 
-async function listKeysUsedByOthers(storageKeys, userId) {
+async function listUsedKeys(storageKeys) {
   const readReferences = ({ field, operator = 'in', ...source }) =>
     readCollection({ ...source, where: [[field, operator, storageKeys]] });
-  const documents = (await Promise.all(REFERENCE_QUERIES.map(readReferences))).flat();
-  return documents.filter(({ ownerId }) => ownerId !== userId).flatMap(listStorageKeys);
+  const documents = await Promise.all(REFERENCE_QUERIES.map(readReferences));
+  return documents.flat().flatMap(listStorageKeys);
 }
 
-export async function removeQueuedMedia(userId, media) {
+/** Does nothing in a build without Media. */
+export async function removeQueuedMedia({ media }, userId) {
+  if (!media) return;
   for (const { path, storageKeys } of await readCollection({ path: getQueuePath(userId) })) {
-    const usedKeys = await listKeysUsedByOthers(storageKeys, userId);
+    const usedKeys = await listUsedKeys(storageKeys);
     const unusedKeys = storageKeys.filter((storageKey) => !usedKeys.includes(storageKey));
     await Promise.all(unusedKeys.map((storageKey) => media.remove(storageKey)));
     await getDatabase().doc(path).delete();
