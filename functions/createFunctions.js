@@ -1,7 +1,5 @@
 // Wires each handler to its trigger.
 
-import { createAccount, NEW_ACCOUNT_SCHEMA } from './account.js';
-import { RECEIPT_SCHEMA, redeemReceipt } from './plan.js';
 import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
 
@@ -12,13 +10,15 @@ import {
   SHARE_PRODUCTS_SCHEMA,
   TEAM_ACTION_SCHEMA,
 } from '../lib/schemas/team.js';
+import { createAccount, NEW_ACCOUNT_SCHEMA } from './account.js';
 import { deleteAccount } from './accountDeletion/deleteAccount.js';
 import { EXPORT_SCHEMA, exportAccountData } from './accountExport.js';
 import { serveHomeownerPage } from './closing/homeownerPage.js';
 import { deliverSignedCopy, getSignedCopyPath } from './closing/signedCopy.js';
 import { updateVersion, VERSION_ACTION_SCHEMA } from './closing/updateVersion.js';
-import { PRINT_SCHEMA, printProposal } from './printing/printProposal.js';
 import { handleMessageCreate } from './messages.js';
+import { RECEIPT_SCHEMA, redeemReceipt } from './plan.js';
+import { PRINT_SCHEMA, printProposal } from './printing/printProposal.js';
 import { checkMediaUse, MEDIA_USE_SCHEMA } from './sending/checkMediaUse.js';
 import { SEND_SCHEMA, sendProposal } from './sending/sendProposal.js';
 import { SEND_TIMEOUT_SECONDS } from './sending/sendRecords.js';

@@ -4,9 +4,9 @@ import { splitIntoChunks } from '../../lib/collections.js';
 import { getUserPath } from '../../lib/documentPaths.js';
 import { LIBRARY_COLLECTIONS } from '../../lib/library/collections.js';
 import { getDatabase } from '../shared/admin.js';
+import { deleteInBatches } from '../shared/batches.js';
 import { readCollection, readDocument } from '../shared/documents.js';
 import { queueMediaRemoval } from '../shared/mediaRemoval.js';
-import { deleteInBatches } from '../team/batches.js';
 import { returnAcceptedOffer } from '../team/offers.js';
 import { readByField, readChildren, readInvites } from './queries.js';
 

@@ -1,8 +1,8 @@
 // Ends a departing user's part in other people's work, which otherwise stays as it is.
 
 import { getInvitationPath, getInvitationsPath } from '../../lib/documentPaths.js';
+import { deleteInBatches } from '../shared/batches.js';
 import { readCollection } from '../shared/documents.js';
-import { deleteInBatches } from '../team/batches.js';
 import { dissolveTeam, leaveTeam } from '../team/members.js';
 import { declineOffer } from '../team/offers.js';
 import { declineInvitation } from '../team/teamInvitations.js';

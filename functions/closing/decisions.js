@@ -9,7 +9,8 @@ import { requestSignedCopy } from './signedCopy.js';
 
 /**
  * `input` is the output of SIGNED_ACCEPTANCE_SCHEMA or PAPER_ACCEPTANCE_SCHEMA. `source` holds the
- * `method`, the `decidedAt` timestamp, and what is known about who made the request.
+ * `method`, the `decidedAt` timestamp, and what is known about who made the request. Returns the
+ * stored decision.
  */
 export function saveAcceptance(transaction, context, input, source) {
   const { documentJson } = context.version;
@@ -27,6 +28,7 @@ export function saveAcceptance(transaction, context, input, source) {
   };
   saveVersion(transaction, context, { status: 'accepted', decision });
   if (decision.signature) requestSignedCopy(transaction, context);
+  return decision;
 }
 
 export function saveRejection(transaction, context, { reason }, source) {

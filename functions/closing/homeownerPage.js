@@ -73,8 +73,9 @@ function handleGet(request, context) {
   const { query, services } = request;
   const upgradeIds = query.getAll('upgrade');
   if (query.has('file')) return serveFile(context, query.get('file'), services);
-  if (query.has('totals'))
+  if (query.has('totals')) {
     return createJsonResponse(renderTotalsUpdate(context.document, upgradeIds));
+  }
 
   const values = { ...readFormValues(new URLSearchParams()), upgradeIds };
   return serveProposal(request, context, { values });
@@ -115,8 +116,9 @@ async function routeRequest(request) {
   const context = await loadRecoveredContext(request.token);
   if (!context) return createPageResponse(404, renderNotFoundPage());
   if (context.version.status === 'pending') return createPageResponse(503, renderPendingPage());
-  if (context.blocker === 'withdrawn')
+  if (context.blocker === 'withdrawn') {
     return createPageResponse(410, renderWithdrawnPage(context.document));
+  }
   return request.method === 'POST' ? handlePost(request, context) : handleGet(request, context);
 }
 

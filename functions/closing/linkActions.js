@@ -3,7 +3,6 @@
 import { getDocumentNoun } from '../../lib/document/labels.js';
 import { getVersionPath } from '../../lib/documentPaths.js';
 import { formatMoney } from '../../lib/money.js';
-import { calculateTotals } from '../../lib/pricing/totals.js';
 import { findAcceptanceBlocker } from '../../lib/sending/acceptance.js';
 import { readLink } from '../sending/links.js';
 import { loadVersionContext, saveVersion } from '../sending/versionStore.js';
@@ -65,8 +64,7 @@ export function acceptThroughLink(request, input) {
   return updateThroughLink(request, (transaction, context) => {
     if (context.blocker) return null;
     const source = { method: 'link', decidedAt: Date.now(), ...request.visitor };
-    saveAcceptance(transaction, context, input, source);
-    const { grandTotal } = calculateTotals(context.document, input.upgradeIds);
+    const { grandTotal } = saveAcceptance(transaction, context, input, source);
     return {
       title: `${input.signerName} accepted your ${getDocumentNoun(context.document)}`,
       body: `${context.document.title} · ${formatMoney(grandTotal)}`,

@@ -122,7 +122,7 @@ export async function deliverSignedCopy({ proposalId, versionNumber }, services)
   const taskPath = getSignedCopyPath(proposalId, versionNumber);
   const task = await readDocument(taskPath);
   const context = await loadVersionContext(proposalId, versionNumber);
-  if (!task || !context) return;
+  if (!task?.pendingParties.length || !context) return;
 
   const document = JSON.parse(context.version.documentJson);
   const name = buildPdfName(document, { isSigned: true });

@@ -84,8 +84,9 @@ const ACTIONS = {
   reopen(transaction, context) {
     const { status } = context.version;
     if (status === 'accepted') throw createBlockerRefusal('accepted');
-    if (status === 'rejected')
+    if (status === 'rejected') {
       saveVersion(transaction, context, { status: 'sent', decision: null });
+    }
   },
 
   withdrawLink(transaction, context) {

@@ -58,8 +58,9 @@ export function saveVersion(transaction, { proposal, opportunity, version }, fie
   const savedVersion = { ...version, ...fields };
   const { status } = savedVersion;
   writeDocument(transaction, getVersionPath(proposal.id, version.version), fields);
-  if (version.version >= (proposal.version ?? 0))
+  if (version.version >= (proposal.version ?? 0)) {
     updateProposal(transaction, proposal, savedVersion);
+  }
   const affectsStage = status !== version.status && !UNDELIVERED_STATUSES.includes(status);
   if (affectsStage && canChangeStage(proposal, opportunity)) {
     const stage = getNextStage(opportunity.stage, version.status, status);

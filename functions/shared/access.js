@@ -1,6 +1,6 @@
 // Who a user is, which plan governs them, and what they own.
 
-import { getCompanyPath, getUserPath } from '../../lib/documentPaths.js';
+import { getCompanyPath, getMemberPath, getUserPath } from '../../lib/documentPaths.js';
 import { getEffectivePlan } from '../../lib/plan.js';
 import { readDocument } from './documents.js';
 import { createRefusal } from './refusals.js';
@@ -17,6 +17,16 @@ export async function loadAccount(userId, transaction) {
   }
   const company = await readDocument(getCompanyPath(user.companyId), transaction);
   return { user, company, plan: getEffectivePlan(company, Date.now()) };
+}
+
+/** Resolves to the account of `userId` if they are an admin of their company. */
+export async function loadAdminAccount(userId, transaction) {
+  const account = await loadAccount(userId, transaction);
+  const member = await readDocument(getMemberPath(account.company.id, userId), transaction);
+  if (!member.admin) {
+    throw createRefusal('permission-denied', 'Only an admin can change the team.', 'not-admin');
+  }
+  return account;
 }
 
 export function requirePro(account, message) {

@@ -10,7 +10,6 @@ function getCaller(auth) {
     userId: auth.uid,
     email: auth.token.email.toLowerCase(),
     isVerified: auth.token.email_verified === true,
-    signedInAt: auth.token.auth_time * 1000,
   };
 }
 

@@ -14,14 +14,10 @@ export function createMissingSettingError(name) {
   );
 }
 
-function getOptionalSetting(name) {
-  return env[name]?.trim() || null;
-}
-
 /** Returns the setting `name`, or throws a refusal that names it. */
 export function getSetting(name) {
-  const value = getOptionalSetting(name);
-  if (value === null) throw createMissingSettingError(name);
+  const value = env[name]?.trim();
+  if (!value) throw createMissingSettingError(name);
   return value;
 }
 

@@ -6,7 +6,7 @@ import {
   getMembersPath,
   getUserPath,
 } from '../../lib/documentPaths.js';
-import { loadAccount } from '../shared/access.js';
+import { loadAccount, loadAdminAccount } from '../shared/access.js';
 import { getDatabase } from '../shared/admin.js';
 import {
   readCollection,
@@ -16,7 +16,6 @@ import {
   writeStampedDocument,
 } from '../shared/documents.js';
 import { createRefusal } from '../shared/refusals.js';
-import { loadAdminAccount } from './memberStore.js';
 import { refreshOwnerFields } from './ownerFields.js';
 import { retainTeamWork, transferTeamWork } from './workTransfer.js';
 

@@ -1,8 +1,8 @@
 // The facts about a proposal's owner that each assignment carries, as assignees cannot read them.
 
 import { loadAccount } from '../shared/access.js';
+import { updateInBatches } from '../shared/batches.js';
 import { readCollection } from '../shared/documents.js';
-import { updateInBatches } from './batches.js';
 
 export function buildOwnerFields({ user, company, plan }) {
   return {

@@ -7,8 +7,8 @@ import { decodeSnapshot } from '../../lib/documentCodec.js';
 import { getCompanyPath } from '../../lib/documentPaths.js';
 import { loadAccount, requirePro } from '../shared/access.js';
 import { getDatabase } from '../shared/admin.js';
+import { updateInBatches } from '../shared/batches.js';
 import { createRefusal } from '../shared/refusals.js';
-import { updateInBatches } from './batches.js';
 
 async function loadOwnedProducts(productIds, userId) {
   const database = getDatabase();

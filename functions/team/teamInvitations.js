@@ -7,7 +7,7 @@ import {
   getMembersPath,
   getUserPath,
 } from '../../lib/documentPaths.js';
-import { loadAccount, requirePro } from '../shared/access.js';
+import { loadAccount, loadAdminAccount, requirePro } from '../shared/access.js';
 import {
   deleteDocument,
   readCollection,
@@ -18,7 +18,6 @@ import {
 } from '../shared/documents.js';
 import { createRefusal } from '../shared/refusals.js';
 import { getInvitePath, isInviteSent, sendInvite } from './invites.js';
-import { loadAdminAccount } from './memberStore.js';
 import { buildTeamNotice } from './notices.js';
 import { refreshOwnerFields } from './ownerFields.js';
 

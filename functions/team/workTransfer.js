@@ -4,9 +4,9 @@
 import { getAssignmentPath, getProposalPath } from '../../lib/documentPaths.js';
 import { LIBRARY_COLLECTIONS } from '../../lib/library/collections.js';
 import { loadAccount } from '../shared/access.js';
+import { updateInBatches } from '../shared/batches.js';
 import { readCollection, readDocument, runTransaction } from '../shared/documents.js';
 import { readAssignments, saveAssignment } from './assignmentStore.js';
-import { updateInBatches } from './batches.js';
 import { buildOwnerFields } from './ownerFields.js';
 import { unshareProducts } from './shareProducts.js';
 

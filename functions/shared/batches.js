@@ -2,7 +2,7 @@
 
 import { splitIntoChunks } from '../../lib/collections.js';
 import { encodeFields } from '../../lib/documentCodec.js';
-import { getDatabase } from '../shared/admin.js';
+import { getDatabase } from './admin.js';
 
 const BATCH_SIZE = 500;
 
