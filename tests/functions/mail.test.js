@@ -2,12 +2,14 @@
 
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { Socket } from 'node:net';
 import { test } from 'node:test';
 
 import { sendMail } from '../../functions/shared/mail.js';
 import { assertRefusal, overrideSetting, setUpBackend } from './support/backend.js';
 
 const { smtp } = setUpBackend();
+const SOCKET_TIMEOUT_MS = 600_000;
 const TYPED_TEXT = '36" vanity & top <owner supplies>';
 
 function buildMail(overrides) {
@@ -55,10 +57,17 @@ for (const [fault, expectedReason] of [
 }
 
 test('a server that hangs after the message is reported as mail-unconfirmed', async (context) => {
-  overrideSetting(context, 'SMTP_URL', `${smtp.getUrl()}?socketTimeout=1500`);
+  overrideSetting(context, 'SMTP_URL', `${smtp.getUrl()}?socketTimeout=${SOCKET_TIMEOUT_MS}`);
+  const { mock } = context.mock.method(Socket.prototype, 'setTimeout');
   const mail = buildMail();
-  smtp.holdNextReply(mail.to);
-  await assertRefusal(sendMail(mail), 'mail-unconfirmed');
+  const heldReply = smtp.holdNextReply(mail.to);
+  const result = sendMail(mail);
+  await heldReply;
+
+  const clientSocket = mock.calls.find((call) => call.arguments[0] === SOCKET_TIMEOUT_MS).this;
+  clientSocket.emit('timeout');
+
+  await assertRefusal(result, 'mail-unconfirmed');
 });
 
 test('a missing setting is named', async (context) => {

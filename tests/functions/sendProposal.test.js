@@ -15,12 +15,25 @@ import {
   SENT_PDF,
 } from './support/sendRequests.js';
 
+const GRPC_ABORTED_CODE = 10;
+
 const { call, smtp, media } = setUpBackend();
 
 async function arrangeCompletedSend(options) {
   const send = await arrangeSend(options);
   await call('sendProposal', send.user, send.request);
   return { ...send, mail: smtp.listMails(send.recipient)[0] };
+}
+
+/** Resolves to 'sent' or a refusal's reason. Like the outbox, it retries an aborted transaction. */
+async function sendWithRetry(user, request) {
+  try {
+    await call('sendProposal', user, request);
+    return 'sent';
+  } catch (error) {
+    if (error.code === GRPC_ABORTED_CODE) return sendWithRetry(user, request);
+    return error.details?.reason ?? error.message;
+  }
 }
 
 test('the mail carries the PDF', async () => {
@@ -125,12 +138,13 @@ test('twenty sends at once on a free plan let exactly 3 through', async () => {
   const proposals = await Promise.all(Array.from({ length: 20 }, () => arrangeProposal(user)));
   const requests = await Promise.all(proposals.map(buildSendRequest));
 
-  const results = await Promise.allSettled(
-    requests.map((request) => call('sendProposal', user, request)),
-  );
+  const outcomes = await Promise.all(requests.map((request) => sendWithRetry(user, request)));
 
   const mails = requests.flatMap(({ mail }) => smtp.listMails(mail.recipient));
-  assert.equal(results.filter(({ status }) => status === 'fulfilled').length, 3);
+  assert.deepEqual(outcomes.toSorted(), [
+    ...Array(17).fill('send-limit'),
+    ...Array(3).fill('sent'),
+  ]);
   assert.equal(mails.length, 3);
   assert.equal(await readSendCount(user), 3);
 });

@@ -35,6 +35,8 @@ await runSupervisedCommand(async (supervisor) => {
   const testArgs = [
     '--test',
     '--test-reporter=spec',
+    // Node 20 warns about its mock timers once for each file.
+    '--disable-warning=ExperimentalWarning',
     `--test-concurrency=${Math.min(availableParallelism(), MAX_CONCURRENCY)}`,
     ...nodeOptions,
     ...(files.length > 0 ? files : listTestFiles(suite)),

@@ -6,6 +6,7 @@ import { env } from 'node:process';
 import { after, before } from 'node:test';
 
 import { createFunctions } from '../../../functions/createFunctions.js';
+import { advanceClock, installClock } from './clock.js';
 import { enforceIndexes } from './indexEnforcement.js';
 import { createMemoryMedia, createPushRecorder } from './services.js';
 import { createSmtpServer } from './smtpServer.js';
@@ -15,8 +16,8 @@ function copyAsJson(value) {
   return JSON.parse(JSON.stringify(value, (key, element) => element ?? null));
 }
 
-function buildAuth({ userId, email, isVerified = true, signedInAt = Date.now() }) {
-  const token = { email, email_verified: isVerified, auth_time: Math.floor(signedInAt / 1000) };
+function buildAuth({ userId, email, isVerified = true }) {
+  const token = { email, email_verified: isVerified };
   return { uid: userId, token };
 }
 
@@ -24,6 +25,7 @@ function buildAuth({ userId, email, isVerified = true, signedInAt = Date.now() }
 export function createCaller(services) {
   const functions = createFunctions(services);
   return async function call(name, user, data) {
+    advanceClock();
     const request = { auth: user && buildAuth(user), data: copyAsJson(data) };
     return copyAsJson(await functions[name].run(request));
   };
@@ -35,6 +37,7 @@ export function setUpBackend(serviceOverrides = {}) {
   assert.ok(env.FIREBASE_AUTH_EMULATOR_HOST, 'FIREBASE_AUTH_EMULATOR_HOST is not set.');
   // Test files run concurrently. In a project of its own, each has its own data and locks.
   env.GCLOUD_PROJECT = `demo-functions-${randomUUID().slice(0, 8)}`;
+  installClock();
   enforceIndexes();
   const smtp = createSmtpServer();
   const services = { push: createPushRecorder(), media: createMemoryMedia(), ...serviceOverrides };

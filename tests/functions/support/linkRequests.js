@@ -1,6 +1,7 @@
 // Requests to the homeowner's page, as a browser makes them.
 
 import { serveHomeownerPage } from '../../../functions/closing/homeownerPage.js';
+import { advanceClock } from './clock.js';
 
 export const ACCEPT_FORM = {
   intent: 'accept',
@@ -12,6 +13,7 @@ export const ACCEPT_FORM = {
 /** Returns requestLink(url, form), which POSTs if given a form. It resolves to the response. */
 export function createLinkClient(services) {
   return async function requestLink(linkUrl, form) {
+    advanceClock();
     const { pathname, search } = new URL(linkUrl);
     const request = {
       method: form ? 'POST' : 'GET',

@@ -1,7 +1,6 @@
 // Loads firestore.rules into a new emulator project, stores the fixtures, and makes requests by role.
 
 import { randomUUID } from 'node:crypto';
-import { EventEmitter, on } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { after, afterEach } from 'node:test';
 
@@ -13,7 +12,6 @@ import {
   doc,
   getDocFromServer,
   getDocsFromServer,
-  onSnapshot,
   query,
   serverTimestamp,
   setDoc,
@@ -49,7 +47,6 @@ function createContext(role) {
 
 const databases = Object.fromEntries(ROLES.map((role) => [role, createContext(role).firestore()]));
 const changedPaths = new Set();
-const unsubscribes = [];
 
 /** `documents` is an array of [path, data]. Null data deletes the document. */
 function commitAsServer(documents) {
@@ -72,7 +69,6 @@ function restoreFixtures(paths) {
 await restoreFixtures(STORED_PATHS);
 
 afterEach(async () => {
-  unsubscribes.splice(0).forEach((unsubscribe) => unsubscribe());
   if (changedPaths.size > 0) await restoreFixtures([...changedPaths]);
   changedPaths.clear();
 });
@@ -99,29 +95,9 @@ export function getDocumentAs(role, path) {
 }
 
 /** `filters` is an array of [field, operator, value]. */
-function buildQuery(role, path, filters = []) {
-  return query(collection(databases[role], path), ...filters.map((filter) => where(...filter)));
-}
-
-export function listDocumentsAs(role, path, filters) {
-  return getDocsFromServer(buildQuery(role, path, filters));
-}
-
-/** Listens until the end of the test. Returns a function that resolves to the next snapshot's ids. */
-export function listenToDocumentsAs(role, path, filters) {
-  const emitter = new EventEmitter();
-  const snapshots = on(emitter, 'snapshot');
-  const unsubscribe = onSnapshot(
-    buildQuery(role, path, filters),
-    (snapshot) => emitter.emit('snapshot', snapshot),
-    (error) => emitter.emit('error', error),
-  );
-  unsubscribes.push(unsubscribe);
-
-  return async function waitForIds() {
-    const [snapshot] = (await snapshots.next()).value;
-    return snapshot.docs.map(({ id }) => id);
-  };
+export function listDocumentsAs(role, path, filters = []) {
+  const constraints = filters.map((filter) => where(...filter));
+  return getDocsFromServer(query(collection(databases[role], path), ...constraints));
 }
 
 export function listGroupAs(role, collectionId) {
