@@ -2,6 +2,7 @@
 
 export { default as AcceptDeclineButtons } from './AcceptDeclineButtons';
 export { default as ActionMenu } from './ActionMenu';
+export { default as AddressField } from './AddressField';
 export { default as Badge } from './Badge';
 export { default as Banner } from './Banner';
 export { default as BlueprintBackdrop } from './BlueprintBackdrop';

@@ -4,7 +4,12 @@ import * as v from 'valibot';
 
 import { MAX_BODY_LENGTH, MAX_TAX_RATE_PCT } from '../limits.js';
 import { parseTaxRate } from '../money.js';
-import { createRequiredTextSchema, createTextSchema, OPTIONAL_EMAIL_SCHEMA } from './fields.js';
+import {
+  createRequiredTextSchema,
+  createStreetAddressSchema,
+  createTextSchema,
+  OPTIONAL_EMAIL_SCHEMA,
+} from './fields.js';
 
 const TAX_RATE_SCHEMA = v.pipe(
   v.string(),
@@ -18,7 +23,7 @@ export const COMPANY_SCHEMA = v.object({
   phone: createTextSchema('Phone'),
   email: OPTIONAL_EMAIL_SCHEMA,
   website: createTextSchema('Website'),
-  address: createTextSchema('Address'),
+  address: createStreetAddressSchema('Address'),
   brandColor: v.pipe(v.string(), v.regex(/^#[\da-f]{6}$/i, 'Choose a color.')),
   taxRatePct: TAX_RATE_SCHEMA,
   termsText: createTextSchema('Terms', MAX_BODY_LENGTH),

@@ -16,6 +16,17 @@ export function createRequiredTextSchema(label, maxLength) {
   return v.pipe(createTextSchema(label, maxLength), v.nonEmpty(`${label} is required.`));
 }
 
+function joinAddressLines(text) {
+  return text.replace(/[\s,]*\n[\s,]*/g, ', ');
+}
+
+/** Returns a schema for a street address, whose lines it joins with commas. */
+export function createStreetAddressSchema(label) {
+  const textSchema = createTextSchema(label);
+  // The commas add characters, so the length is checked again.
+  return v.pipe(textSchema, v.transform(joinAddressLines), textSchema);
+}
+
 const EMAIL_MESSAGE = 'Enter an e-mail address such as name@example.com.';
 const EMAIL_ADDRESS_SCHEMA = v.pipe(v.string(), v.rfcEmail(), v.regex(/@.+\.[a-z\d-]{2,}$/));
 

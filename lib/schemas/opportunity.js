@@ -6,6 +6,7 @@ import { MAX_TEXT_LENGTH } from '../limits.js';
 import { PROJECT_TYPES } from '../projectTypes.js';
 import {
   createRequiredTextSchema,
+  createStreetAddressSchema,
   createTextSchema,
   EMAIL_SCHEMA,
   OPTIONAL_EMAIL_SCHEMA,
@@ -15,7 +16,7 @@ export const OPPORTUNITY_SCHEMA = v.object({
   clientName: createRequiredTextSchema('Client name'),
   clientEmail: OPTIONAL_EMAIL_SCHEMA,
   clientPhone: createTextSchema('Phone'),
-  address: createTextSchema('Job address'),
+  address: createStreetAddressSchema('Job address'),
   projectTypes: v.array(v.picklist(PROJECT_TYPES)),
   notes: createTextSchema('Notes', MAX_TEXT_LENGTH),
   recipientEmail: v.optional(OPTIONAL_EMAIL_SCHEMA, ''),

@@ -2,7 +2,7 @@
 
 import { StyleSheet } from 'react-native';
 
-import { Card, FormField } from '@components/common';
+import { AddressField, Card, FormField } from '@components/common';
 
 import BrandColorField from './BrandColorField';
 
@@ -27,7 +27,7 @@ export default function CompanyFields({ form, readOnly, logoField }) {
         <FormField {...bindField('phone', 'email')} label="Phone" kind="phone" />
         <FormField {...bindField('email', 'website')} label="E-mail" kind="email" />
         <FormField {...bindField('website', 'address')} label="Website" kind="url" />
-        <FormField {...bindField('address')} label="Address" kind="name" />
+        <FormField {...bindField('address')} label="Address" as={AddressField} />
       </Card>
       <Card title="Brand" icon="color-palette-outline">
         {logoField}

@@ -1,8 +1,6 @@
 // The form fields of an opportunity.
 
-import { Keyboard } from 'react-native';
-
-import { Card, ChipGroup, FormField } from '@components/common';
+import { AddressField, Card, ChipGroup, FormField } from '@components/common';
 import { toOptions } from '@lib/options';
 import { PROJECT_TYPE_LABELS } from '@lib/projectTypes';
 
@@ -37,13 +35,7 @@ export default function OpportunityFields({ form }) {
           label="Client phone"
           onNext={() => setFocus('address')}
         />
-        <FormField
-          {...fieldProps}
-          name="address"
-          kind="name"
-          label="Job address"
-          onNext={Keyboard.dismiss}
-        />
+        <FormField {...fieldProps} name="address" as={AddressField} label="Job address" />
       </Card>
       <Card>
         <FormField
