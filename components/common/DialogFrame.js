@@ -46,8 +46,8 @@ export default function DialogFrame({ label, isTall, onRequestClose, children })
           />
         </View>
       </KeyboardAvoidingView>
-      {/* At the bottom, a toast would cover the fields of a short sheet. */}
-      <ToastHost position={isTall ? 'bottom' : 'top'} />
+      {/* At the bottom, a toast would cover a short sheet's fields or a centered dialog's buttons. */}
+      <ToastHost isInDialog position={isTall && !isWide ? 'bottom' : 'top'} />
     </ModalWindow>
   );
 }

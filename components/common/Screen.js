@@ -15,6 +15,7 @@ import { layoutStyles } from './layoutStyles';
 import LeaveGuardDialog from './LeaveGuardDialog';
 import ScreenHeader from './ScreenHeader';
 import ScrollPane from './ScrollPane';
+import { useToastInset } from './toastClearance';
 
 /**
  * With `scroll`, the children are laid out in a ScrollPane; otherwise they fill the body.
@@ -38,10 +39,13 @@ export default function Screen({
   const tabBarHeight = use(BottomTabBarHeightContext);
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  const heightBelowFooter = tabBarHeight || insets.bottom;
   const isTab = tabBarHeight !== undefined;
   // A visible tab bar already includes the bottom inset.
   const bottomInset = { paddingBottom: tabBarHeight ? 0 : insets.bottom };
+  useToastInset(footerHeight + heightBelowFooter);
 
   return (
     <View role="main" style={styles.screen}>
@@ -55,7 +59,7 @@ export default function Screen({
       />
       {banner}
       <SubmitContext value={onSubmit}>
-        <FooterHeightContext value={footer ? footerHeight : 0}>
+        <FooterHeightContext value={footerHeight}>
           <View style={[styles.body, !footer && bottomInset]}>
             {scroll ? <ScrollPane>{children}</ScrollPane> : children}
           </View>
@@ -63,11 +67,11 @@ export default function Screen({
       </SubmitContext>
       {footer && (
         <KeyboardStickyView
-          offset={{ opened: tabBarHeight || insets.bottom }}
+          offset={{ opened: heightBelowFooter }}
           style={[styles.footer, bottomInset]}
         >
           <View
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            onLayout={({ nativeEvent }) => setMeasuredFooterHeight(nativeEvent.layout.height)}
             style={[layoutStyles.column, styles.footerContent, isWide && styles[footerSpan]]}
           >
             {footer}

@@ -1,4 +1,4 @@
-// Draws toasts above the footer and tab bar. The app has one host, and each open modal its own.
+// Draws toasts just above the bottom controls. The app has one host, and each open modal its own.
 
 import { memo, useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -10,11 +10,11 @@ import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '@constants/theme';
 import IconButton from './IconButton';
 import { useKeyboardHeight } from './keyboardViews';
 import Text from './Text';
+import { useToastClearance } from './toastClearance';
 import { hideToast, presentActiveToast } from './toasts';
 import Touchable from './Touchable';
 
-const FOOTER_CLEARANCE = 84;
-const FOOTER_AND_TABS_CLEARANCE = 140;
+const FOOTER_HEIGHT = SIZES.control + 2 * SPACING.md;
 // A browser announces only changes inside an existing live region. Phones announce in showToast.
 const LIVE_REGION_MODE = Platform.OS === 'web' ? 'polite' : 'off';
 
@@ -50,13 +50,13 @@ function ToastCard({ title, message, action, isError, isPush }) {
         </View>
       )}
       {action && (
-        <Touchable onPress={runAction} style={[styles.action, isPush && styles.pushAction]}>
+        <Touchable onPress={runAction} style={styles.action}>
           <Text variant="strong" color="onDarkAccent">
             {action.label}
           </Text>
         </Touchable>
       )}
-      {isPush && (
+      {(isPush || isError || action) && (
         <IconButton
           icon="close"
           label="Hide notice"
@@ -80,32 +80,40 @@ function renderToast({ isVisible, props }) {
 
 const TOAST_CONFIG = { card: renderToast };
 
-function ToastHost({ position = 'bottom' }) {
+function ToastHost({ position = 'bottom', isInDialog }) {
   const insets = useSafeAreaInsets();
+  const screenClearance = useToastClearance();
   // The library avoids the keyboard only on iOS, but an edge-to-edge Android window needs it too.
   const keyboardHeight = useKeyboardHeight();
   // A toast shown in a dialog moves to the host below when that dialog closes.
   useEffect(() => presentActiveToast, []);
 
+  const clearance = Math.max(
+    insets.bottom,
+    isInDialog ? insets.bottom + FOOTER_HEIGHT : screenClearance,
+    keyboardHeight > 0 ? keyboardHeight + FOOTER_HEIGHT : 0,
+  );
+
+  // The library reads `bottomOffset` only when a toast opens, so its parent follows `clearance`.
   return (
-    <Toast
-      type="card"
-      config={TOAST_CONFIG}
-      position={position}
-      swipeable={false}
-      topOffset={insets.top + SPACING.xs}
-      bottomOffset={Math.max(
-        insets.bottom + FOOTER_AND_TABS_CLEARANCE,
-        keyboardHeight + FOOTER_CLEARANCE,
-      )}
-      avoidKeyboard={false}
-    />
+    <View style={[StyleSheet.absoluteFill, styles.overlay, { bottom: clearance }]}>
+      <Toast
+        type="card"
+        config={TOAST_CONFIG}
+        position={position}
+        swipeable={false}
+        topOffset={insets.top + SPACING.xs}
+        bottomOffset={SPACING.sm}
+        avoidKeyboard={false}
+      />
+    </View>
   );
 }
 
 export default memo(ToastHost);
 
 const styles = StyleSheet.create({
+  overlay: { pointerEvents: 'box-none' },
   region: { width: '100%', alignItems: 'center', pointerEvents: 'box-none' },
   card: {
     width: '92%',
@@ -123,8 +131,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     pointerEvents: 'none',
   },
-  action: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  action: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingHorizontal: SPACING.sm },
   pushSummary: { paddingVertical: SPACING.xs, paddingRight: 0 },
-  pushAction: { paddingHorizontal: SPACING.sm },
   hideButton: { alignSelf: 'center' },
 });

@@ -52,6 +52,7 @@ export { default as VirtualList } from './VirtualList';
 export { ScreenSlotsContext, SubmitContext } from './contexts';
 export { createLazyComponent } from './createLazyComponent';
 export { KeyboardProvider } from './keyboardViews';
+export { useToastInset } from './toastClearance';
 export {
   hideToast,
   showError,

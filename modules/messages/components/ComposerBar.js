@@ -1,12 +1,17 @@
 // The white bar under a thread, with its content in the screen's centered column.
 
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useToastInset } from '@components/common';
 import { COLORS, SIZES, SPACING } from '@constants/theme';
 
 export default function ComposerBar({ children }) {
+  const [height, setHeight] = useState(0);
+  useToastInset(height);
+
   return (
-    <View style={styles.bar}>
+    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={styles.bar}>
       <View style={styles.column}>{children}</View>
     </View>
   );

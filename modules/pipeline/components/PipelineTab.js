@@ -3,7 +3,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, Icon, SearchField, Touchable, TwoPane } from '@components/common';
+import {
+  EmptyState,
+  Icon,
+  SearchField,
+  Touchable,
+  TwoPane,
+  useToastInset,
+} from '@components/common';
 import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '@constants/theme';
 import { useIsWide } from '@hooks/useIsWide';
 import { VerificationBanner } from '@modules/account';
@@ -54,6 +61,7 @@ export default function PipelineTab({ tab, selectedId, detailPane, onOpen, onCre
   const { counts, isEmpty } = useStageCounts(tab);
 
   const { actionLabel, ...emptyStateProps } = EMPTY_STATES[tab];
+  useToastInset(isWide ? 0 : ADD_BUTTON_SIZE + SPACING.lg);
 
   function clearFilters() {
     setStage(null);
