@@ -1,32 +1,36 @@
-// A ScrollView for a dialog. When the keyboard shrinks it, it brings the focused field into view.
+// A ScrollView for a dialog, which keeps the focused field or an opened picker in view.
 
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useRef } from 'react';
 import { Keyboard, ScrollView, TextInput } from 'react-native';
 
 import { SPACING } from '@constants/theme';
+
+import { RevealViewContext } from './contexts';
 
 // Leaves room for the field's label above it and its error below it.
 const FIELD_MARGIN = SPACING.xxl;
 
 export default function DialogScrollView({ ref, onLayout, onScroll, ...scrollViewProps }) {
   const scrollViewRef = useRef(null);
-  const contentRef = useRef(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
   useImperativeHandle(ref, () => scrollViewRef.current, []);
 
-  // KeyboardAwareScrollView would overshoot here, as the whole dialog also rises with the keyboard.
-  useEffect(() => {
-    function revealField(left, top, width, height) {
+  const revealView = useCallback((view) => {
+    const scrollView = scrollViewRef.current;
+    view?.measureLayout(scrollView.getInnerViewRef(), (left, top, width, height) => {
       const viewport = viewportRef.current;
       const offset = Math.min(top - FIELD_MARGIN, top + height + FIELD_MARGIN - viewport.height);
-      if (offset > viewport.offset) scrollViewRef.current.scrollTo({ y: offset });
-    }
+      if (offset > viewport.offset) scrollView.scrollTo({ y: offset });
+    });
+  }, []);
 
+  // KeyboardAwareScrollView would overshoot here, as the whole dialog also rises with the keyboard.
+  useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, revealField);
+      revealView(TextInput.State.currentlyFocusedInput());
     });
     return () => subscription.remove();
-  }, []);
+  }, [revealView]);
 
   function handleLayout(event) {
     viewportRef.current.height = event.nativeEvent.layout.height;
@@ -39,14 +43,15 @@ export default function DialogScrollView({ ref, onLayout, onScroll, ...scrollVie
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      innerViewRef={contentRef}
-      keyboardShouldPersistTaps="handled"
-      onLayout={handleLayout}
-      onScroll={handleScroll}
-      {...scrollViewProps}
-    />
+    <RevealViewContext value={revealView}>
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        onLayout={handleLayout}
+        onScroll={handleScroll}
+        {...scrollViewProps}
+      />
+    </RevealViewContext>
   );
 }
 

@@ -8,5 +8,8 @@ export const SubmitContext = createContext(null);
 /** Elements that every Screen shows: `indicator` in its header, and `banner` below it. */
 export const ScreenSlotsContext = createContext({ indicator: null, banner: null });
 
+/** In a dialog, the function that scrolls the view that it is given into sight. */
+export const RevealViewContext = createContext(null);
+
 /** The height of the Screen's footer, which covers content while it is above the keyboard. */
 export const FooterHeightContext = createContext(0);
