@@ -14,7 +14,7 @@ import VerificationBanner from './components/VerificationBanner';
 import { useAccount } from './sessionStore';
 
 /** `planRow` goes in the company's card. */
-export default function SettingsView({ planRow }) {
+export default function SettingsView({ planRow, unsyncedCount }) {
   const navigation = useNavigation();
   const { user, company } = useAccount();
   const [isEditingName, setIsEditingName] = useState(false);
@@ -50,7 +50,7 @@ export default function SettingsView({ planRow }) {
           onPress={() => navigation.navigate(ROUTES.DELETE_ACCOUNT)}
         />
       </Card>
-      <SignOutButton />
+      <SignOutButton unsyncedCount={unsyncedCount} />
       {isEditingName && <UserNameDialog onClose={() => setIsEditingName(false)} />}
     </ScrollPane>
   );

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import { EmptyState, Screen, Text, VirtualList } from '@components/common';
 import { SPACING } from '@constants/theme';
-import { useEditGroups, useJobs, useStoredDocuments, useSyncSummary } from '@services/sync';
+import { useSyncSummary } from '@services/sync';
 
 import EditsCard from './components/EditsCard';
 import JobCard from './components/JobCard';
-import { listQueueRows } from './queueRows';
+import { useQueueRows } from './useQueueRows';
 
 const ONLINE_HINT = 'When there’s no signal, your work waits here and goes out by itself later.';
 const OFFLINE_HINT = 'You’re offline. Keep working: it all goes out when you’re back online.';
@@ -27,10 +27,7 @@ function renderRow({ item: { heading, job, isBlocked, edits } }) {
 
 export default function SyncQueueView() {
   const { state, isStalled, isStorageFull } = useSyncSummary();
-  const editGroups = useEditGroups();
-  const jobs = useJobs();
-  const storedProposals = useStoredDocuments({ path: 'proposals' });
-  const rows = listQueueRows({ editGroups, jobs, storedProposals, isStalled });
+  const rows = useQueueRows();
 
   const emptyState = (
     <EmptyState

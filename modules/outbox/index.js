@@ -3,3 +3,4 @@
 export { default as SyncBanners } from './SyncBanners';
 export { default as SyncIndicator } from './SyncIndicator';
 export { default as SyncQueueView } from './SyncQueueView';
+export { useUnsyncedCount } from './useQueueRows';

@@ -18,7 +18,7 @@ export function createSyncStore() {
     statuses: {},
     jobs: [],
     editGroups: [],
-    summary: { state: 'saved', unsyncedCount: 0, isStorageFull: false, isStalled: false },
+    summary: { state: 'saved', isStorageFull: false, isStalled: false },
     isOnline: true,
   }));
 }
@@ -78,5 +78,5 @@ export function summarizeSync({ editGroups, jobs, isStorageFull, isStalled }) {
   let state = isStalled ? 'waiting' : 'saving';
   if (items.length === 0) state = 'saved';
   if (isStorageFull || items.some((item) => item.failure)) state = 'attention';
-  return { state, unsyncedCount: items.length, isStorageFull, isStalled };
+  return { state, isStorageFull, isStalled };
 }

@@ -1,9 +1,11 @@
 // The sync indicator, its list and banners, and Export and Delete, on a phone.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+
+import { loadDocument, updateDocument } from '@services/sync';
 
 import { buildProposal } from '../../dev/seed/proposalBuilder';
 import { buildUser } from '../../dev/seed/userBuilder';
@@ -55,6 +57,21 @@ test('an offline edit is listed under its client and proposal until it syncs', a
   expect(screen.getByText(proposal.title)).toBeOnTheScreen();
   await setConnection(true);
   expect(await screen.findByText('Everything is saved')).toBeOnTheScreen();
+});
+
+test('Sign out counts the edits to a job and its proposal as one change, as Sync does', async () => {
+  await renderApp({ path: '/settings', user, documents });
+  const proposalPath = `proposals/${proposal.id}`;
+  await act(() => loadDocument(proposalPath));
+  await setConnection(false);
+  await act(async () => {
+    updateDocument(proposalPath, { title: 'Pantry' });
+    updateDocument(`opportunities/${proposal.opportunityId}`, { clientName: 'Robin Sample' });
+  });
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/^1 change hasn’t synced/)).toBeOnTheScreen();
 });
 
 test('the indicator does not change during typing', async () => {

@@ -15,8 +15,8 @@ function describeUnsyncedWork(unsyncedCount) {
     : `${unsyncedCount} changes haven’t synced yet. They stay on this device and sync when you sign in here again.`;
 }
 
-export default function SignOutButton() {
-  const { unsyncedCount, isStorageFull } = useSyncSummary();
+export default function SignOutButton({ unsyncedCount }) {
+  const { isStorageFull } = useSyncSummary();
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
   const signOut = useAsyncAction(signOutUser, { onError: showError });
