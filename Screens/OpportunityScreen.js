@@ -3,5 +3,5 @@
 import { OpportunityView } from '@modules/pipeline';
 
 export default function OpportunityScreen({ route }) {
-  return <OpportunityView opportunityId={route.params.opportunityId} title="Opportunity" />;
+  return <OpportunityView opportunityId={route.params.opportunityId} />;
 }

@@ -1,15 +1,7 @@
-// The OpportunityStatus route, on which a referrer follows an offer.
+// The OpportunityStatus route.
 
-import { ROUTES } from '@constants/routes';
-import { OpportunityView } from '@modules/pipeline';
-import { getTabRoute } from '@utils/navigateToTab';
+import { OpportunityStatusView } from '@modules/pipeline';
 
 export default function OpportunityStatusScreen({ route }) {
-  return (
-    <OpportunityView
-      opportunityId={route.params.opportunityId}
-      title="Opportunity status"
-      backTo={getTabRoute(ROUTES.PIPELINE, { tab: 'offered' })}
-    />
-  );
+  return <OpportunityStatusView opportunityId={route.params.opportunityId} />;
 }

@@ -14,6 +14,11 @@ export const OFFER_STAGES = ['offered', 'declined'];
 export const OPEN_STAGES = ['new', 'in_progress', 'sent'];
 export const CLOSED_STAGES = ['won', 'lost'];
 
+/** Returns whether `userId` owns the opportunity and has not offered it to someone else. */
+export function isOwnWork({ ownerId, stage }, userId) {
+  return ownerId === userId && !OFFER_STAGES.includes(stage);
+}
+
 /** Returns the stage to which a won or lost opportunity returns: the furthest open one reached. */
 export function getReopenedStage({ firstSentAt, stageHistory }) {
   if (firstSentAt) return 'sent';

@@ -18,6 +18,7 @@ import OpportunityFields from './components/OpportunityFields';
 import RecipientField from './components/RecipientField';
 import { createOpportunity } from './opportunityService';
 
+const NO_RECIPIENT_MESSAGE = 'Enter the e-mail address of the contractor who gets this offer.';
 const REFERRER_ROLE_TAGS = ['lead_provider', 'manager'];
 const BLANK_VALUES = {
   clientName: '',
@@ -32,7 +33,6 @@ const BLANK_VALUES = {
 export default function NewOpportunityView({ isOffer }) {
   const navigation = useNavigation();
   const { user } = useAccount();
-  // A preset's lines take their products' current prices.
   // The screen stays pressable while it animates away, and a second tap must not save a second copy.
   const [isSaved, setIsSaved] = useState(false);
   const form = useSchemaForm({
@@ -56,6 +56,10 @@ export default function NewOpportunityView({ isOffer }) {
       offerOpportunity(saveOpportunity(values, ROUTES.OPPORTUNITY_STATUS), values.recipientEmail);
       return;
     }
+    if (isOffer) {
+      form.setError('recipientEmail', { message: NO_RECIPIENT_MESSAGE }, { shouldFocus: true });
+      return;
+    }
     const opportunity = saveOpportunity(values);
     const presets = getDefaultPresets(opportunity.projectTypes);
     const proposalId = createProposal({ opportunity, presets });
@@ -73,7 +77,7 @@ export default function NewOpportunityView({ isOffer }) {
         onPress={form.handleSubmit((values) => saveOpportunity(values))}
       />
       <Button
-        label="Save and start proposal"
+        label={isOffer ? 'Send offer' : 'Save and start proposal'}
         disabled={isSaved}
         onPress={form.submit}
         style={styles.primaryButton}
@@ -83,7 +87,10 @@ export default function NewOpportunityView({ isOffer }) {
 
   const isOfferFirst = isOffer || REFERRER_ROLE_TAGS.includes(user.roleTag);
   const offerCard = (
-    <Card title="Offer to a contractor (optional)" icon="hand-right-outline">
+    <Card
+      title={isOffer ? 'Offer to a contractor' : 'Offer to a contractor (optional)'}
+      icon="hand-right-outline"
+    >
       <RecipientField control={form.control} />
     </Card>
   );

@@ -10,7 +10,7 @@ export default function OpportunityView({ opportunityId, ...screenProps }) {
   const navigation = useNavigation();
 
   return (
-    <Screen {...screenProps}>
+    <Screen title="Opportunity" {...screenProps}>
       <OpportunityPane opportunityId={opportunityId} onClose={navigation.goBack} />
     </Screen>
   );

@@ -1,13 +1,14 @@
 // The Pipeline and opportunity screens on a phone and a tablet.
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildOpportunity } from '../../dev/seed/opportunityBuilder';
 import { buildUser } from '../../dev/seed/userBuilder';
 import { TABLET_VIEWPORT } from '../support/viewports';
 import { renderApp } from './renderApp';
-import { readServerDocument } from './support/fakeFirestore';
+import { pressButton } from './support/buttons';
+import { readServerDocument, writeServerDocument } from './support/fakeFirestore';
 
 const { user } = buildUser();
 const { opportunity, documents } = buildOpportunity(user);
@@ -84,4 +85,25 @@ test('the status screen shows a referrer who has the job', async () => {
   await renderApp({ user, documents: referred.documents, path });
 
   expect(await screen.findByText(/Alex Sample has this job/)).toBeOnTheScreen();
+});
+
+test('the status screen of a withdrawn offer is titled Opportunity', async () => {
+  const offer = buildOpportunity(user, { stage: 'offered', referrerId: user.userId });
+  const offerPath = `opportunities/${offer.opportunity.id}`;
+  await renderApp({ user, documents: offer.documents, path: `/${offerPath}/status` });
+  await screen.findByText('Withdraw offer');
+
+  await act(async () => writeServerDocument(offerPath, { stage: 'new', referrerId: null }));
+
+  expect(await screen.findByRole('heading', { name: 'Opportunity' })).toBeOnTheScreen();
+});
+
+test('an offer without a contractor asks for their address', async () => {
+  await renderApp({ path: '/pipeline?tab=offered' });
+  await pressButton('Offer an opportunity');
+  fireEvent.changeText(await screen.findByLabelText('Client name'), 'Robin Sample');
+
+  await pressButton('Send offer');
+
+  expect(await screen.findByText(/Enter the e-mail address of the contractor/)).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@
 
 import { QueryState, ScrollPane } from '@components/common';
 import { getOpportunityPath } from '@lib/documentPaths';
-import { OFFER_STAGES } from '@lib/stages';
+import { isOwnWork } from '@lib/stages';
 import { useAccount } from '@modules/account';
 import { useDocument } from '@services/sync';
 
@@ -18,8 +18,8 @@ export default function OpportunityPane({ opportunityId, onClose }) {
   function renderContent() {
     const contentProps = { opportunity, onClose };
     if (opportunity.offeredTo === userId) return <OfferContent {...contentProps} />;
-    const isOwnWork = opportunity.ownerId === userId && !OFFER_STAGES.includes(opportunity.stage);
-    return isOwnWork ? <OwnerContent {...contentProps} /> : <StatusContent {...contentProps} />;
+    if (isOwnWork(opportunity, userId)) return <OwnerContent {...contentProps} />;
+    return <StatusContent {...contentProps} />;
   }
 
   return (
