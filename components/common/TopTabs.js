@@ -9,7 +9,12 @@ import Badge from './Badge';
 import Text from './Text';
 import Touchable from './Touchable';
 
-function TopTabs({ label, tabs, value, onChange }) {
+// More fitted tabs than this fit a 360-point screen only in the smaller font.
+const MAX_LARGE_FONT_TAB_COUNT = 3;
+
+/** With `isFitted`, the tabs share the row's width, and scroll only if their labels exceed it. */
+function TopTabs({ label, tabs, value, onChange, isFitted }) {
+  const hasSmallFont = isFitted && tabs.length > MAX_LARGE_FONT_TAB_COUNT;
   const scrollViewRef = useRef(null);
   const [offsetsByValue, setOffsetsByValue] = useState({});
   const selectedOffset = offsetsByValue[value] ?? 0;
@@ -30,8 +35,13 @@ function TopTabs({ label, tabs, value, onChange }) {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
       >
-        <View role="tablist" aria-label={label} style={styles.tabs}>
+        <View
+          role="tablist"
+          aria-label={label}
+          style={[styles.tabs, isFitted && styles.fittedTabs]}
+        >
           {tabs.map((tab) => (
             <Touchable
               key={tab.value}
@@ -39,13 +49,17 @@ function TopTabs({ label, tabs, value, onChange }) {
               aria-selected={tab.value === value}
               onLayout={({ nativeEvent }) => recordOffset(tab.value, nativeEvent.layout)}
               onPress={() => onChange(tab.value)}
-              style={[styles.tab, tab.value === value && styles.selectedTab]}
+              style={[
+                styles.tab,
+                isFitted && styles.fittedTab,
+                tab.value === value && styles.selectedTab,
+              ]}
             >
               <Text
                 variant="strong"
                 color={tab.value === value ? 'accent' : 'secondary'}
                 numberOfLines={1}
-                style={styles.label}
+                style={[styles.label, hasSmallFont && styles.smallLabel]}
               >
                 {tab.label}
               </Text>
@@ -62,7 +76,9 @@ export default memo(TopTabs);
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1, borderBottomColor: COLORS.border, backgroundColor: COLORS.surface },
+  content: { flexGrow: 1 },
   tabs: { flexDirection: 'row', paddingHorizontal: SPACING.xs },
+  fittedTabs: { flexGrow: 1, paddingHorizontal: 0 },
   tab: {
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
@@ -72,6 +88,13 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
     borderBottomColor: COLORS.transparent,
   },
+  fittedTab: {
+    minWidth: SIZES.touchTarget,
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+  },
   label: { maxWidth: 260 },
+  smallLabel: { fontSize: 13 },
   selectedTab: { borderBottomColor: COLORS.accent },
 });

@@ -13,15 +13,17 @@ import { useCollection } from '@services/sync';
 import OpportunityPane from './components/OpportunityPane';
 import PipelineTab from './components/PipelineTab';
 import { createIncomingOffersQuery } from './pipelineQueries';
+import { useNewAssignmentCount } from './useNewAssignmentCount';
 
 function useTabs() {
   const { userId, company, isAdmin } = useAccount();
   const offers = useCollection(createIncomingOffersQuery(userId)).documents;
+  const newAssignmentCount = useNewAssignmentCount();
   const membersQuery = { path: getMembersPath(company.id), limit: 2 };
   const hasTeammates = useCollection(isAdmin ? membersQuery : null).documents.length > 1;
   return [
     { value: 'mine', label: 'Mine', badgeCount: offers.length },
-    { value: 'assigned', label: 'Assigned to me' },
+    { value: 'assigned', label: 'Assigned to me', badgeCount: newAssignmentCount },
     { value: 'offered', label: 'Offered by me' },
     ...(hasTeammates ? [{ value: 'company', label: 'Company' }] : []),
   ];
@@ -68,6 +70,7 @@ export default function PipelineView({ tab: requestedTab, selectedId }) {
         label="Pipeline"
         tabs={tabs}
         value={tab}
+        isFitted={!isWide}
         onChange={(value) => navigation.setParams({ tab: value, selectedId: undefined })}
       />
       <PipelineTab

@@ -1,6 +1,6 @@
 // What the user was asked for on a proposal, and by when.
 
-import { Text } from '@components/common';
+import { StatusChip, Text } from '@components/common';
 import { useToday } from '@hooks/useToday';
 import { formatShortDate } from '@lib/dates';
 import { getAssignmentPath } from '@lib/documentPaths';
@@ -30,6 +30,9 @@ export default function AssignmentSummary({ proposalId }) {
         {PURPOSE_LABELS[assignment.purpose]}
         {describeProgress(assignment)}
       </Text>
+      {assignment.status === 'invited' && (
+        <StatusChip icon="clipboard-outline" tone="blue" label="New assignment" />
+      )}
       {assignment.lastIncomingMessage && (
         <UnreadChip proposalId={proposalId} assignment={assignment} />
       )}
