@@ -1,17 +1,15 @@
-// The card that lists who is assigned to a proposal, with Assign and a link to their bids.
+// The card that lists who is assigned to a proposal, with a link to their bids.
 
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, ListRow, QueryState, Text } from '@components/common';
+import { Card, ListRow, QueryState, Text } from '@components/common';
 import { ROUTES } from '@constants/routes';
 import { SPACING } from '@constants/theme';
 import { findById } from '@lib/collections';
 import { expectsSubmission, isLive, PURPOSE_LABELS } from '@lib/team/assignments';
-import { requirePro } from '@modules/plan';
 
-import AssignDialog from './AssignDialog';
 import { useAssignJobs, useAssignments } from './assignmentHooks';
 import AssignmentRow from './components/AssignmentRow';
 import JobStatus from './components/JobStatus';
@@ -30,27 +28,22 @@ function BidsRow({ proposalId, assignments }) {
   );
 }
 
-export default function AssignmentsPanel({ proposalId, title = 'Assignments', hasBidsRow = true }) {
+export default function AssignmentsPanel({
+  proposalId,
+  title = 'Assignments',
+  action,
+  hasBidsRow = true,
+}) {
   const { assignments, status } = useAssignments(proposalId);
   const jobs = useAssignJobs(proposalId);
-  const [isAssigning, setIsAssigning] = useState(false);
   const [editedId, setEditedId] = useState(null);
   const liveAssignments = assignments.filter(isLive);
   const submittingAssignments = liveAssignments.filter(expectsSubmission);
   const editedAssignment = findById(liveAssignments, editedId);
 
-  const assignButton = (
-    <Button
-      variant="link"
-      icon="add"
-      label="Assign"
-      onPress={() => requirePro('assign', () => setIsAssigning(true))}
-    />
-  );
-
   return (
     <>
-      <Card title={title} icon="people-outline" action={assignButton} isList>
+      <Card title={title} icon="people-outline" action={action} isList>
         {liveAssignments.map((assignment) => (
           <AssignmentRow
             key={assignment.id}
@@ -79,9 +72,6 @@ export default function AssignmentsPanel({ proposalId, title = 'Assignments', ha
           <BidsRow proposalId={proposalId} assignments={submittingAssignments} />
         )}
       </Card>
-      {isAssigning && (
-        <AssignDialog proposalId={proposalId} onClose={() => setIsAssigning(false)} />
-      )}
       {editedAssignment && (
         <TermsDialog
           proposalId={proposalId}

@@ -1,16 +1,18 @@
 // The owner's view of what assignees have submitted: bids side by side, and take-offs to apply.
 
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, QueryState, Screen, ScrollPane, Text } from '@components/common';
+import { Button, EmptyState, QueryState, Screen, ScrollPane, Text } from '@components/common';
 import { ROUTES } from '@constants/routes';
 import { SPACING } from '@constants/theme';
 import { isLive } from '@lib/team/assignments';
 import { compareBids } from '@lib/team/bids';
+import { requirePro } from '@modules/plan';
 import { useWorkingCopy } from '@modules/proposal';
 import { mergeStatuses } from '@services/sync';
 
+import AssignDialog from './AssignDialog';
 import { useAssignments } from './assignmentHooks';
 import AssignmentsPanel from './AssignmentsPanel';
 import BidComparison from './components/BidComparison';
@@ -66,11 +68,21 @@ function SubmissionList({ assignments, workingCopy }) {
 export default function BidsView({ proposalId }) {
   const { workingCopy, status: copyStatus } = useWorkingCopy(proposalId);
   const { assignments, status } = useAssignments(proposalId);
+  const [isAssigning, setIsAssigning] = useState(false);
   const proposal = workingCopy?.proposal;
   const backTo = proposal && {
     name: ROUTES.OPPORTUNITY,
     params: { opportunityId: proposal.opportunityId },
   };
+
+  const assignButton = (
+    <Button
+      variant="link"
+      icon="add"
+      label="Assign"
+      onPress={() => requirePro('assign', () => setIsAssigning(true))}
+    />
+  );
 
   return (
     <Screen title="Bids" subtitle={proposal?.title} backTo={backTo}>
@@ -81,9 +93,12 @@ export default function BidsView({ proposalId }) {
       >
         <ScrollPane contentContainerStyle={styles.content}>
           <SubmissionList assignments={assignments} workingCopy={workingCopy} />
-          <AssignmentsPanel proposalId={proposalId} hasBidsRow={false} />
+          <AssignmentsPanel proposalId={proposalId} action={assignButton} hasBidsRow={false} />
         </ScrollPane>
       </QueryState>
+      {isAssigning && (
+        <AssignDialog proposalId={proposalId} onClose={() => setIsAssigning(false)} />
+      )}
     </Screen>
   );
 }
