@@ -23,7 +23,6 @@ export const MESSAGE_JOB_TYPE = 'sendMessage';
 export const MESSAGE_PAGE_SIZE = 25;
 
 const WRITE_TIMEOUT_MS = 20_000;
-const REFUSAL_MESSAGE = 'The owner’s Pro plan has ended, or you are no longer in this thread.';
 
 export function createThreadQuery(proposalId, threadId, limit = MESSAGE_PAGE_SIZE) {
   return {
@@ -37,7 +36,16 @@ export function createThreadQuery(proposalId, threadId, limit = MESSAGE_PAGE_SIZ
   };
 }
 
-async function createMessageOnce(path, fields) {
+// The rules give no reason, but they refuse a proposal's owner only for their plan.
+async function createRefusalError(proposalId, authorId) {
+  const { document: proposal } = await loadDocument(getProposalPath(proposalId));
+  return proposal?.ownerId === authorId
+    ? new RefusalError('Your Pro plan has ended.', 'messages-locked')
+    : new RefusalError('The owner’s Pro plan has ended, or you are no longer in this thread.');
+}
+
+async function createMessageOnce(proposalId, { id, ...fields }) {
+  const path = `${getMessagesPath(proposalId)}/${id}`;
   const reference = doc(getDatabase(), path);
   const metadata = {
     createdAt: serverTimestamp(),
@@ -56,24 +64,23 @@ async function createMessageOnce(path, fields) {
   } catch (error) {
     // A create is also denied if another tab won the race, which the read below shows.
     if (error.code !== 'permission-denied') throw error;
-    if (!(await loadDocument(path)).document) throw new RefusalError(REFUSAL_MESSAGE);
+    const { document: storedMessage } = await loadDocument(path);
+    if (!storedMessage) throw await createRefusalError(proposalId, fields.authorId);
   }
   // The store must hold the message before its job ends, or it would leave the screen briefly.
   if (!readDocument(path)) await loadDocument(path);
 }
 
 async function deliverMessage({ proposalId, message }, { services, reportProgress }) {
-  const { id, ...fields } = message;
   const attachment =
     message.attachment &&
     (await uploadStagedFile(message.attachment, 'message', services, reportProgress));
-  const path = `${getMessagesPath(proposalId)}/${id}`;
 
   // The job's own timeout allows for an upload, and is too long for a transaction that hangs.
-  const writeMessage = () => createMessageOnce(path, { ...fields, attachment });
+  const writeMessage = () => createMessageOnce(proposalId, { ...message, attachment });
   const { status, failure } = await attemptOperation(writeMessage, WRITE_TIMEOUT_MS);
-  if (status === 'failed') throw new RefusalError(failure.message);
-  if (status === 'interrupted') throw new Error(`The write of ${path} was interrupted.`);
+  if (status === 'failed') throw new RefusalError(failure.message, failure.reason);
+  if (status === 'interrupted') throw new Error(`Write of message ${message.id} was interrupted.`);
 }
 
 const enqueueMessage = defineJob({

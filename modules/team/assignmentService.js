@@ -56,7 +56,7 @@ export function acceptAssignment(proposal) {
 
 /** `bid` is { amount, inclusions, exclusions, file, sectionIds, scopeHash }, or { quantities }. */
 export function submitBid(proposal, bid) {
-  return enqueueSubmission(proposal.id, `Submit for ${proposal.title}`, { bid });
+  return enqueueSubmission(proposal.id, `Your submission for ${proposal.title}`, { bid });
 }
 
 /** `terms` is { perms, dueAt, sectionIds }. */

@@ -12,6 +12,7 @@ export { default as AssignmentsPanel } from './AssignmentsPanel';
 export { default as BidsView } from './BidsView';
 export { default as JobStatus } from './components/JobStatus';
 export { default as InvitationBadge } from './InvitationBadge';
+export { discardQueuedJob, retryRefusedJob } from './jobActions';
 export { answerOffer, offerOpportunity, useOfferJobs, withdrawOffer } from './offerService';
 export { default as TeamHost } from './TeamHost';
 export { default as TeamView } from './TeamView';

@@ -1,5 +1,6 @@
 // An assignee's answer to an assignment, including what is still in the outbox.
 
+import { hideToast } from '@components/common';
 import { discardJob } from '@services/sync';
 
 import { useProposalJobs } from './assignmentHooks';
@@ -11,7 +12,8 @@ export function useAnswer(proposal, assignment) {
   const submitJob = submitJobs.at(-1);
 
   function replaceBid(bid) {
-    // A refused earlier bid must not be left to be retried over this one.
+    // An earlier bid must not replace this one, through its Retry or the Undo of its discard.
+    hideToast();
     submitJobs.forEach(({ id }) => discardJob(id));
     submitBid(proposal, bid);
   }

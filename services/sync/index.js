@@ -37,6 +37,7 @@ export {
   readDocument,
   readJobs,
   restoreDocument,
+  restoreJob,
   retryEdits,
   retryJob,
   saveDocuments,

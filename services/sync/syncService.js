@@ -159,3 +159,8 @@ export const readJobs = () => syncStore.getState().jobs;
 export const retryJob = (jobId) => engine.retryJob(jobId);
 export const discardJob = (jobId) => engine.discardJob(jobId);
 export const waitForJob = (jobId) => engine.waitForJob(jobId);
+
+/** Queues a discarded job again, under a new id. It does not reverse the type's `onDiscard`. */
+export function restoreJob({ type, payload, label, dependsOn }) {
+  engine.enqueueJob({ type, payload, label, dependsOn });
+}

@@ -12,7 +12,7 @@ import { buildProposal } from '../../dev/seed/proposalBuilder';
 import { buildUser } from '../../dev/seed/userBuilder';
 import { renderApp } from './renderApp';
 import { pressButton } from './support/buttons';
-import { listServerDocuments } from './support/fakeFirestore';
+import { firestoreModule, listServerDocuments, writeServerDocument } from './support/fakeFirestore';
 
 const ESTIMATOR = { userId: 'estimator', name: 'Eve Sample' };
 
@@ -77,6 +77,41 @@ test('unsent text is stored on the device', async () => {
   const [, proposalId] = job.messagesPath.split('/');
   const key = `miterline:${job.user.userId}:draft:${proposalId}/team`;
   expect(await AsyncStorage.getItem(key)).toBe('It is');
+});
+
+describe('a message that the rules refuse', () => {
+  async function sendRefusedMessage() {
+    const job = buildJob();
+    await renderApp({ ...job, path: `/${job.messagesPath}` });
+    await layOutChat();
+    const denial = Object.assign(new Error('Injected denial.'), { code: 'permission-denied' });
+    const transactionSpy = jest.spyOn(firestoreModule, 'runTransaction').mockRejectedValue(denial);
+    fireEvent.changeText(screen.getByLabelText('Message'), 'It is not.');
+    await pressButton('Send');
+    await screen.findByText('Not sent. Your Pro plan has ended.');
+    transactionSpy.mockRestore();
+    return job;
+  }
+
+  test('offers its owner the upgrade on Retry', async () => {
+    const { user } = await sendRefusedMessage();
+    await act(async () => writeServerDocument(`companies/${user.companyId}`, { plan: 'free' }));
+    await screen.findByText('Earlier messages stay readable.');
+
+    await pressButton('Retry');
+
+    expect(await screen.findByRole('button', { name: 'Upgrade to Pro' })).toBeOnTheScreen();
+  });
+
+  test('is queued again when its discard is undone', async () => {
+    const { messagesPath } = await sendRefusedMessage();
+    await pressButton('Discard');
+
+    await pressButton('Undo');
+
+    const expected = expect.objectContaining({ body: 'It is not.' });
+    await waitFor(() => expect(listServerDocuments(messagesPath)).toContainEqual(expected));
+  });
 });
 
 test('a tap on a notification opens its thread', async () => {

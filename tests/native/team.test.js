@@ -1,7 +1,7 @@
 // The team's screens on a phone: assigning, answering an assignment, revocation and the Team tab.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildProposal } from '../../dev/seed/proposalBuilder';
 import { buildUser } from '../../dev/seed/userBuilder';
@@ -28,6 +28,7 @@ const ASSIGNMENT = {
   sectionIds: [proposal.sectionIds[1]],
   thread: assignee.userId,
   bid: null,
+  assignedAt: 1,
 };
 
 async function readStorageText() {
@@ -51,6 +52,14 @@ async function renderAssignment(overrides) {
   });
   await screen.findByText(SCOPE_PATTERN);
   return updateAssignment;
+}
+
+async function submitBidOffline(amountText) {
+  await setConnection(false);
+  await pressButton('Submit bid');
+  fireEvent.changeText(screen.getByLabelText('Amount'), amountText);
+  await pressButton('Submit');
+  await screen.findAllByText('Waiting for connection');
 }
 
 function waitForRequest(callable, expectedInput) {
@@ -97,6 +106,31 @@ test('Assign opens the upsell on the free plan', async () => {
   expect(screen.queryByLabelText('Member e-mail')).toBeNull();
 });
 
+test('an opportunity with assignments has one Assign button', async () => {
+  const path = `/opportunities/${proposal.opportunityId}`;
+  await renderApp({ path, user: owner, documents: { ...documents, [assignmentPath]: ASSIGNMENT } });
+
+  await screen.findByText('Assignments');
+
+  expect(screen.getAllByRole('button', { name: /^Assign/ })).toHaveLength(1);
+});
+
+test('Assigned to me has a badge until a new assignment is accepted', async () => {
+  await renderApp({ user: assignee, documents });
+  const tab = await screen.findByRole('tab', { name: /Assigned to me/ });
+
+  await act(async () => {
+    const access = { assigneeIds: [assignee.userId] };
+    writeServerDocument(assignmentPath, { ...ASSIGNMENT, status: 'invited' });
+    writeServerDocument(`proposals/${proposal.id}`, access);
+    writeServerDocument(`opportunities/${proposal.opportunityId}`, access);
+  });
+  expect(await within(tab).findByText('1')).toBeOnTheScreen();
+
+  await act(async () => writeServerDocument(assignmentPath, { status: 'accepted' }));
+  await waitFor(() => expect(within(tab).queryByText('1')).toBeNull());
+});
+
 test('an assignee sees the due date and their own sections, without prices', async () => {
   await renderAssignment();
 
@@ -106,16 +140,22 @@ test('an assignee sees the due date and their own sections, without prices', asy
 
 test('a bid made without signal waits, and is sent on reconnecting', async () => {
   const updateAssignment = await renderAssignment();
-  await setConnection(false);
-  await pressButton('Submit bid');
-  fireEvent.changeText(screen.getByLabelText('Amount'), '4,200');
-  await pressButton('Submit');
-  await screen.findAllByText('Waiting for connection');
+  await submitBidOffline('4,200');
   expect(updateAssignment).not.toHaveBeenCalled();
 
   await setConnection(true);
 
   await waitForRequest(updateAssignment, { action: 'submit', bid: { amount: '4200.00' } });
+});
+
+test('canceling a waiting bid can be undone', async () => {
+  await renderAssignment();
+  await submitBidOffline('4,200');
+  await pressButton('Cancel');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('$4,200.00')).toBeOnTheScreen();
 });
 
 test('a take-off names the line whose quantity is not a number', async () => {

@@ -2,9 +2,11 @@
 
 import { Button, Icon, Row, Text } from '@components/common';
 import { DELIVERY_STATES } from '@constants/deliveryStates';
-import { discardJob, retryJob, useSyncSummary } from '@services/sync';
+import { discardQueuedJob, retryRefusedJob } from '@modules/team';
+import { useSyncSummary } from '@services/sync';
 
-export default function DeliveryStatus({ job: { id, failure, progress } }) {
+export default function DeliveryStatus({ job }) {
+  const { failure, progress } = job;
   const { isStalled } = useSyncSummary();
 
   if (failure) {
@@ -14,8 +16,8 @@ export default function DeliveryStatus({ job: { id, failure, progress } }) {
           Not sent. {failure.message}
         </Text>
         <Row>
-          <Button variant="link" label="Discard" onPress={() => discardJob(id)} />
-          <Button variant="link" label="Retry" onPress={() => retryJob(id)} />
+          <Button variant="link" label="Discard" onPress={() => discardQueuedJob(job)} />
+          <Button variant="link" label="Retry" onPress={() => retryRefusedJob(job)} />
         </Row>
       </>
     );

@@ -41,7 +41,8 @@ function useJobDocuments({ payload: { proposalId }, dependsOn }) {
 
 function getRoute({ type, payload }, opportunity) {
   const { routeName } = APPEARANCES_BY_TYPE[type];
-  if (routeName) return { name: routeName, params: { proposalId: payload.proposalId } };
+  const params = { proposalId: payload.proposalId, thread: payload.message?.thread };
+  if (routeName) return { name: routeName, params };
   return opportunity && { name: ROUTES.OPPORTUNITY, params: { opportunityId: opportunity.id } };
 }
 

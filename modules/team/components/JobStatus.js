@@ -2,17 +2,9 @@
 
 import { Button, FailureNotice, Row, StatusChip } from '@components/common';
 import { DELIVERY_STATES } from '@constants/deliveryStates';
-import { requirePro } from '@modules/plan';
-import { discardJob, retryJob, useSyncSummary } from '@services/sync';
+import { useSyncSummary } from '@services/sync';
 
-const PRO_FEATURES_BY_REASON = { 'send-limit': 'sends', 'pro-required': 'assign' };
-
-// Without an upgrade, a job that the free plan refused would be refused again.
-function retryRefusedJob({ id, failure }) {
-  const feature = PRO_FEATURES_BY_REASON[failure.reason];
-  if (feature) requirePro(feature, () => retryJob(id));
-  else retryJob(id);
-}
+import { discardQueuedJob, retryRefusedJob } from '../jobActions';
 
 /** `children` are further buttons for a refused job. */
 export default function JobStatus({ job, children }) {
@@ -23,7 +15,7 @@ export default function JobStatus({ job, children }) {
       <FailureNotice
         message={job.failure.message}
         onRetry={() => retryRefusedJob(job)}
-        onDiscard={() => discardJob(job.id)}
+        onDiscard={() => discardQueuedJob(job)}
       >
         {children}
       </FailureNotice>
@@ -34,7 +26,7 @@ export default function JobStatus({ job, children }) {
     <Row wrap justify="space-between">
       <StatusChip icon="cloud-offline-outline" {...DELIVERY_STATES.stalled} />
       {job.status === 'waiting' && (
-        <Button variant="link" label="Cancel" onPress={() => discardJob(job.id)} />
+        <Button variant="link" label="Cancel" onPress={() => discardQueuedJob(job)} />
       )}
     </Row>
   );
