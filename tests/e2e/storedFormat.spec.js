@@ -2,7 +2,8 @@
 // never edited: a release that changes the format keeps these tests passing and adds its own.
 //
 // In format 1, Dana has sent Robin a proposal and has begun one for Alex. Offline, she has then
-// edited Alex's, and queued one job of each type.
+// edited Alex's, and queued one job of each type. From a second device she has sent Riley a
+// proposal with a payment schedule, which Riley has signed with an upgrade.
 
 import { existsSync } from 'node:fs';
 
@@ -26,6 +27,11 @@ const LIBRARY_TEXTS_BY_TAB = {
   'Keyword rules': 'Cedar is left unfinished',
   'Standard info': 'Warranty',
   'Custom pages': 'Reviews',
+};
+
+const PAGE_TEXTS_BY_STATUS = {
+  sent: /Bench – cedar, 6 LF.*Cedar is left unfinished.*\$18,500\.00/s,
+  accepted: /signed PDF.*Deposit at signing\s+10%\s+\$680\.00.*Accepted total\s+\$6,800\.00/s,
 };
 
 function findDocument({ documents }, collection, predicate) {
@@ -127,13 +133,12 @@ test('stored format 1: a new device opens the library, a frozen version and its 
   await expect(page.getByRole('log')).toContainText('Can you measure on Friday?');
 });
 
-test('stored format 1: the homeowner’s link shows the frozen version', async ({ page }) => {
+test('stored format 1: each homeowner’s link shows its frozen version', async ({ page }) => {
   const capture = await restoreServer(1);
-  const { linkToken } = findDocument(capture, 'versions', ({ status }) => status === 'sent');
 
-  await page.goto(`${STACK.functionsUrl}/api-homeownerPage/${linkToken}`);
-
-  await expect(page.getByRole('main')).toContainText(
-    /Bench – cedar, 6 LF.*Cedar is left unfinished.*\$18,500\.00/s,
-  );
+  for (const [status, expectedText] of Object.entries(PAGE_TEXTS_BY_STATUS)) {
+    const { linkToken } = findDocument(capture, 'versions', (version) => version.status === status);
+    await page.goto(`${STACK.functionsUrl}/api-homeownerPage/${linkToken}`);
+    await expect(page.getByRole('main')).toContainText(expectedText);
+  }
 });
