@@ -34,6 +34,9 @@ const PAGE_TEXTS_BY_STATUS = {
   accepted: /signed PDF.*Deposit at signing\s+10%\s+\$680\.00.*Accepted total\s+\$6,800\.00/s,
 };
 
+// These tests run sequentially: they restore the same storage keys, and one of them removes a file.
+test.describe.configure({ mode: 'default' });
+
 function findDocument({ documents }, collection, predicate) {
   const [path, fields] = Object.entries(documents).find(
     ([key, value]) => key.split('/').at(-2) === collection && predicate(value),

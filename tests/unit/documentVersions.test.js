@@ -179,3 +179,8 @@ describe('changes', () => {
     assert.deepEqual([getChangesTitle(page), page.baseVersion], ['Change order', 1]);
   });
 });
+
+test('a document is valid for 30 days by default', () => {
+  const { date, validUntil } = createDocument();
+  assert.deepEqual([date, validUntil], ['2027-01-08', '2027-02-07']);
+});
