@@ -13,12 +13,22 @@ const DISCONNECTION_PATTERNS = [
   /\/images\/cleardot\.gif/,
 ];
 
+// Races that the SDK retries: a request on a stream that has just closed, and a contended commit.
+const FIRESTORE_RACE_PATTERNS = [
+  /status of 400 .*\/(Listen|Write)\/channel\?/,
+  /status of (400|409) .*\/documents:commit/,
+];
+
 // The Auth emulator's own pages, which e-mailed links open, have no icon.
 const AUTH_ICON_PATTERN = new RegExp(`:${STACK.ports.auth}/favicon.ico`);
 
 export function createErrorMonitor() {
   const messages = [];
-  const allowedPatterns = [...DISCONNECTION_PATTERNS, AUTH_ICON_PATTERN];
+  const allowedPatterns = [
+    ...DISCONNECTION_PATTERNS,
+    ...FIRESTORE_RACE_PATTERNS,
+    AUTH_ICON_PATTERN,
+  ];
   return {
     watchContext(context) {
       context.on('weberror', (webError) => {
