@@ -1,8 +1,5 @@
 // The root component: fonts, providers and the error boundary. An entry point passes `services`.
 
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
@@ -12,13 +9,18 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary, KeyboardProvider, LoadingState, ToastHost } from '@components/common';
-import { COLORS } from '@constants/theme';
+import { COLORS, FONTS } from '@constants/theme';
 import { ServicesContext } from '@contexts/ServicesContext';
 import { SessionWatcher } from '@modules/account';
 import RootNavigator from '@navigation/RootNavigator';
 import { configureListScheduling } from '@utils/listScheduling';
 
-const FONT_SOURCES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, ...Ionicons.font };
+const FONT_SOURCES = {
+  [FONTS.regular]: require('./assets/fonts/Inter_400Regular.ttf'),
+  [FONTS.medium]: require('./assets/fonts/Inter_500Medium.ttf'),
+  [FONTS.semibold]: require('./assets/fonts/Inter_600SemiBold.ttf'),
+  ...Ionicons.font,
+};
 
 SplashScreen.preventAutoHideAsync();
 configureListScheduling();
