@@ -5,6 +5,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { createVideoPlayer } from 'expo-video';
 import { Dimensions, Image, Linking } from 'react-native';
 
 import { UNAVAILABLE_MEDIA } from '@services/media';
@@ -23,6 +24,7 @@ jest.mock('expo-image-picker');
 
 const AFTER_UNDO_PERIOD_MS = 15_000;
 const LAUNCH_VIEWPORT = Dimensions.get('screen');
+const VIDEO_FRAME = { uri: 'file:///frame.jpg' };
 
 beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
@@ -60,6 +62,22 @@ function takePhoto() {
 function pickPlan() {
   getDocumentAsync.mockResolvedValue(createPickerResult('Plan.pdf', 'application/pdf'));
   return pressButton('Files');
+}
+
+function recordVideo() {
+  ImagePicker.launchCameraAsync.mockResolvedValue(createPickerResult('Tour.mp4', 'video/mp4'));
+  return pressButton('Video');
+}
+
+/** Returns the mock of a player that reports `status` and generates VIDEO_FRAME. */
+function mockVideoPlayer(status) {
+  const player = {
+    addListener: (eventName, listener) => listener({ status }),
+    generateThumbnailsAsync: async () => [VIDEO_FRAME],
+    release: jest.fn(),
+  };
+  createVideoPlayer.mockReturnValue(player);
+  return player;
 }
 
 async function deletePhoto() {
@@ -167,6 +185,17 @@ test('picking a file still works after the photo permission is denied', async ()
   expect(await findButton('Plan: Plan.pdf')).toBeOnTheScreen();
 });
 
+test('the other sources are disabled while photos are being added', async () => {
+  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchImageLibraryAsync.mockReturnValue(new Promise(() => {}));
+  await openOpportunity();
+
+  await pressButton('Photos');
+
+  expect(await findButton('Adding…')).toBeBusy();
+  expect(await findButton('Files')).toBeDisabled();
+});
+
 test('the WebView of the PDF viewer can read the bytes of a plan', async () => {
   await openOpportunity();
   await pickPlan();
@@ -178,13 +207,31 @@ test('the WebView of the PDF viewer can read the bytes of a plan', async () => {
 });
 
 test('a recording is limited to a duration that fits the size limit', async () => {
-  ImagePicker.launchCameraAsync.mockResolvedValue(createPickerResult('Tour.mp4', 'video/mp4'));
   await openOpportunity();
 
-  await pressButton('Video');
+  await recordVideo();
 
   await findButton('Video: Tour.mp4');
   expect(ImagePicker.launchCameraAsync.mock.lastCall[0].videoMaxDuration).toBe(40);
+});
+
+test('the tile of a video shows its first frame', async () => {
+  mockVideoPlayer('readyToPlay');
+  await openOpportunity();
+
+  await recordVideo();
+
+  const thumbnail = await screen.findByLabelText('Tour.mp4', { includeHiddenElements: true });
+  expect(thumbnail).toHaveProp('source', [VIDEO_FRAME]);
+});
+
+test('the player of a video that fails to load is released', async () => {
+  const player = mockVideoPlayer('error');
+  await openOpportunity();
+
+  await recordVideo();
+
+  await waitFor(() => expect(player.release).toHaveBeenCalled());
 });
 
 test('after a rotation, buttons step through the photos', async () => {

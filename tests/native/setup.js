@@ -48,7 +48,11 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   unregisterForNotificationsAsync: jest.fn(),
 }));
-jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(() => ({})), VideoView: 'VideoView' }));
+jest.mock('expo-video', () => ({
+  createVideoPlayer: jest.fn(() => ({ addListener: jest.fn() })),
+  useVideoPlayer: jest.fn(() => ({})),
+  VideoView: 'VideoView',
+}));
 jest.mock('expo/dom/internal', () => ({ WebView: 'DomWebView' }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 

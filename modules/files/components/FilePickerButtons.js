@@ -40,6 +40,21 @@ const SOURCES = [
 
 const PICKER_ERROR_MESSAGE = 'Nothing was added. Try again, or add it through Files.';
 
+function SourceButton({ source, isBusy, ...touchableProps }) {
+  return (
+    <Touchable aria-busy={isBusy} style={styles.button} {...touchableProps}>
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={COLORS.accent} />
+      ) : (
+        <Icon name={source.icon} color="heading" />
+      )}
+      <Text variant="label" color="heading" align="center" style={styles.label}>
+        {isBusy ? 'Adding…' : source.label}
+      </Text>
+    </Touchable>
+  );
+}
+
 /**
  * `accept` lists file categories. `onPick(files, { hasProblems })` gets one or more staged FileRefs,
  * and whether a message about other, refused files is now shown here.
@@ -83,16 +98,13 @@ export default function FilePickerButtons({
       )}
       <Row wrap align="stretch" role="group" aria-label="Add a file">
         {sources.map((source) => (
-          <Touchable key={source.id} onPress={() => run(source)} style={styles.button}>
-            {isBusy && attempt.source === source ? (
-              <ActivityIndicator aria-hidden color={COLORS.accent} />
-            ) : (
-              <Icon name={source.icon} color="heading" />
-            )}
-            <Text variant="label" color="heading" align="center" style={styles.label}>
-              {source.label}
-            </Text>
-          </Touchable>
+          <SourceButton
+            key={source.id}
+            source={source}
+            isBusy={isBusy && attempt.source === source}
+            disabled={isBusy && attempt.source !== source}
+            onPress={() => run(source)}
+          />
         ))}
       </Row>
     </View>

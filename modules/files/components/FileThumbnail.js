@@ -1,4 +1,4 @@
-// A decorative preview of a file: the image itself, or an icon for its category. `style` sizes it.
+// A decorative preview of a file: the image, a video's first frame, or an icon. `style` sizes it.
 
 import { Image } from 'expo-image';
 import { useState } from 'react';
@@ -11,6 +11,7 @@ import { useIsOnline } from '@services/sync';
 
 import { resolveFileUri } from '../localFiles';
 import { useFileLoader } from '../useFileLoader';
+import { extractVideoFrame } from '../videoFrame';
 
 const CATEGORY_ICONS = {
   image: 'image-outline',
@@ -19,33 +20,49 @@ const CATEGORY_ICONS = {
   other: 'document-outline',
 };
 
+const PICTURED_CATEGORIES = ['image', 'video'];
+const MAX_VIDEO_FRAME_EDGE = 640;
+
+async function loadImageSource(file, services) {
+  const uri = await resolveFileUri(file, services);
+  return getFileCategory(file) === 'video' ? extractVideoFrame(uri, MAX_VIDEO_FRAME_EDGE) : { uri };
+}
+
 /** With `hasName`, a file that has no picture shows its name. */
 export default function FileThumbnail({ file, hasName, contentFit = 'cover', style }) {
   const category = getFileCategory(file);
-  const { value: uri } = useFileLoader(category === 'image' ? file : null, resolveFileUri);
+  const hasPicture = PICTURED_CATEGORIES.includes(category);
+  const { value: source } = useFileLoader(hasPicture ? file : null, loadImageSource);
   // An image that failed to load is requested again when the connection changes.
-  const requestKey = `${uri} ${useIsOnline()}`;
+  const requestKey = `${source?.uri} ${useIsOnline()}`;
   const [failedRequestKey, setFailedRequestKey] = useState(null);
 
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      {uri && requestKey !== failedRequestKey ? (
-        <Image
-          source={{ uri }}
-          accessibilityLabel={file.name}
-          contentFit={contentFit}
-          onError={() => setFailedRequestKey(requestKey)}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
+      {source && requestKey !== failedRequestKey ? (
         <>
-          <Icon name={CATEGORY_ICONS[category]} size={26} />
+          <Image
+            source={source}
+            accessibilityLabel={file.name}
+            contentFit={contentFit}
+            onError={() => setFailedRequestKey(requestKey)}
+            style={StyleSheet.absoluteFill}
+          />
+          {category === 'video' && (
+            <View style={styles.playBadge}>
+              <Icon name="play" size={16} color="onDark" />
+            </View>
+          )}
+        </>
+      ) : (
+        <View style={hasName && styles.namedIcon}>
+          <Icon name={CATEGORY_ICONS[category]} size={26} style={styles.icon} />
           {hasName && (
-            <Text variant="label" align="center" numberOfLines={1} style={styles.name}>
+            <Text variant="label" align="center" numberOfLines={2}>
               {file.name}
             </Text>
           )}
-        </>
+        </View>
       )}
     </View>
   );
@@ -61,5 +78,8 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
     backgroundColor: COLORS.surfaceMuted,
   },
-  name: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm, left: SPACING.sm },
+  playBadge: { padding: 6, borderRadius: RADII.control, backgroundColor: COLORS.primary },
+  // The top padding leaves room for a tile's tags.
+  namedIcon: { alignSelf: 'stretch', paddingTop: SPACING.xl, paddingHorizontal: SPACING.xs },
+  icon: { alignSelf: 'center' },
 });
