@@ -1,6 +1,6 @@
 // A field for an amount, rate, length or quantity, which saves on each valid keystroke.
 
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useDebouncedValue } from '@hooks/useDebouncedValue';
@@ -13,7 +13,8 @@ const ERROR_DELAY_MS = 700;
 /**
  * `parse(text)` returns the value, or null for invalid text. Blank text saves null, and invalid
  * text restores the value from before the edit and keeps Enter from submitting the form.
- * `invalidMessage` is a string, or a function of the invalid text.
+ * `invalidMessage` is a string, or a function of the invalid text. `onDiscard` receives the
+ * invalid text that the field holds when it unmounts.
  */
 export default function ParsedField({
   value = null,
@@ -23,6 +24,7 @@ export default function ParsedField({
   invalidMessage,
   error,
   onBlur,
+  onDiscard,
   inputStyle,
   ...fieldProps
 }) {
@@ -34,6 +36,11 @@ export default function ParsedField({
   const isValidText = (text) => text.trim() === '' || parse(text) !== null;
   const invalidText = draft && !isValidText(draft.text) ? draft.text : null;
   const isPaused = useDebouncedValue(invalidText, ERROR_DELAY_MS) === invalidText;
+
+  const reportDiscard = useEffectEvent(() => {
+    if (invalidText !== null) onDiscard?.(invalidText);
+  });
+  useEffect(() => () => reportDiscard(), []);
 
   function handleChange(text) {
     const initialValue = draft ? draft.initialValue : value;

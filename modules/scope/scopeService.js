@@ -1,6 +1,7 @@
 // The scope builder's commands: each saves one edit, and a deletion offers Undo.
 
 import { showUndo } from '@components/common';
+import { findById } from '@lib/collections';
 import { setClauseRemoved } from '@lib/scope/clauses';
 import * as edits from '@lib/scope/edits';
 import { moveToIndex } from '@lib/scope/ordering';
@@ -50,6 +51,7 @@ export function createScopeCommands(proposalId, { collapseGroups, expandGroup })
   return {
     addLine,
     updateDocument,
+    hasLine: (lineId) => Boolean(findById(readWorkingCopy(proposalId)?.lines ?? [], lineId)),
     setLineQuantity: (lineId, quantity) => saveEdit(edits.setLineQuantity(lineId, quantity)),
     setLineMeasure: (lineId, measure) => saveEdit(edits.setLineMeasure(lineId, measure)),
     setLineOption: (line, item, option) =>

@@ -15,6 +15,13 @@ async function renderBuilder(options) {
   await screen.findByRole('button', { name: 'Add line' });
 }
 
+async function addLineWithQuantity(quantityText) {
+  await pressControl('button', 'Add line');
+  fireEvent.changeText(await screen.findByLabelText('Search all trades'), 'backsplash');
+  await userEvent.press(await screen.findByText('Tile and Stone – backsplash'));
+  fireEvent.changeText(await screen.findByLabelText(/^Quantity of/), quantityText);
+}
+
 test('without a connection, a searched line is added with its section and exclusion', async () => {
   await renderBuilder({ sections: [] });
   await setConnection(false);
@@ -26,6 +33,27 @@ test('without a connection, a searched line is added with its section and exclus
 
   expect(screen.getByRole('button', { name: 'Add to Tile and Stone' })).toBeOnTheScreen();
   expect(screen.getByText('Tile sealing not included')).toBeOnTheScreen();
+});
+
+test('an invalid quantity that a new search discards is reported, and can be fixed', async () => {
+  await renderBuilder({ sections: [] });
+  await addLineWithQuantity('12x');
+
+  fireEvent.changeText(screen.getByLabelText('Search all trades'), 'faucet');
+  await screen.findByText('The quantity “12x” wasn’t saved.');
+  await pressControl('button', 'Fix');
+
+  expect(await screen.findByRole('heading', { name: 'Edit line' })).toBeOnTheScreen();
+});
+
+test('deleting a line with an invalid quantity still offers Undo', async () => {
+  await renderBuilder();
+  await pressControl('button', /^Kitchen cabinets/);
+  fireEvent.changeText(screen.getByLabelText('Quantity'), '12x');
+
+  await pressControl('button', 'Delete line');
+
+  expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
 });
 
 test('a line can be marked as supplied by the owner', async () => {

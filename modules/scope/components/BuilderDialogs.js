@@ -33,5 +33,12 @@ export default function BuilderDialogs({ dialog, ...sharedProps }) {
   const lineHistory = useLineHistory();
   if (!dialog || isTargetDeleted(sharedProps.workingCopy, dialog.props)) return null;
   const OpenDialog = DIALOGS[dialog.type];
-  return <OpenDialog lineHistory={lineHistory} {...sharedProps} {...dialog.props} />;
+  return (
+    <OpenDialog
+      key={dialog.props?.lineId}
+      lineHistory={lineHistory}
+      {...sharedProps}
+      {...dialog.props}
+    />
+  );
 }
