@@ -83,7 +83,7 @@ test('library: a workbook is previewed and merged with a corrected column', asyn
 
   await chooseOption(page, 'Price column', 'Tier 2');
   const previewTabs = page.getByRole('tablist', { name: 'Preview' }).getByRole('tab');
-  await expect(previewTabs).toHaveText(['New (1)', 'Changed (1)', 'Problems (1)']);
+  await expect(previewTabs).toHaveText(['1 new', '1 changed', '1 left out']);
   await pressButton(page, 'Import 2 products');
 
   await expect(getRow(page, /^Bar /)).toContainText(['$119.50 / EA', '$210.00']);

@@ -3,7 +3,7 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, Dropdown, Row } from '@components/common';
+import { Button, Card, Dropdown, Row, Text } from '@components/common';
 import { FIELD_LABELS, guessLayout, listColumns } from '@lib/priceList/columns';
 
 const NO_COLUMN_OPTION = { value: null, label: 'None' };
@@ -34,12 +34,15 @@ export default function ColumnsCard({ priceList, disabled, onChange, onPickFile 
 
   return (
     <Card
-      title={fileName}
+      title="Match the columns"
       icon="document-text-outline"
       action={
         <Button label="Change file" variant="link" disabled={disabled} onPress={onPickFile} />
       }
     >
+      <Text color="secondary" numberOfLines={2}>
+        {fileName}
+      </Text>
       {sheets.length > 1 && (
         <Dropdown
           label="Sheet"
@@ -67,5 +70,5 @@ export default function ColumnsCard({ priceList, disabled, onChange, onPickFile 
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, flexBasis: '40%' },
+  column: { flexGrow: 1, flexBasis: 240 },
 });

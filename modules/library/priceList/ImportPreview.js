@@ -27,13 +27,13 @@ function describeUpdate({ product, fields }) {
 const CATEGORIES = [
   {
     value: 'creations',
-    label: 'New',
+    label: 'new',
     emptyText: 'This file has no new products.',
     renderRow: (product, index) => <ProductRow key={index} item={product} />,
   },
   {
     value: 'updates',
-    label: 'Changed',
+    label: 'changed',
     emptyText: 'None of your products change.',
     renderRow: (update) => (
       <ListRow
@@ -46,7 +46,7 @@ const CATEGORIES = [
   },
   {
     value: 'problems',
-    label: 'Problems',
+    label: 'left out',
     emptyText: 'Every row can be read.',
     renderRow: ({ rowNumber, message }) => (
       <ListRow
@@ -69,7 +69,7 @@ export default function ImportPreview({ preview }) {
   const rows = preview[category.value];
   const tabs = CATEGORIES.map(({ value, label }) => ({
     value,
-    label: `${label} (${preview[value].length.toLocaleString('en-US')})`,
+    label: `${preview[value].length.toLocaleString('en-US')} ${label}`,
   }));
 
   return (

@@ -2,7 +2,7 @@
 
 import { StyleSheet } from 'react-native';
 
-import { Button, DialogScrollView, Row, SubmitContext } from '@components/common';
+import { Button, DialogScrollView, Row, SubmitContext, Text } from '@components/common';
 import { SPACING } from '@constants/theme';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { PRODUCT_SCHEMA } from '@lib/schemas/library';
@@ -19,6 +19,9 @@ export default function NewProductForm({ initialName, onCreate, onCancel }) {
 
   return (
     <DialogScrollView contentContainerStyle={styles.content}>
+      <Text role="heading" aria-level={3} variant="strong">
+        New product
+      </Text>
       <SubmitContext value={form.submit}>
         <ProductFields form={form} />
       </SubmitContext>

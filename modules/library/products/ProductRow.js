@@ -18,7 +18,7 @@ function ProductRow({ item, isSelected, onSelect }) {
       subtitle={[item.sku, describeSharing(item)].filter(Boolean).join(' · ')}
       trailing={
         <Text color="secondary" isTabular numberOfLines={2} style={styles.price}>
-          {formatUnitPrice(item)}
+          {item.unitPrice ? formatUnitPrice(item) : 'No price'}
         </Text>
       }
       hasChevron={false}

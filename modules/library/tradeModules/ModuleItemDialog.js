@@ -3,8 +3,8 @@
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Dialog, Dropdown, FormField, Row } from '@components/common';
-import { SPACING } from '@constants/theme';
+import { Button, Dialog, Dropdown, FormField, IconButton, Row, Text } from '@components/common';
+import { COLORS, SPACING } from '@constants/theme';
 import { useSchemaForm } from '@hooks/useSchemaForm';
 import { UNITS } from '@lib/catalog';
 import { MODULE_ITEM_SCHEMA } from '@lib/schemas/library';
@@ -27,7 +27,10 @@ function OptionFields({ control, index, onRemove }) {
         label={`Option ${index + 1}`}
         autoCapitalize="none"
       />
-      <Row align="flex-start" justify="space-between">
+      <Row align="flex-start">
+        <Text aria-hidden variant="label" style={styles.unitLabel}>
+          Unit
+        </Text>
         <FormField
           as={Dropdown}
           control={control}
@@ -38,11 +41,11 @@ function OptionFields({ control, index, onRemove }) {
           style={styles.unit}
         />
         {onRemove && (
-          <Button
-            label="Remove"
-            aria-label={`Remove option ${index + 1}`}
-            variant="link"
+          <IconButton
+            icon="trash-outline"
+            label={`Remove option ${index + 1}`}
             onPress={onRemove}
+            style={styles.remove}
           />
         )}
       </Row>
@@ -88,6 +91,13 @@ export default function ModuleItemDialog({ item, onSave, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  option: { gap: SPACING.sm },
+  option: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: COLORS.border,
+  },
+  unitLabel: { paddingTop: SPACING.lg },
   unit: { minWidth: 140 },
+  remove: { marginLeft: 'auto' },
 });
