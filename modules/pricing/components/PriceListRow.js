@@ -15,9 +15,13 @@ import MoneyField from './MoneyField';
 import PriceSuggestion from './PriceSuggestion';
 import { useProblemInputRef } from '../problemFocus';
 
+// The length of "999999.99", the longest amount that a narrow field shows whole.
+const MAX_NARROW_AMOUNT_LENGTH = 9;
+
 // With large text, the field takes a line of its own, so that its whole amount shows.
-function RowField(fieldProps) {
-  const style = useHasLargeText() ? styles.fullWidthField : styles.field;
+function RowField({ isNarrow, ...fieldProps }) {
+  const inlineStyle = isNarrow ? styles.narrowField : styles.field;
+  const style = useHasLargeText() ? styles.fullWidthField : inlineStyle;
   return <MoneyField isLabelHidden style={style} inputStyle={styles.input} {...fieldProps} />;
 }
 
@@ -80,13 +84,14 @@ function SellingPrice({ row }) {
 function LineCost({ row }) {
   const { saveLineCost } = usePricingActions();
   return (
-    <Row wrap gap="md" style={styles.row}>
-      <Text variant="caption" numberOfLines={3} style={styles.label}>
+    <Row wrap gap="md" style={[styles.row, styles.costRow]}>
+      <Text variant="caption" numberOfLines={6} style={styles.label}>
         {row.text}
       </Text>
       <RowField
         label={`Cost of ${row.text}`}
         placeholder="Cost"
+        isNarrow={(row.cost ?? '').length <= MAX_NARROW_AMOUNT_LENGTH}
         value={row.cost}
         onChange={(amount) => saveLineCost(row.id, amount)}
       />
@@ -98,7 +103,7 @@ function AwardedBid({ row }) {
   const share = row.cost === row.amount ? '' : `, a share of ${formatMoney(row.amount)}`;
   const overlapNote = row.hasOverlap ? ', on top of this section’s other costs' : '';
   return (
-    <Row style={styles.row}>
+    <Row style={[styles.row, styles.costRow]}>
       <Icon name="ribbon-outline" size={18} color="success" />
       <Text
         variant="caption"
@@ -132,9 +137,11 @@ const styles = StyleSheet.create({
   divided: { borderTopWidth: 1 },
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   shaded: { paddingVertical: SPACING.md, backgroundColor: COLORS.surfaceMuted },
-  sectionHeading: { backgroundColor: COLORS.background },
+  sectionHeading: { backgroundColor: COLORS.surfaceMuted },
+  costRow: { backgroundColor: COLORS.background },
   label: { flex: 1 },
   field: { width: '46%', minWidth: 168, maxWidth: 200 },
+  narrowField: { width: 132 },
   fullWidthField: { width: '100%' },
   input: { textAlign: 'right' },
 });
