@@ -21,7 +21,8 @@ const DISCARD_QUESTION = 'Discard your changes?';
 
 /**
  * Actions are Button props, and Enter in a field presses `primaryAction`. With `scroll={false}`
- * the body is a full-height box for a virtualized list. With `isDirty`, closing asks first.
+ * the body is a box for a virtualized list, of full height unless `isTall` is false. With
+ * `isDirty`, closing asks first.
  */
 export default function Dialog({
   title,
@@ -34,6 +35,7 @@ export default function Dialog({
   footer,
   errorMessage,
   scroll = true,
+  isTall = !scroll,
   isDirty,
   children,
 }) {
@@ -43,7 +45,7 @@ export default function Dialog({
   useUnloadWarning(isDirty);
 
   return (
-    <DialogFrame label={title} isTall={!scroll} onRequestClose={requestClose}>
+    <DialogFrame label={title} isTall={isTall} onRequestClose={requestClose}>
       <View style={[styles.header, onBack && styles.headerWithBack]}>
         {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
         {!onBack && icon && <Icon name={icon} color="heading" />}
@@ -59,7 +61,7 @@ export default function Dialog({
             {children}
           </DialogScrollView>
         ) : (
-          <View style={styles.fixedBody}>{children}</View>
+          <View style={isTall ? styles.tallBody : styles.fittedBody}>{children}</View>
         )}
       </SubmitContext>
 
@@ -98,6 +100,7 @@ const styles = StyleSheet.create({
   headerWithBack: { gap: 0, paddingLeft: SPACING.xs },
   titles: { flex: 1, paddingVertical: SPACING.sm },
   scrollingBody: { gap: SPACING.lg, padding: SPACING.lg },
-  fixedBody: { flex: 1 },
+  tallBody: { flex: 1 },
+  fittedBody: { flexShrink: 1 },
   error: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
 });

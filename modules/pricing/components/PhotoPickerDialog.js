@@ -2,13 +2,14 @@
 
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Dialog, Icon, Touchable } from '@components/common';
+import { Dialog, Icon, Text, Touchable } from '@components/common';
 import { COLORS, RADII, SPACING } from '@constants/theme';
 import { FileThumbnail } from '@modules/files';
 
 const COLUMN_COUNT = 3;
 
-function PhotoTile({ photo, isSelected, onPress }) {
+function PhotoTile({ photo, selectionIndex, isOrdered, onPress }) {
+  const isSelected = selectionIndex !== -1;
   return (
     <Touchable
       role="checkbox"
@@ -19,17 +20,25 @@ function PhotoTile({ photo, isSelected, onPress }) {
     >
       <FileThumbnail file={photo.file} style={[styles.thumbnail, isSelected && styles.selected]} />
       {isSelected && (
-        <View style={styles.checkmark}>
-          <Icon name="checkmark" size={18} color="onDark" />
+        <View style={styles.badge}>
+          {isOrdered ? (
+            <Text variant="label" color="onDark">
+              {selectionIndex + 1}
+            </Text>
+          ) : (
+            <Icon name="checkmark" size={18} color="onDark" />
+          )}
         </View>
       )}
     </Touchable>
   );
 }
 
+/** With `isOrdered`, a chosen photo shows its position in `selectedIds`. */
 export default function PhotoPickerDialog({
   photos,
   selectedIds,
+  isOrdered,
   onToggle,
   onClose,
   ...dialogProps
@@ -38,6 +47,7 @@ export default function PhotoPickerDialog({
     <Dialog
       icon="images-outline"
       scroll={false}
+      isTall={false}
       onClose={onClose}
       primaryAction={{ label: 'Done', onPress: onClose }}
       {...dialogProps}
@@ -50,7 +60,8 @@ export default function PhotoPickerDialog({
         renderItem={({ item }) => (
           <PhotoTile
             photo={item}
-            isSelected={selectedIds.includes(item.id)}
+            selectionIndex={selectedIds.indexOf(item.id)}
+            isOrdered={isOrdered}
             onPress={() => onToggle(item.id)}
           />
         )}
@@ -65,11 +76,14 @@ const styles = StyleSheet.create({
   tile: { width: `${100 / COLUMN_COUNT}%`, padding: SPACING.xs },
   thumbnail: { aspectRatio: 1 },
   selected: { borderWidth: 3, borderColor: COLORS.accent },
-  checkmark: {
+  badge: {
     position: 'absolute',
     top: SPACING.md,
     right: SPACING.md,
-    padding: 2,
+    minWidth: SPACING.xl,
+    minHeight: SPACING.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: RADII.control,
     backgroundColor: COLORS.accent,
   },

@@ -35,6 +35,7 @@ function JobPhotosDialog({ photos, photoIds, onClose }) {
       subtitle="They print in the order you pick them"
       photos={photos}
       selectedIds={photoIds}
+      isOrdered
       secondaryAction={bulkAction}
       onToggle={togglePhoto}
       onClose={onClose}

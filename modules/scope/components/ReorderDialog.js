@@ -36,6 +36,7 @@ export default function ReorderDialog({ workingCopy, collection, parent }) {
       subtitle={parent?.name}
       icon="swap-vertical-outline"
       scroll={false}
+      isTall={false}
       onClose={closeDialog}
       primaryAction={{ label: 'Done', onPress: closeDialog }}
     >

@@ -48,6 +48,7 @@ export default function ChangesDialog({ title, changes, baseVersionNumber, onClo
       title={title}
       subtitle={`Compared with version ${baseVersionNumber}`}
       scroll={false}
+      isTall={false}
       onClose={onClose}
     >
       <FlatList

@@ -8,7 +8,7 @@ import { useAsyncAction } from '@hooks/useAsyncAction';
 
 import { updateVersion } from '../versionService';
 
-export default function LinkCard({ context: { target, version } }) {
+export default function LinkCard({ context: { target, version, findBlocker } }) {
   const { run, isBusy } = useAsyncAction((action) => action(), { onError: showError });
   const getRowProps = (action) => ({
     onPress: () => run(action),
@@ -46,7 +46,7 @@ export default function LinkCard({ context: { target, version } }) {
       <ListRow
         icon="copy-outline"
         title="Copy link"
-        subtitle="Anyone who has it can view and answer."
+        subtitle={`Anyone who has it can ${findBlocker('link') ? 'view it' : 'view and answer'}.`}
         {...getRowProps(copyLink)}
       />
       <ListRow

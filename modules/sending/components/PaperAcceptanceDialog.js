@@ -26,7 +26,7 @@ export default function PaperAcceptanceDialog({ context, onClose }) {
     <Dialog
       icon="document-text-outline"
       title="Record a paper acceptance"
-      subtitle="It marks the job won, and can’t be undone."
+      subtitle="Marks the job won. It can’t be undone."
       onClose={onClose}
       isDirty={formState.isDirty}
       primaryAction={{ label: 'Record acceptance', variant: 'success', onPress: submit }}
