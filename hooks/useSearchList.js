@@ -11,5 +11,5 @@ export function useSearchList(query) {
   useEffect(() => {
     ref.current.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
-  return { ref, keyExtractor: getIndexKey, windowSize: 2 };
+  return { ref, keyExtractor: getIndexKey, windowSize: 2, maxToRenderPerBatch: 4 };
 }

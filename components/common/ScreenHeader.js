@@ -1,7 +1,8 @@
 // A screen's top bar: Back, title, the sync indicator and actions.
 
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { use, useRef } from 'react';
+import { dequal } from 'dequal';
+import { memo, use, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,7 +13,7 @@ import { useScreenFocus } from './focusHooks';
 import HeaderTitle from './HeaderTitle';
 import IconButton from './IconButton';
 
-function BackButton({ backTo }) {
+const BackButton = memo(function BackButton({ backTo }) {
   const navigation = useNavigation();
   const route = useRoute();
 
@@ -24,7 +25,7 @@ function BackButton({ backTo }) {
   }
 
   return <IconButton icon="chevron-back" label="Back" color="heading" onPress={goBack} />;
-}
+}, dequal);
 
 export default function ScreenHeader({ title, subtitle, hasBack, backTo, actions }) {
   const { indicator } = use(ScreenSlotsContext);

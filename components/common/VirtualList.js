@@ -12,6 +12,8 @@ export default function VirtualList({ contentContainerStyle, ...listProps }) {
     <FlatList
       initialNumToRender={16}
       windowSize={7}
+      // Memoizes the list's renderer, so that a cell whose item is unchanged does not render.
+      strictMode
       renderScrollComponent={renderScrollView}
       contentContainerStyle={[layoutStyles.column, contentContainerStyle]}
       {...listProps}

@@ -37,7 +37,6 @@ export function useLineEntry({ groups, groupId: initialGroupId, section, lineHis
   const [mode, setMode] = useState(() => getInitialMode(modules, section));
   const [groupId, setGroupId] = useState(initialGroupId);
   const [moduleId, setModuleId] = useState(section?.tradeModuleId);
-  const [query, setQuery] = useState('');
   const [openLineId, setOpenLineId] = useState(null);
   const [hasAddedLine, setHasAddedLine] = useState(false);
 
@@ -83,8 +82,6 @@ export function useLineEntry({ groups, groupId: initialGroupId, section, lineHis
     modules,
     module,
     setModuleId,
-    query,
-    setQuery,
     openLineId,
     setOpenLineId,
     hasAddedLine,

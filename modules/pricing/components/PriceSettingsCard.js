@@ -1,6 +1,7 @@
 // The tax rate and the cost worksheet, each collapsed until it is needed.
 
-import { useState } from 'react';
+import { dequal } from 'dequal';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, ListRow, Text } from '@components/common';
@@ -51,7 +52,7 @@ function TaxRow({ totals, ownTaxRatePct }) {
   );
 }
 
-export default function PriceSettingsCard({
+function PriceSettingsCard({
   totals,
   ownTaxRatePct,
   worksheet,
@@ -87,6 +88,8 @@ export default function PriceSettingsCard({
     </Card>
   );
 }
+
+export default memo(PriceSettingsCard, dequal);
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },

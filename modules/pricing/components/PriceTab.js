@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner, EmptyState, VirtualList } from '@components/common';
 import { SPACING } from '@constants/theme';
+import { useStableCallback } from '@hooks/useStableCallback';
 import { findById } from '@lib/collections';
 import { calculateTotals } from '@lib/pricing/totals';
 import { buildWorksheet } from '@lib/pricing/worksheet';
@@ -25,6 +26,9 @@ export default function PriceTab({ workingCopy, content, problems }) {
   const pricing = { ...content.pricing, method };
   const [isOpenByMethod, setIsOpenByMethod] = useState({ per_product: true });
   const isWorksheetOpen = Boolean(isOpenByMethod[method]);
+  const setIsWorksheetOpen = useStableCallback((isOpen) =>
+    setIsOpenByMethod({ ...isOpenByMethod, [method]: isOpen }),
+  );
   const worksheet = useMemo(
     () => buildWorksheet({ groups, sections, lines, costs }),
     [groups, sections, lines, costs],
@@ -49,9 +53,7 @@ export default function PriceTab({ workingCopy, content, problems }) {
           ownTaxRatePct={findById(prices, 'proposal')?.taxRatePct}
           worksheet={worksheet}
           isWorksheetOpen={isWorksheetOpen}
-          onWorksheetOpenChange={(isOpen) =>
-            setIsOpenByMethod({ ...isOpenByMethod, [method]: isOpen })
-          }
+          onWorksheetOpenChange={setIsWorksheetOpen}
         />
       )}
     </View>

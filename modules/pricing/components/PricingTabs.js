@@ -1,5 +1,7 @@
 // The screen's tabs, the summary of what blocks sending, and the selected tab's content.
 
+import { dequal } from 'dequal';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Banner, TopTabs } from '@components/common';
@@ -26,25 +28,24 @@ function summarizeProblems([firstProblem, ...otherProblems]) {
   return `${firstProblem.message} Then ${otherProblems.length} more to fix before you send.`;
 }
 
-export default function PricingTabs({ workingCopy, content, showProblems }) {
-  const problems = showProblems ? findPricingProblems(content) : [];
-  const { tab, setTab, focusRequest } = useProblemNavigation(problems, showProblems);
-  const tabs = useIsWide() ? WIDE_TABS : PHONE_TABS;
-  const selectedTab = tabs.find(({ value }) => value === tab) ?? tabs[0];
+const TabBar = memo(function TabBar({ tabs, problems, ...tabProps }) {
   const tabsWithBadges = tabs.map(({ value, label }) => ({
     value,
     label,
     badgeCount: problems.filter((problem) => getProblemTab(problem) === value).length,
   }));
+  return <TopTabs label="Pricing and layout" tabs={tabsWithBadges} {...tabProps} />;
+}, dequal);
+
+export default function PricingTabs({ workingCopy, content, showProblems }) {
+  const problems = showProblems ? findPricingProblems(content) : [];
+  const { tab, setTab, focusRequest } = useProblemNavigation(problems, showProblems);
+  const tabs = useIsWide() ? WIDE_TABS : PHONE_TABS;
+  const selectedTab = tabs.find(({ value }) => value === tab) ?? tabs[0];
 
   return (
     <>
-      <TopTabs
-        label="Pricing and layout"
-        tabs={tabsWithBadges}
-        value={selectedTab.value}
-        onChange={setTab}
-      />
+      <TabBar tabs={tabs} problems={problems} value={selectedTab.value} onChange={setTab} />
       <Banner tone="danger" message={summarizeProblems(problems)} style={styles.problems} />
       <FocusRequestContext value={focusRequest}>
         <selectedTab.Content workingCopy={workingCopy} content={content} problems={problems} />

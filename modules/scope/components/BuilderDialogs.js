@@ -1,5 +1,7 @@
 // Renders the builder's one open dialog.
 
+import { memo } from 'react';
+
 import { findById } from '@lib/collections';
 
 import { useLineHistory } from '../useLineHistory';
@@ -28,7 +30,7 @@ function isTargetDeleted({ groups, lines }, { groupId, lineId } = {}) {
   return (groupId && !findById(groups, groupId)) || (lineId && !findById(lines, lineId));
 }
 
-export default function BuilderDialogs({ dialog, ...sharedProps }) {
+function BuilderDialogs({ dialog, ...sharedProps }) {
   // Subscribed while no dialog is open, so that the suggestions are ready for the first tap.
   const lineHistory = useLineHistory();
   if (!dialog || isTargetDeleted(sharedProps.workingCopy, dialog.props)) return null;
@@ -42,3 +44,5 @@ export default function BuilderDialogs({ dialog, ...sharedProps }) {
     />
   );
 }
+
+export default memo(BuilderDialogs);

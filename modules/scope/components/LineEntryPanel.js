@@ -52,6 +52,7 @@ function TradeForm({ entry }) {
 
 /** `entry` is the result of useLineEntry. */
 export default function LineEntryPanel({ workingCopy, entry, history }) {
+  const [query, setQuery] = useState('');
   return (
     <>
       {workingCopy.groups.length > 1 && (
@@ -73,8 +74,8 @@ export default function LineEntryPanel({ workingCopy, entry, history }) {
           group={entry.group}
           modules={entry.modules}
           history={history}
-          query={entry.query}
-          onQueryChange={entry.setQuery}
+          query={query}
+          onQueryChange={setQuery}
           onAdd={entry.addCatalogLine}
           onCustom={entry.startCustomLine}
         />

@@ -27,7 +27,7 @@ function renderRow({ item: { type, key, ...rowProps } }) {
 }
 
 /** Keeps `visibleGroupIdRef` at the id of the group in the middle of the viewport. */
-export default function ScopeList({ workingCopy, collapsedGroupIds, visibleGroupIdRef }) {
+function ScopeList({ workingCopy, collapsedGroupIds, visibleGroupIdRef }) {
   const { groups, sections, lines, clauses } = workingCopy;
   const { openDialog } = useBuilder();
   const rows = useMemo(
@@ -66,3 +66,5 @@ export default function ScopeList({ workingCopy, collapsedGroupIds, visibleGroup
     />
   );
 }
+
+export default memo(ScopeList);
