@@ -1,13 +1,15 @@
 // Files on a phone: the camera, permissions, uploads, the viewers and deleting.
 
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { EventEmitter } from 'expo';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { createVideoPlayer } from 'expo-video';
+import { createVideoPlayer, useVideoPlayer } from 'expo-video';
 import { Dimensions, Image, Linking } from 'react-native';
 
+import VideoPlayer from '@modules/files/components/VideoPlayer';
 import { UNAVAILABLE_MEDIA } from '@services/media';
 import { RefusalError } from '@services/sync';
 
@@ -232,6 +234,19 @@ test('the player of a video that fails to load is released', async () => {
   await recordVideo();
 
   await waitFor(() => expect(player.release).toHaveBeenCalled());
+});
+
+test('an opened video starts when it has loaded, and not again after a seek', async () => {
+  const player = Object.assign(new EventEmitter(), { status: 'loading', play: jest.fn() });
+  useVideoPlayer.mockReturnValue(player);
+  render(<VideoPlayer uri="file:///Tour.mp4" />);
+  expect(player.play).not.toHaveBeenCalled();
+
+  for (const status of ['readyToPlay', 'loading', 'readyToPlay']) {
+    act(() => player.emit('statusChange', { status }));
+  }
+
+  expect(player.play).toHaveBeenCalledTimes(1);
 });
 
 test('after a rotation, buttons step through the photos', async () => {

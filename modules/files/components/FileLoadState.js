@@ -3,7 +3,7 @@
 import { StyleSheet } from 'react-native';
 
 import { EmptyState, LoadingState } from '@components/common';
-import { COLORS } from '@constants/theme';
+import { COLORS, SIZES, SPACING } from '@constants/theme';
 import { RefusalError } from '@services/sync';
 
 export default function FileLoadState({ error, onRetry }) {
@@ -20,5 +20,9 @@ export default function FileLoadState({ error, onRetry }) {
 }
 
 const styles = StyleSheet.create({
-  message: { backgroundColor: COLORS.background },
+  // The padding keeps the text clear of the gallery's Previous and Next buttons.
+  message: {
+    paddingHorizontal: SIZES.touchTarget + SPACING.lg,
+    backgroundColor: COLORS.background,
+  },
 });

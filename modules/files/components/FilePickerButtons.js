@@ -5,7 +5,7 @@
 import { useState } from 'react';
 import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
 
-import { Banner, Icon, Row, Text, Touchable } from '@components/common';
+import { Banner, Button, Icon, Row, Text, Touchable } from '@components/common';
 import { COLORS, RADII, SPACING } from '@constants/theme';
 import { useServices } from '@contexts/ServicesContext';
 import { useAsyncAction } from '@hooks/useAsyncAction';
@@ -93,8 +93,15 @@ export default function FilePickerButtons({
           tone="warning"
           title={`${attempt.source.permission} access is off`}
           message="Allow it in Settings, or add a file through Files."
-          action={{ label: 'Open Settings', onPress: () => Linking.openSettings() }}
-        />
+        >
+          <Button
+            label="Open Settings"
+            variant="secondary"
+            isCompact
+            onPress={() => Linking.openSettings()}
+            style={styles.settingsButton}
+          />
+        </Banner>
       )}
       <Row wrap align="stretch" role="group" aria-label="Add a file">
         {sources.map((source) => (
@@ -113,6 +120,7 @@ export default function FilePickerButtons({
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.md },
+  settingsButton: { alignSelf: 'flex-start', marginTop: SPACING.sm },
   label: { minWidth: 48 },
   button: {
     flexGrow: 1,

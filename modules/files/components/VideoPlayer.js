@@ -2,7 +2,7 @@
 
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RefusalError } from '@services/sync';
@@ -16,9 +16,15 @@ const PLAYBACK_ERROR = new RefusalError(
 export default function VideoPlayer({ uri, onRetry }) {
   const player = useVideoPlayer(uri);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const hasStartedRef = useRef(false);
+
+  // In a browser, playing a source that fails to load is an unhandled rejection. The status is
+  // 'readyToPlay' again after each seek, which must not resume a paused video.
   useEffect(() => {
+    if (status !== 'readyToPlay' || hasStartedRef.current) return;
+    hasStartedRef.current = true;
     player.play();
-  }, [player]);
+  }, [player, status]);
 
   if (status === 'error') return <FileLoadState error={PLAYBACK_ERROR} onRetry={onRetry} />;
   return (
