@@ -21,8 +21,8 @@ const DISCARD_QUESTION = 'Discard your changes?';
 
 /**
  * Actions are Button props, and Enter in a field presses `primaryAction`. With `scroll={false}`
- * the body is a box for a virtualized list, of full height unless `isTall` is false. With
- * `isDirty`, closing asks first.
+ * the body is a box for a virtualized list, of full height unless `isTall` is false. `isPageSize`
+ * enlarges it on a tablet, for a printed page. With `isDirty`, closing asks first.
  */
 export default function Dialog({
   title,
@@ -36,6 +36,7 @@ export default function Dialog({
   errorMessage,
   scroll = true,
   isTall = !scroll,
+  isPageSize,
   isDirty,
   children,
 }) {
@@ -45,7 +46,12 @@ export default function Dialog({
   useUnloadWarning(isDirty);
 
   return (
-    <DialogFrame label={title} isTall={isTall} onRequestClose={requestClose}>
+    <DialogFrame
+      label={title}
+      isTall={isTall}
+      isPageSize={isPageSize}
+      onRequestClose={requestClose}
+    >
       <View style={[styles.header, onBack && styles.headerWithBack]}>
         {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
         {!onBack && icon && <Icon name={icon} color="heading" />}

@@ -13,7 +13,7 @@ import { detectRepeatedTap } from './repeatedTaps';
 import SlideInView from './SlideInView';
 import ToastHost from './ToastHost';
 
-export default function DialogFrame({ label, isTall, onRequestClose, children }) {
+export default function DialogFrame({ label, isTall, isPageSize, onRequestClose, children }) {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   useFocusRestore();
@@ -34,6 +34,7 @@ export default function DialogFrame({ label, isTall, onRequestClose, children })
               styles.panel,
               isWide ? styles.widePanel : { paddingBottom: insets.bottom },
               isTall && styles.tallPanel,
+              isPageSize && styles.pagePanel,
             ]}
           >
             {children}
@@ -68,5 +69,6 @@ const styles = StyleSheet.create({
     boxShadow: SHADOWS.dialog,
   },
   widePanel: { maxWidth: SIZES.dialog, maxHeight: 760, borderRadius: RADII.dialog },
+  pagePanel: { maxWidth: SIZES.content, maxHeight: '100%' },
   tallPanel: { flexGrow: 1, flexBasis: 0 },
 });

@@ -31,7 +31,7 @@ export default function SignatureField({ value, onChange, error, signerName }) {
           {isDrawn ? (
             <SignaturePad key={padKey} onDraw={(path) => onChange({ kind: 'drawn', path })} />
           ) : (
-            <Text variant="display" align="center" numberOfLines={2}>
+            <Text variant="display" align="center" numberOfLines={2} style={styles.typedName}>
               {signerName}
             </Text>
           )}
@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     aspectRatio: SIGNATURE_LIMITS.width / SIGNATURE_LIMITS.height,
     justifyContent: 'center',
   },
+  typedName: { paddingHorizontal: SPACING.md },
   buttons: {
     paddingHorizontal: SPACING.xs,
     borderTopWidth: 1,

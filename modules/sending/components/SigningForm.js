@@ -109,7 +109,12 @@ export default function SigningForm({ context, screenProps }) {
           : `Ask ${document.company.name} to share the signed copy with you.`}
       </Text>
       {isReading && (
-        <Dialog title={document.title} scroll={false} onClose={() => setIsReading(false)}>
+        <Dialog
+          title={document.title}
+          scroll={false}
+          isPageSize
+          onClose={() => setIsReading(false)}
+        >
           <DocumentViewer document={document} storageKey={version.pdfKey} />
         </Dialog>
       )}
