@@ -32,11 +32,11 @@ export default function FreeTextField({ line, onDirtyChange }) {
       value={draft?.text ?? line.freeText}
       error={draft?.error}
       onChange={saveText}
-      inputStyle={styles.input}
+      inputStyle={!isCustom && styles.shortInput}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 72 },
+  shortInput: { minHeight: 72 },
 });

@@ -14,7 +14,7 @@ function parseRoomLength(text) {
 
 function describeLengthError(text) {
   return parseLength(text) === null
-    ? `Enter a length such as 12' 6".`
+    ? `Enter a length such as 12'\u00A06".`
     : `A length can be at most ${formatQuantity(MAX_ROOM_LENGTH_FT)} feet.`;
 }
 

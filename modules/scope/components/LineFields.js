@@ -2,7 +2,7 @@
 
 import { StyleSheet } from 'react-native';
 
-import { Button, ChipGroup, Dropdown, FieldFrame, IconButton, Row } from '@components/common';
+import { ChipGroup, Dropdown, Row } from '@components/common';
 import { UNITS } from '@lib/catalog';
 import { findById } from '@lib/collections';
 import { SUPPLY_LABELS } from '@lib/document/labels';
@@ -11,6 +11,7 @@ import { toOptions } from '@lib/options';
 import { useBuilder } from '../BuilderContext';
 import FreeTextField from './FreeTextField';
 import MeasureFields from './MeasureFields';
+import ProductField from './ProductField';
 import QuantityField from './QuantityField';
 
 const SUPPLY_OPTIONS = [{ value: null, label: 'By us' }, ...toOptions(SUPPLY_LABELS)];
@@ -43,25 +44,7 @@ export default function LineFields({ workingCopy, line, isDirty, onChooseProduct
         />
       </Row>
       <MeasureFields line={line} room={room} />
-      <FieldFrame label="Product">
-        <Row>
-          <Button
-            label={line.productName || 'Choose a product'}
-            icon="cube-outline"
-            variant="secondary"
-            disabled={isDirty}
-            onPress={onChooseProduct}
-            style={styles.productButton}
-          />
-          {Boolean(line.productName) && (
-            <IconButton
-              icon="close-outline"
-              label="Remove product"
-              onPress={() => commands.setLineProduct(line.id, null)}
-            />
-          )}
-        </Row>
-      </FieldFrame>
+      <ProductField line={line} disabled={isDirty} onChoose={onChooseProduct} />
       <ChipGroup
         label="Supply"
         options={SUPPLY_OPTIONS}
@@ -75,5 +58,4 @@ export default function LineFields({ workingCopy, line, isDirty, onChooseProduct
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  productButton: { flex: 1, justifyContent: 'flex-start' },
 });

@@ -23,7 +23,12 @@ export const rowStyles = StyleSheet.create({
   },
   groupTitle: { ...TITLE_AREA, gap: SPACING.sm, paddingVertical: SPACING.md },
   section: { ...CARD_ROW, paddingRight: SPACING.xs, backgroundColor: COLORS.surfaceMuted },
-  sectionTitle: { ...TITLE_AREA, gap: SPACING.sm, minHeight: SIZES.touchTarget },
+  sectionTitle: {
+    ...TITLE_AREA,
+    gap: SPACING.sm,
+    minHeight: SIZES.touchTarget,
+    paddingVertical: SPACING.sm,
+  },
   sectionName: { flexShrink: 1, fontFamily: FONTS.semibold, fontSize: 14, color: COLORS.heading },
   line: { ...CARD_ROW, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   clause: { ...CARD_ROW, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
