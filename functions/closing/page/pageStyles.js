@@ -48,7 +48,7 @@ button, input, textarea { color: inherit; font: inherit; }
 .button {
   display: flex; align-items: center; justify-content: center; min-height: 48px; padding: 0.5rem 1.25rem;
   border: 1px solid var(--rule); border-radius: 6px; background: var(--paper); color: var(--heading);
-  font-weight: 600; text-decoration: none; cursor: pointer;
+  font-weight: 600; text-align: center; text-decoration: none; cursor: pointer;
 }
 .button.primary { border-color: var(--brand); background: var(--brand); color: var(--on-brand); }
 .button:active { opacity: 0.8; }
@@ -77,7 +77,7 @@ input[type='checkbox'] { flex: none; width: 22px; height: 22px; margin-top: 1px;
   padding: 0.7rem max(1.25rem, 50% - 21rem); border-top: 1px solid var(--border); background: var(--paper);
 }
 #action-bar span { display: block; line-height: 1.25; }
-#action-bar .strong { font-size: 1.2rem; font-variant-numeric: tabular-nums; }
+#action-bar .strong { font-size: 1.2rem; font-variant-numeric: tabular-nums; white-space: nowrap; }
 `;
 
 const SIGNATURE_STYLES = `
@@ -101,6 +101,9 @@ const MEDIA_STYLES = `
 @media (prefers-reduced-motion: no-preference) { html:focus-within { scroll-behavior: smooth; } }
 @media screen and (max-width: 560px) {
   .contact { display: none; }
+  .fact-grid { grid-template-columns: 1fr; gap: 0.4rem; padding-top: 0.7rem; border-top: 1px solid var(--border); }
+  .fact-grid .fact { display: flex; align-items: baseline; justify-content: space-between; gap: 1rem; text-align: right; }
+  .fact-grid dt { flex: none; }
   .row .row-note + .amount { min-width: 6rem; }
   .photo-row { grid-template-columns: 1fr 1fr; }
 }

@@ -37,7 +37,7 @@ function renderUpgradeChoice({ id, title, description, amount }, isChecked) {
 // Autocomplete is off, because a browser would restore the checks on reload but not their total.
 function renderUpgradeForm(upgrades, upgradeIds) {
   return html`<form id="upgrades" class="block" action="#decision" autocomplete="off">
-    ${renderHeading('Optional upgrades', 'Check any you would like; prices are before any tax')}
+    ${renderHeading('Optional upgrades', 'Check any you want; prices are before tax')}
     ${upgrades.map((upgrade) => renderUpgradeChoice(upgrade, upgradeIds.includes(upgrade.id)))}
     <noscript><button class="button spaced">Update the total</button></noscript>
     <p id="totals-error" class="error" role="alert" hidden>
