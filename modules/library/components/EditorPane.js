@@ -10,7 +10,7 @@ export default function EditorPane({ title, actions, footer, onSubmit, onClose, 
     <View role="region" aria-label={title} style={styles.pane}>
       <Row style={styles.header}>
         <IconButton icon="close" label="Close" onPress={onClose} />
-        <Text role="heading" aria-level={2} variant="header" numberOfLines={1} style={styles.title}>
+        <Text role="heading" aria-level={2} variant="header" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
         {actions}

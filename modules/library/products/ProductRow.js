@@ -31,5 +31,5 @@ function ProductRow({ item, isSelected, onSelect }) {
 export default memo(ProductRow);
 
 const styles = StyleSheet.create({
-  price: { maxWidth: '70%' },
+  price: { maxWidth: '70%', textAlign: 'right' },
 });
