@@ -45,6 +45,26 @@ test('a reversed ballpark shows a range error', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/cannot be more than the high end/);
 });
 
+test('a typed price that a suggestion replaced comes back with Undo', async () => {
+  await renderPricing({ prices: { lumpSum: '25000.00' } });
+  await userEvent.press(screen.getByRole('button', { name: /^Cost worksheet/ }));
+  fireEvent.changeText(await screen.findByLabelText(/^Cost of Kitchen cabinets/), '400');
+  await userEvent.press(await screen.findByRole('button', { name: 'Use $400.00' }));
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Undo' }));
+
+  expect(screen.getByLabelText('Lump sum')).toHaveDisplayValue('25,000.00');
+});
+
+test('a payment template lists the share of each payment', async () => {
+  await renderPricing();
+  await openTab('Options');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Add a payment schedule' }));
+
+  expect(screen.getByText('50% · At start of work Balance · On completion')).toBeOnTheScreen();
+});
+
 test('a page that is switched off leaves the live layout', async () => {
   await renderPricing();
   await openTab('Pages');

@@ -31,6 +31,7 @@ function LinePicker({ entries, onPick }) {
   return (
     <>
       <SearchField label="Find a line" value={query} onChange={setQuery} style={styles.search} />
+      <Divider />
       <FlatList
         data={matches}
         keyExtractor={({ line }) => line.id}
@@ -104,6 +105,7 @@ export default function AllowanceDialog({ initialLine, entries, scopeLines, onCl
   return (
     <Dialog
       title="Allowance"
+      subtitle={line ? null : 'Choose the line that it is for'}
       icon="wallet-outline"
       scroll={line !== null}
       isDirty={formState.isDirty}
@@ -125,5 +127,5 @@ export default function AllowanceDialog({ initialLine, entries, scopeLines, onCl
 }
 
 const styles = StyleSheet.create({
-  search: { padding: SPACING.lg },
+  search: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -9,7 +9,7 @@ import { findRangeProblems } from '@lib/document/sendChecks';
 
 import { usePricingActions } from '../PricingContext';
 import { findProblemMessage } from '../pricingProblems';
-import MoneyField from './MoneyField';
+import MoneyField, { isLongAmount } from './MoneyField';
 import PriceSuggestion from './PriceSuggestion';
 import { useProblemInputRef } from '../problemFocus';
 
@@ -31,9 +31,14 @@ function BallparkFields({ pricing, problems }) {
   // The first digits of the high end are below the low end, which is not yet an error.
   const [isTypingHighEnd, setIsTypingHighEnd] = useState(false);
   const [rangeProblem] = isTypingHighEnd ? [] : findRangeProblems(pricing);
-  const sharedProps = { pricing, problems, style: styles.rangeField };
+  const isStacked = [pricing.ballparkLow, pricing.ballparkHigh].some(isLongAmount);
+  const sharedProps = {
+    pricing,
+    problems,
+    style: isStacked ? styles.stackedField : styles.rangeField,
+  };
   return (
-    <Row gap="md" align="flex-start">
+    <Row wrap gap="md" align="flex-start">
       <JobPriceField label="Low" field="ballparkLow" {...sharedProps} />
       <JobPriceField
         label="High"
@@ -84,6 +89,7 @@ export default function JobPriceCard({ pricing, problems, worksheet }) {
 
 const styles = StyleSheet.create({
   rangeField: { flex: 1 },
+  stackedField: { width: '100%' },
   lumpSum: {
     minHeight: 56,
     fontFamily: TYPOGRAPHY.display.fontFamily,

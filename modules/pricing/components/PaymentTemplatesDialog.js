@@ -1,9 +1,18 @@
 // Picks a saved or built-in payment schedule.
 
 import { Card, Dialog, IconButton, ListRow, showUndo } from '@components/common';
+import { formatMoney, formatPercent } from '@lib/money';
 import { BUILT_IN_PAYMENT_TEMPLATES } from '@lib/pricing/payments';
 
 import { usePaymentTemplates } from '../usePaymentTemplates';
+
+const MAX_VISIBLE_PAYMENT_COUNT = 6;
+
+function describePayment({ label, basis, value }, index, payments) {
+  const formatValue = basis === 'percent' ? formatPercent : formatMoney;
+  const share = index === payments.length - 1 ? 'Balance' : formatValue(value ?? '0');
+  return [share, label].filter(Boolean).join(' · ');
+}
 
 export default function PaymentTemplatesDialog({ onPick, onClose }) {
   const { templates, saveTemplate, deleteTemplate } = usePaymentTemplates();
@@ -25,10 +34,8 @@ export default function PaymentTemplatesDialog({ onPick, onClose }) {
           <ListRow
             key={template.id}
             title={template.name}
-            subtitle={template.payments
-              .map(({ label }) => label)
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={template.payments.map(describePayment).join('\n')}
+            numberOfLines={MAX_VISIBLE_PAYMENT_COUNT}
             onPress={() => onPick(template)}
             actions={
               templates.includes(template) && (

@@ -11,12 +11,9 @@ import { formatMoney } from '@lib/money';
 
 import { usePricingActions } from '../PricingContext';
 import CardSegment from './CardSegment';
-import MoneyField from './MoneyField';
+import MoneyField, { isLongAmount } from './MoneyField';
 import PriceSuggestion from './PriceSuggestion';
 import { useProblemInputRef } from '../problemFocus';
-
-// The length of "999999.99", the longest amount that a narrow field shows whole.
-const MAX_NARROW_AMOUNT_LENGTH = 9;
 
 // With large text, the field takes a line of its own, so that its whole amount shows.
 function RowField({ isNarrow, ...fieldProps }) {
@@ -27,16 +24,18 @@ function RowField({ isNarrow, ...fieldProps }) {
 
 function GroupHeading({ row }) {
   return (
-    <Text role="heading" aria-level={2} variant="strong" style={[styles.row, styles.shaded]}>
-      {row.name}
-    </Text>
+    <View style={[styles.row, styles.shaded]}>
+      <Text role="heading" aria-level={2} variant="strong" numberOfLines={2}>
+        {row.name}
+      </Text>
+    </View>
   );
 }
 
 function SectionHeading({ row }) {
   return (
     <Row style={[styles.row, styles.sectionHeading]}>
-      <Text variant="label" style={styles.label}>
+      <Text variant="label" numberOfLines={2} style={styles.label}>
         {row.name}
       </Text>
       {row.cost !== null && (
@@ -91,7 +90,7 @@ function LineCost({ row }) {
       <RowField
         label={`Cost of ${row.text}`}
         placeholder="Cost"
-        isNarrow={(row.cost ?? '').length <= MAX_NARROW_AMOUNT_LENGTH}
+        isNarrow={!isLongAmount(row.cost)}
         value={row.cost}
         onChange={(amount) => saveLineCost(row.id, amount)}
       />
@@ -141,7 +140,7 @@ const styles = StyleSheet.create({
   costRow: { backgroundColor: COLORS.background },
   label: { flex: 1 },
   field: { width: '46%', minWidth: 168, maxWidth: 200 },
-  narrowField: { width: 132 },
+  narrowField: { width: 140 },
   fullWidthField: { width: '100%' },
   input: { textAlign: 'right' },
 });

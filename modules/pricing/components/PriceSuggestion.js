@@ -1,9 +1,12 @@
 // Offers the worksheet's suggested price, unless it is already the `amount`.
 
-import { Button, Row, Text } from '@components/common';
+import { Keyboard } from 'react-native';
+
+import { Button, Row, showUndo, Text } from '@components/common';
 import { formatCount } from '@lib/counts';
 import { formatMoney } from '@lib/money';
 
+/** `onAccept(price)` saves the price, and returns the function that undoes it. */
 export default function PriceSuggestion({
   amount,
   suggestedPrice,
@@ -18,6 +21,13 @@ export default function PriceSuggestion({
   ]
     .filter(Boolean)
     .join(' · ');
+  function acceptSuggestion() {
+    // On a phone the price field keeps its focus, and would go on showing the typed text.
+    Keyboard.dismiss();
+    const undo = onAccept(suggestedPrice);
+    if (undo && amount !== null) showUndo(`Replaced ${formatMoney(amount)}.`, undo);
+  }
+
   return (
     <Row wrap justify="space-between">
       <Text variant="caption" color={warning ? 'warning' : 'secondary'}>
@@ -26,7 +36,7 @@ export default function PriceSuggestion({
       <Button
         variant="link"
         label={`Use ${formatMoney(suggestedPrice)}`}
-        onPress={() => onAccept(suggestedPrice)}
+        onPress={acceptSuggestion}
       />
     </Row>
   );

@@ -16,7 +16,11 @@ export default function TotalFooter({ content, onPreview }) {
     isFixedPrice && listRequiredPrices(content).some(({ amount }) => amount === null);
   return (
     <Row wrap gap="md" justify="flex-end">
-      <View role="status" aria-label="Running total" style={styles.total}>
+      <View
+        role="status"
+        aria-label="Running total"
+        style={[styles.total, !isFixedPrice && styles.range]}
+      >
         <Text variant="label">{isPartial ? 'Total so far' : label}</Text>
         <Text variant={isFixedPrice ? 'title' : 'strong'} isTabular={isFixedPrice}>
           {value}
@@ -29,4 +33,6 @@ export default function TotalFooter({ content, onPreview }) {
 
 const styles = StyleSheet.create({
   total: { flexGrow: 1, flexShrink: 1 },
+  // A range wraps at its dash, so that the button stays beside it.
+  range: { flexBasis: '50%' },
 });

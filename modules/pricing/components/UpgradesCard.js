@@ -1,6 +1,6 @@
 // Optional upgrades, each with a price that stays outside the total until the client picks it.
 
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Row, Text, TextField } from '@components/common';
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@lib/limits';
@@ -42,7 +42,9 @@ function UpgradeRow({ upgrade, number, isAccepted, problems }) {
       />
       <TextField
         label="Description (optional)"
+        multiline
         maxLength={MAX_TEXT_LENGTH}
+        inputStyle={styles.description}
         value={upgrade.description}
         onChange={(description) => savePrice(id, { description })}
       />
@@ -79,3 +81,7 @@ export default function UpgradesCard({ upgrades, acceptedIds = [], problems }) {
     </OptionCard>
   );
 }
+
+const styles = StyleSheet.create({
+  description: { minHeight: 72 },
+});
