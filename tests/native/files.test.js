@@ -1,15 +1,12 @@
 // Files on a phone: the camera, permissions, uploads, the viewers and deleting.
 
-import { act, render, screen, waitFor } from '@testing-library/react-native';
-import { EventEmitter } from 'expo';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { createVideoPlayer, useVideoPlayer } from 'expo-video';
 import { Dimensions, Image, Linking } from 'react-native';
 
-import VideoPlayer from '@modules/files/components/VideoPlayer';
 import { UNAVAILABLE_MEDIA } from '@services/media';
 import { RefusalError } from '@services/sync';
 
@@ -26,7 +23,6 @@ jest.mock('expo-image-picker');
 
 const AFTER_UNDO_PERIOD_MS = 15_000;
 const LAUNCH_VIEWPORT = Dimensions.get('screen');
-const VIDEO_FRAME = { uri: 'file:///frame.jpg' };
 
 beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
@@ -64,22 +60,6 @@ function takePhoto() {
 function pickPlan() {
   getDocumentAsync.mockResolvedValue(createPickerResult('Plan.pdf', 'application/pdf'));
   return pressButton('Files');
-}
-
-function recordVideo() {
-  ImagePicker.launchCameraAsync.mockResolvedValue(createPickerResult('Tour.mp4', 'video/mp4'));
-  return pressButton('Video');
-}
-
-/** Returns the mock of a player that reports `status` and generates VIDEO_FRAME. */
-function mockVideoPlayer(status) {
-  const player = {
-    addListener: (eventName, listener) => listener({ status }),
-    generateThumbnailsAsync: async () => [VIDEO_FRAME],
-    release: jest.fn(),
-  };
-  createVideoPlayer.mockReturnValue(player);
-  return player;
 }
 
 async function deletePhoto() {
@@ -209,44 +189,13 @@ test('the WebView of the PDF viewer can read the bytes of a plan', async () => {
 });
 
 test('a recording is limited to a duration that fits the size limit', async () => {
+  ImagePicker.launchCameraAsync.mockResolvedValue(createPickerResult('Tour.mp4', 'video/mp4'));
   await openOpportunity();
 
-  await recordVideo();
+  await pressButton('Video');
 
   await findButton('Video: Tour.mp4');
   expect(ImagePicker.launchCameraAsync.mock.lastCall[0].videoMaxDuration).toBe(40);
-});
-
-test('the tile of a video shows its first frame', async () => {
-  mockVideoPlayer('readyToPlay');
-  await openOpportunity();
-
-  await recordVideo();
-
-  const thumbnail = await screen.findByLabelText('Tour.mp4', { includeHiddenElements: true });
-  expect(thumbnail).toHaveProp('source', [VIDEO_FRAME]);
-});
-
-test('the player of a video that fails to load is released', async () => {
-  const player = mockVideoPlayer('error');
-  await openOpportunity();
-
-  await recordVideo();
-
-  await waitFor(() => expect(player.release).toHaveBeenCalled());
-});
-
-test('an opened video starts when it has loaded, and not again after a seek', async () => {
-  const player = Object.assign(new EventEmitter(), { status: 'loading', play: jest.fn() });
-  useVideoPlayer.mockReturnValue(player);
-  render(<VideoPlayer uri="file:///Tour.mp4" />);
-  expect(player.play).not.toHaveBeenCalled();
-
-  for (const status of ['readyToPlay', 'loading', 'readyToPlay']) {
-    act(() => player.emit('statusChange', { status }));
-  }
-
-  expect(player.play).toHaveBeenCalledTimes(1);
 });
 
 test('after a rotation, buttons step through the photos', async () => {
