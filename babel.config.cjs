@@ -14,7 +14,7 @@ const alias = Object.fromEntries(
 module.exports = {
   presets: ['babel-preset-expo'],
   // Relative targets keep this checkout's path out of Metro's cache, which checkouts share.
-  // With `cwd`, they also resolve when dev/ is the project root.
+  // With `cwd`, they also resolve when dev/ is the working directory.
   plugins: [['module-resolver', { alias, cwd: __dirname }]],
   // Jest runs modules as CommonJS, where it does not support import().
   env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
