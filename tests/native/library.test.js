@@ -58,6 +58,12 @@ test('a product created offline is listed at once', async () => {
   expect(await screen.findByText('Bar sink')).toBeOnTheScreen();
 });
 
+test('a product without a price says so in its row', async () => {
+  await openProducts([{ ...SAMPLE_PRODUCT, unitPrice: null }]);
+
+  expect(await screen.findByText('No price')).toBeOnTheScreen();
+});
+
 test('products are cached in a device file and not in AsyncStorage', async () => {
   const newestProduct = { ...SAMPLE_PRODUCT, name: 'Newest product' };
   const { user } = await openProducts([{ ...SAMPLE_PRODUCT, updatedAt: 1 }, newestProduct]);

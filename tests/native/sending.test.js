@@ -52,7 +52,7 @@ async function openPreview({ refusalReason, company } = {}) {
   return { proposal, sendProposal };
 }
 
-async function openVersion() {
+async function openVersion(versionFields) {
   const { user } = buildUser();
   const { proposal, documents } = buildProposal(user, { version: 1, status: 'sent' });
   const path = `proposals/${proposal.id}/versions/1`;
@@ -64,6 +64,7 @@ async function openVersion() {
     validUntil: null,
     pdfKey: null,
     linkUrl: LINK_URL,
+    ...versionFields,
   };
   const updateVersion = jest.fn();
   await renderApp({ path: `/${path}`, user, documents, callables: { updateVersion } });
@@ -170,6 +171,12 @@ test('Copy link puts the private link on the clipboard', async () => {
   await pressButton(/Copy link/);
 
   expect(await waitForRequest(setStringAsync)).toBe(LINK_URL);
+});
+
+test('the link of a declined version is described as view-only', async () => {
+  await openVersion({ status: 'rejected', decision: { reason: '', decidedAt: Date.now() } });
+
+  expect(await screen.findByText('Anyone who has it can view it.')).toBeOnTheScreen();
 });
 
 test('withdrawing the link can be undone', async () => {
