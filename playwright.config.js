@@ -16,6 +16,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
   workers: 2,
+  // The emulator can miss a commit made while a listener registers. A retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   // The first call to each emulated function starts a process, and the first print a browser.
   timeout: 90_000,

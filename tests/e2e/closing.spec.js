@@ -1,9 +1,8 @@
 // From the mail in the homeowner's inbox to a signed job.
 
-import AxeBuilder from '@axe-core/playwright';
-
 import { readDocument } from '../../functions/shared/documents.js';
 import { getToday } from '../../lib/dates.js';
+import { listViolations } from '../support/accessibility.js';
 import { arrangeOpportunity, arrangeUser } from '../support/arrange.js';
 import {
   arrangePricedJob,
@@ -110,7 +109,7 @@ test('closing: the homeowner’s page has no accessibility violations', async ({
   await page.goto((await arrangeSentJob()).version.linkUrl);
   await page.getByText('Not going ahead?').click();
 
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await listViolations(page)).toEqual([]);
 });
 
 test('closing: a decline, made without scripts, shows its reason to the contractor', async ({

@@ -7,7 +7,7 @@ import { arrangeAttachment, arrangeFile } from '../support/arrangeFiles.js';
 import { readStorageText } from '../support/browserData.js';
 import { expect, test } from '../support/fixtures.js';
 import { getButton, pressButton } from '../support/locators.js';
-import { pickFiles } from '../support/pickFiles.js';
+import { pickFiles, writeTestFile } from '../support/pickFiles.js';
 import { createRedPng, createTextPdf } from '../support/printSamples.js';
 import { signIn } from '../support/signIn.js';
 
@@ -73,12 +73,13 @@ test('files: oversized and damaged files are refused by name, and the rest are a
   page,
 }) => {
   await openOpportunity(page);
-
-  await pickFiles(page, 'Files', [
-    { name: 'Set.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(MAX_FILE_BYTES + 1) },
-    { name: 'Broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a JPEG') },
+  const files = [
+    { name: 'Set.pdf', buffer: Buffer.alloc(MAX_FILE_BYTES + 1) },
+    { name: 'Broken.jpg', buffer: Buffer.from('not a JPEG') },
     createPhoto('Sink.png'),
-  ]);
+  ];
+
+  await pickFiles(page, 'Files', await Promise.all(files.map(writeTestFile)));
 
   await expect(page.getByRole('alert')).toContainText(
     /“Set.pdf” is 25.1 MB. A file can be up to 25 MB.\s“Broken.jpg” can’t be opened/,

@@ -1,8 +1,7 @@
 // The Pricing & layout screen in the browser.
 
-import AxeBuilder from '@axe-core/playwright';
-
 import { readDocument } from '../../functions/shared/documents.js';
+import { listSeriousViolations } from '../support/accessibility.js';
 import {
   arrangeAssignment,
   arrangeProposal,
@@ -208,10 +207,6 @@ test('pricing: no tab has a serious accessibility violation', async ({ page }) =
 
   for (const name of ['Price', 'Options', 'Pages', 'Layout']) {
     await openTab(page, name);
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(
-      violations.filter(({ impact }) => ['serious', 'critical'].includes(impact)),
-      name,
-    ).toEqual([]);
+    expect(await listSeriousViolations(page), name).toEqual([]);
   }
 });
