@@ -20,7 +20,7 @@ export default function IconButton({
 }) {
   return (
     <Touchable
-      aria-label={label}
+      aria-label={badgeCount ? `${label}, ${badgeCount} new` : label}
       onPress={() => onPress()}
       style={[styles.button, isFilled && styles.filled, style]}
       {...touchableProps}

@@ -92,7 +92,7 @@ test('team: an Assigned row shows an unread message until its thread is opened',
   await expect(row).toContainText('Unread message');
 
   await row.click();
-  await pressButton(page, 'Messages');
+  await pressButton(page, 'Messages, 1 new');
   await expect(getThread(page)).toContainText('Can you measure on Friday?');
   await page.goBack();
   await pressButton(page, 'Back');
