@@ -13,6 +13,10 @@ export function toSearchText(text) {
     .toLowerCase();
 }
 
+function includesAll(text, terms) {
+  return terms.every((term) => text.includes(term));
+}
+
 /**
  * Returns the `entries` whose `searchText` contains every word of `query`. Those that start with
  * its first word come first; otherwise the order is kept.
@@ -25,7 +29,7 @@ export function searchEntries(entries, query) {
   const otherMatches = [];
   for (const entry of entries) {
     const matchIndex = entry.searchText.indexOf(firstTerm);
-    if (matchIndex === -1 || !otherTerms.every((term) => entry.searchText.includes(term))) continue;
+    if (matchIndex === -1 || !includesAll(entry.searchText, otherTerms)) continue;
     (matchIndex === 0 ? prefixMatches : otherMatches).push(entry);
   }
   return prefixMatches.concat(otherMatches);
