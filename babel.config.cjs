@@ -13,9 +13,14 @@ const alias = Object.fromEntries(
 
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Relative targets keep this checkout's path out of Metro's cache, which checkouts share.
-  // With `cwd`, they also resolve when dev/ is the working directory.
-  plugins: [['module-resolver', { alias, cwd: __dirname }]],
+  overrides: [
+    {
+      exclude: (filePath) => filePath?.includes('node_modules'),
+      // Relative targets keep this checkout's path out of Metro's cache, which checkouts share.
+      // With `cwd`, they also resolve when dev/ is the working directory.
+      plugins: [['module-resolver', { alias, cwd: __dirname }]],
+    },
+  ],
   // Jest runs modules as CommonJS, where it does not support import().
   env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

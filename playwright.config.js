@@ -10,6 +10,13 @@ import { PHONE_VIEWPORT } from './tests/support/viewports.js';
 // Tests arrange data with the Admin SDK and the functions' own code.
 Object.assign(process.env, getAdminEnvironment(STACK), getFunctionsEnvironment(STACK));
 
+export const LAUNCH_OPTIONS = {
+  // The headless shell has no window to build for each test, which saves a third of the time.
+  executablePath: findChromium(['chromium-headless-shell']),
+  // After a network error the Firestore SDK probes a Google host. Tests stay on loopback.
+  args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+};
+
 export default defineConfig({
   testDir: 'tests/e2e',
   globalSetup: './tests/support/globalSetup.js',
@@ -28,11 +35,7 @@ export default defineConfig({
     locale: 'en-US',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      // The headless shell has no window to build for each test, which saves a third of the time.
-      executablePath: findChromium(['chromium-headless-shell']),
-      // After a network error the Firestore SDK probes a Google host. Tests stay on loopback.
-      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
-    },
+    // A test's pages are too short-lived for V8's optimizing compilers to repay their CPU time.
+    launchOptions: { ...LAUNCH_OPTIONS, args: [...LAUNCH_OPTIONS.args, '--js-flags=--max-opt=1'] },
   },
 });

@@ -44,14 +44,17 @@ function storeSessionRecord(record) {
   });
 }
 
-/**
- * Runs `pageFunction` in a document of the app's origin, from which alone its storage can be
- * written. A separate page keeps that document out of the history of the context's other pages.
- */
+// Only a document of the app's origin can write the app's storage.
+async function openBlankDocument(page) {
+  await page.route(BLANK_PAGE_URL, (route) => route.fulfill({ contentType: 'text/html' }));
+  await page.goto(BLANK_PAGE_URL);
+  await page.unroute(BLANK_PAGE_URL);
+}
+
+/** Runs `pageFunction` in a new page of the app's origin. */
 export async function evaluateInOrigin(context, pageFunction, argument) {
   const blankPage = await context.newPage();
-  await blankPage.route(BLANK_PAGE_URL, (route) => route.fulfill({ contentType: 'text/html' }));
-  await blankPage.goto(BLANK_PAGE_URL);
+  await openBlankDocument(blankPage);
   await blankPage.evaluate(pageFunction, argument);
   await blankPage.close();
 }
@@ -63,8 +66,13 @@ export async function storeSession(context, user) {
 
 /** Opens the app at `path` as `user`. The session lasts for the page's browser context. */
 export async function signIn(page, user, path = '/pipeline') {
-  await storeSession(page.context(), user);
-  await page.goto(path);
+  await openBlankDocument(page);
+  await page.evaluate(storeSessionRecord, await createSessionRecord(user));
+  // Replacing keeps the blank document out of the page's history.
+  await Promise.all([
+    page.waitForEvent('load'),
+    page.evaluate((url) => location.replace(url), path),
+  ]);
 }
 
 export async function submitSignIn(page, { email, password }) {
