@@ -1,6 +1,6 @@
 // Runs axe on every screen and the main dialogs, at phone size and wide.
 
-import { listSeriousViolations } from '../support/accessibility.js';
+import { listSeriousViolations, listViolations } from '../support/accessibility.js';
 import { expect, test } from '../support/fixtures.js';
 import { signIn } from '../support/signIn.js';
 import { openView, resizePage, SIGNED_OUT_VIEWS, TOURS } from '../support/tours.js';
@@ -45,8 +45,10 @@ test('a11y: the signed-out screens have no serious violations', async ({ page })
 
 test('a11y: the homeowner’s page has no serious violations', async ({ page }) => {
   await page.goto(scenario.version.linkUrl);
-  await page.getByRole('radio', { name: 'Draw' }).check();
   await page.getByText('Not going ahead?').click();
+  expect(await listViolations(page), 'violations of any impact').toEqual([]);
+
+  await page.getByRole('radio', { name: 'Draw' }).check();
 
   await expectNoSeriousViolations(page, 'Homeowner’s page');
 });

@@ -2,14 +2,12 @@
 
 import { buildOpportunity } from '../../dev/seed/opportunityBuilder.js';
 import { readDocument } from '../../functions/shared/documents.js';
-import { addCalendarDays, getToday } from '../../lib/dates.js';
 import {
   arrangeOpportunity,
   arrangeProposal,
   arrangeUser,
   writeDocuments,
 } from '../support/arrange.js';
-import { arrangeSentJob, readStage } from '../support/closingScenarios.js';
 import { expect, test } from '../support/fixtures.js';
 import { waitForMail } from '../support/inbox.js';
 import { getButton, pressButton } from '../support/locators.js';
@@ -100,14 +98,6 @@ test('taps: a kitchen proposal for a new client is sent in at most 15 taps', asy
   expect(await getTapCount()).toBe(9);
 });
 
-test('pipeline: a client name is required', async ({ page }) => {
-  await signIn(page, await arrangeUser(), '/opportunities/new');
-
-  await pressButton(page, 'Save');
-
-  await expect(page.getByText('Client name is required.')).toBeVisible();
-});
-
 test('pipeline: stage counts cover every page, and a stage filters the list', async ({ page }) => {
   await signIn(page, await arrangeLongPipeline());
   await expect(page.getByRole('checkbox', { name: 'New: 30' })).toBeVisible();
@@ -123,14 +113,6 @@ test('pipeline: scrolling loads the older pages', async ({ page }) => {
   await expectAfterScrolling(page, page.getByText('Zoë Sample'));
 });
 
-test('pipeline: search finds the oldest client', async ({ page }) => {
-  await signIn(page, await arrangeLongPipeline());
-
-  await page.getByRole('searchbox').fill('sam zoe');
-
-  await expect(page.getByRole('button', { name: /Kitchen/ })).toHaveText([/Zoë Sample/]);
-});
-
 test('pipeline: an edit shows after a reload', async ({ page }) => {
   await openNewOpportunity(page);
   await pressButton(page, 'Opportunity actions');
@@ -142,17 +124,6 @@ test('pipeline: an edit shows after a reload', async ({ page }) => {
   await page.reload();
 
   await expect(page.getByRole('link', { name: 'Call 503-555-0142' })).toBeVisible();
-});
-
-test('pipeline: a job marked lost can be reopened', async ({ page }) => {
-  const { user, proposal } = await arrangeSentJob();
-  await signIn(page, user, `/opportunities/${proposal.opportunityId}`);
-  await pressButton(page, 'Mark lost');
-  await expect.poll(() => readStage(proposal)).toBe('lost');
-
-  await pressButton(page, 'Reopen');
-
-  await expect.poll(() => readStage(proposal)).toBe('sent');
 });
 
 test('pipeline: deleting takes the proposals along, and Undo restores both', async ({
@@ -171,13 +142,4 @@ test('pipeline: deleting takes the proposals along, and Undo restores both', asy
 
   await expect(page.getByRole('button', { name: /Jordan Sample/ })).toBeVisible();
   await expect.poll(isProposalDeleted).toBe(false);
-});
-
-test('closing: Pipeline points out a proposal that is about to expire', async ({ page }) => {
-  const { user } = await arrangeSentJob({ validUntil: addCalendarDays(getToday(), 3) });
-  await signIn(page, user);
-
-  await page.getByRole('button', { name: /Jordan Sample Expires in/ }).click();
-
-  await expect(page).toHaveURL(/\/versions\/1$/);
 });

@@ -1,6 +1,6 @@
 // Joining a team, and the changes that admins and members make to it.
 
-import { arrangeUser, writeDocuments } from '../support/arrange.js';
+import { arrangeUser } from '../support/arrange.js';
 import { expect, test } from '../support/fixtures.js';
 import { pressButton } from '../support/locators.js';
 import { signIn } from '../support/signIn.js';
@@ -28,17 +28,6 @@ test('team: an invitee accepts, and on leaving returns to their own company', as
   await expect(page.getByText('Sample Take-Offs')).toBeVisible();
   await expect(page.getByText('It’s just you so far')).toBeVisible();
   await expect(ownerPage.getByText('Priya Sample')).toBeHidden();
-});
-
-test('team: the Team tab counts an unanswered invitation', async ({ page }) => {
-  const invitee = await arrangeUser();
-  await writeDocuments({
-    [`users/${invitee.userId}/invitations/sample-company`]: { companyName: 'Sample Builders' },
-  });
-
-  await signIn(page, invitee);
-
-  await expect(page.getByRole('tab', { name: 'Team' })).toHaveAccessibleName('Team 1');
 });
 
 test('team: a member’s open app follows being made admin and being removed', async ({

@@ -12,7 +12,7 @@ import { RefusalError } from '@services/sync';
 
 import { buildOpportunity } from '../../dev/seed/opportunityBuilder';
 import { buildUser } from '../../dev/seed/userBuilder';
-import { TABLET_VIEWPORT } from '../support/viewports';
+import { PHONE_VIEWPORT, TABLET_VIEWPORT } from '../support/viewports';
 import { renderApp, setConnection } from './renderApp';
 import { findButton, pressButton } from './support/buttons';
 import { listServerDocuments } from './support/fakeFirestore';
@@ -176,6 +176,21 @@ test('the other sources are disabled while photos are being added', async () => 
 
   expect(await findButton('Adding…')).toBeBusy();
   expect(await findButton('Files')).toBeDisabled();
+});
+
+test('the grid renders two rows until more are requested', async () => {
+  await openOpportunity({ viewport: PHONE_VIEWPORT });
+  const names = Array.from({ length: 10 }, (_, index) => `${index}.jpg`);
+  const assets = names.flatMap((name) => createPickerResult(name, 'image/jpeg').assets);
+  getDocumentAsync.mockResolvedValue({ assets });
+  const getTiles = () => screen.getAllByRole('button', { name: /^Photo: / });
+  await pressButton('Files');
+  await findButton('Show more (4)');
+  expect(getTiles()).toHaveLength(6);
+
+  await pressButton('Show more (4)');
+
+  expect(getTiles()).toHaveLength(10);
 });
 
 test('the WebView of the PDF viewer can read the bytes of a plan', async () => {

@@ -1,15 +1,18 @@
 // The Library on a phone: its editors, the product cache, and importing and exporting files.
 
+import { PDFDocument } from '@cantoo/pdf-lib';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Dimensions } from 'react-native';
 
 import { readDeviceFileText } from '@services/deviceFiles';
 
 import { buildUser } from '../../dev/seed/userBuilder';
 import { buildLibraryDocuments, SAMPLE_PRODUCT } from '../support/libraryItems';
+import { PHONE_VIEWPORT, TABLET_VIEWPORT } from '../support/viewports';
 import { createWorkbook } from '../support/workbooks';
 import { renderApp, setConnection } from './renderApp';
 import { pressButton } from './support/buttons';
@@ -23,10 +26,14 @@ function openProducts(products) {
   return renderApp({ path: '/library', user, documents });
 }
 
-async function pickPriceList(name, contents) {
+function mockPickedFile(name, contents, mimeType) {
   const file = new File(Paths.cache, name);
   file.write(contents);
-  getDocumentAsync.mockResolvedValue({ assets: [{ uri: file.uri, name }] });
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: file.uri, name, mimeType }] });
+}
+
+async function pickPriceList(name, contents) {
+  mockPickedFile(name, contents);
   await renderApp({ path: '/library/import' });
   await pressButton('Choose a file');
 }
@@ -84,6 +91,50 @@ test('sharing a product on the free plan opens the upsell', async () => {
   fireEvent(await screen.findByLabelText('Share with my team'), 'valueChange', true);
 
   expect(await screen.findByText(/Sharing products is part of Pro/)).toBeOnTheScreen();
+});
+
+test('deleting all products can be undone', async () => {
+  await openProducts([SAMPLE_PRODUCT, { ...SAMPLE_PRODUCT, name: 'Door', sku: '' }]);
+  await pressButton('Product actions');
+  await pressButton(/Delete 2 products/);
+  await screen.findByText('No products yet');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByRole('heading', { name: '2 products' })).toBeOnTheScreen();
+});
+
+test('an untitled custom page is named after its file', async () => {
+  const pdf = await PDFDocument.create();
+  pdf.addPage().drawText('Five stars');
+  mockPickedFile('reviews.pdf', await pdf.save(), 'application/pdf');
+  await renderApp({ path: '/library?tab=customPages' });
+  await pressButton('New page');
+
+  await pressButton('Files');
+
+  await waitFor(() => expect(screen.getByLabelText('Title')).toHaveDisplayValue('reviews'));
+});
+
+test('unsaved text beside the list survives a tap on another row and a rotation', async () => {
+  const { user } = buildUser();
+  const rule = { keyword: 'sauna', kind: 'note', text: 'Heater by owner' };
+  const documents = buildLibraryDocuments(user, 'keywordRules', [rule]);
+  await renderApp({
+    path: '/library?tab=keywordRules',
+    user,
+    documents,
+    viewport: TABLET_VIEWPORT,
+  });
+  await pressButton(/^sauna/);
+  fireEvent.changeText(await screen.findByLabelText('Text'), 'Heater by others');
+
+  await pressButton(/Tile sealing not included/);
+  await pressButton('Keep editing');
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), ...PHONE_VIEWPORT } }));
+
+  expect(screen.queryByLabelText('Search keyword rules')).toBeNull();
+  expect(screen.getByLabelText('Text')).toHaveDisplayValue('Heater by others');
 });
 
 test('a Windows-1252 list is read although the phone’s TextDecoder has only UTF-8', async () => {

@@ -1,7 +1,7 @@
 // The Messages screen and notifications on a phone.
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { TEST_ID } from 'react-native-gifted-chat';
 
@@ -16,17 +16,16 @@ import { firestoreModule, listServerDocuments, writeServerDocument } from './sup
 
 const ESTIMATOR = { userId: 'estimator', name: 'Eve Sample' };
 
+function buildAssignment({ userId, name }, thread) {
+  return { assigneeId: userId, assigneeName: name, thread, status: 'accepted', assignedAt: 1 };
+}
+
 function buildJob() {
   const { user } = buildUser();
   const { proposal, documents } = buildProposal(user, { assigneeIds: [ESTIMATOR.userId] });
-  const assignment = {
-    assigneeId: ESTIMATOR.userId,
-    assigneeName: ESTIMATOR.name,
-    thread: 'team',
-    status: 'accepted',
-    assignedAt: 1,
-  };
+  const assignment = buildAssignment(ESTIMATOR, 'team');
   return {
+    proposal,
     user: { ...user, plan: 'pro' },
     messagesPath: `proposals/${proposal.id}/messages`,
     documents: {
@@ -77,6 +76,64 @@ test('unsent text is stored on the device', async () => {
   const [, proposalId] = job.messagesPath.split('/');
   const key = `miterline:${job.user.userId}:draft:${proposalId}/team`;
   expect(await AsyncStorage.getItem(key)).toBe('It is');
+});
+
+test('a message over the length limit is kept and not sent', async () => {
+  const job = buildJob();
+  await renderApp({ ...job, path: `/${job.messagesPath}` });
+  await layOutChat();
+  const text = 'x'.repeat(5001);
+
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+  await pressButton('Send');
+
+  expect(screen.getByText('A message can be up to 5,000 characters.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue(text);
+});
+
+describe('with a bidder’s thread beside the team’s', () => {
+  const BIDDER = { userId: 'bidder', name: 'Rosa Sample' };
+
+  async function openTeamThread() {
+    const { user, proposal, messagesPath, documents } = buildJob();
+    const bidderDocuments = {
+      [`proposals/${proposal.id}/assignments/${BIDDER.userId}`]: buildAssignment(
+        BIDDER,
+        BIDDER.userId,
+      ),
+      ...buildMessages(proposal, BIDDER, BIDDER.userId, ['I can do $4,200']),
+    };
+    const path = `/${messagesPath}?thread=team`;
+    await renderApp({ path, user, documents: { ...documents, ...bidderDocuments } });
+    await layOutChat();
+  }
+
+  async function switchThread(name) {
+    fireEvent.press(await screen.findByRole('tab', { name }));
+    await layOutChat();
+  }
+
+  test('the unread badge clears when its thread is opened', async () => {
+    await openTeamThread();
+    const getBidderTab = () => screen.getByRole('tab', { name: /^Rosa Sample/ });
+    await waitFor(() => expect(within(getBidderTab()).getByText('1')).toBeOnTheScreen());
+
+    await switchThread(/^Rosa Sample/);
+
+    expect(await screen.findByText('I can do $4,200')).toBeOnTheScreen();
+    await waitFor(() => expect(getBidderTab()).toHaveAccessibleName('Rosa Sample'));
+  });
+
+  test('an unsent message stays with its own thread', async () => {
+    await openTeamThread();
+    fireEvent.changeText(screen.getByLabelText('Message'), 'Rosa is too expensive');
+
+    await switchThread(/^Rosa Sample/);
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+
+    await switchThread(/^Team/);
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Rosa is too expensive');
+  });
 });
 
 describe('a message that the rules refuse', () => {

@@ -4,15 +4,34 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildOpportunity } from '../../dev/seed/opportunityBuilder';
+import { buildProposal } from '../../dev/seed/proposalBuilder';
 import { buildUser } from '../../dev/seed/userBuilder';
+import { addCalendarDays, getToday } from '../../lib/dates';
 import { TABLET_VIEWPORT } from '../support/viewports';
+import { createDocument, createVersion } from '../unit/support/sampleDocuments';
 import { renderApp } from './renderApp';
-import { pressButton } from './support/buttons';
+import { findButton, pressButton } from './support/buttons';
 import { readServerDocument, writeServerDocument } from './support/fakeFirestore';
 
 const { user } = buildUser();
 const { opportunity, documents } = buildOpportunity(user);
 const opportunityPath = `opportunities/${opportunity.id}`;
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** Renders 45 opportunities, a day apart, of which the oldest is Zoë's. */
+async function renderLongPipeline() {
+  const buildFields = (index) => ({
+    clientName: index === 44 ? 'Zoë Sample' : `Client ${index}`,
+    createdAt: Date.now() - index * DAY_MS,
+  });
+  const buildDocuments = (index) => buildOpportunity(user, buildFields(index)).documents;
+  await renderApp({
+    user,
+    documents: Object.assign({}, ...[...Array(45).keys()].map(buildDocuments)),
+  });
+  await screen.findByText('Client 0');
+}
 
 test('a row opens its opportunity, whose phone number starts a call', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
@@ -73,6 +92,50 @@ test('an edit reaches the server', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   await waitFor(() => expect(readServerDocument(opportunityPath).clientName).toBe('Robin Sample'));
+});
+
+test('a client name is required', async () => {
+  await renderApp({ path: '/opportunities/new' });
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Client name is required.')).toBeOnTheScreen();
+});
+
+test('search finds the oldest client', async () => {
+  await renderLongPipeline();
+
+  fireEvent.changeText(screen.getByLabelText('Search by client or address'), 'sam zoe');
+
+  expect(await screen.findByText('Zoë Sample')).toBeOnTheScreen();
+  expect(screen.queryAllByText(/^Client \d+$/)).toHaveLength(0);
+});
+
+test('a sent job that was marked lost is reopened as sent', async () => {
+  const sentJob = buildOpportunity(user, { stage: 'sent', firstSentAt: Date.now() });
+  const path = `opportunities/${sentJob.opportunity.id}`;
+  await renderApp({ user, documents: sentJob.documents, path: `/${path}` });
+  await pressButton('Mark lost');
+  await waitFor(() => expect(readServerDocument(path).stage).toBe('lost'));
+
+  await pressButton('Reopen');
+
+  await waitFor(() => expect(readServerDocument(path).stage).toBe('sent'));
+});
+
+test('a proposal that is about to expire has a follow-up that opens its version', async () => {
+  const validUntil = addCalendarDays(getToday(), 3);
+  const sentFields = { version: 1, status: 'sent', sentAt: Date.now() };
+  const job = buildProposal(user, { ...sentFields, sentValidUntil: validUntil });
+  const version = { ...createVersion(createDocument()), ...sentFields, validUntil };
+  const versionPath = `proposals/${job.proposal.id}/versions/1`;
+  await renderApp({ user, documents: { ...job.documents, [versionPath]: version } });
+  const followUp = await findButton(/Expires in/);
+  expect(followUp).toHaveTextContent(/Jordan Sample/);
+
+  fireEvent.press(followUp);
+
+  expect(await screen.findByRole('heading', { name: 'Version 1' })).toBeOnTheScreen();
 });
 
 test('the status screen shows a referrer who has the job', async () => {

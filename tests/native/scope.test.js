@@ -1,18 +1,41 @@
 // The scope builder on a phone.
 
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { buildOpportunity } from '../../dev/seed/opportunityBuilder';
 import { buildProposal } from '../../dev/seed/proposalBuilder';
 import { buildUser } from '../../dev/seed/userBuilder';
 import { renderApp, setConnection } from './renderApp';
+import { pressButton } from './support/buttons';
+import { listServerDocuments } from './support/fakeFirestore';
+
+const ITEM_LABELS = ['Kitchen cabinets', 'Kitchen demolition'];
 
 const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 
-async function renderBuilder(options) {
-  const { user } = buildUser();
+async function renderBuilder({ user = buildUser().user, otherDocuments, ...options } = {}) {
   const { proposal, documents } = buildProposal(user, options);
-  await renderApp({ path: `/proposals/${proposal.id}/scope`, user, documents });
+  const path = `/proposals/${proposal.id}/scope`;
+  await renderApp({ path, user, documents: { ...documents, ...otherDocuments } });
   await screen.findByRole('button', { name: 'Add line' });
+  return proposal;
+}
+
+/** Returns the sorted values of `field` in a subcollection's undeleted server documents. */
+function readStoredValues(proposal, collection, field) {
+  return listServerDocuments(`proposals/${proposal.id}/${collection}`)
+    .filter(({ deleted }) => !deleted)
+    .map((document) => document[field])
+    .sort();
+}
+
+function expectStoredLines(proposal, field, expectedValues) {
+  return waitFor(() => expect(readStoredValues(proposal, 'lines', field)).toEqual(expectedValues));
+}
+
+async function chooseAction(menuLabel, actionLabel) {
+  await pressButton(menuLabel);
+  await pressButton(actionLabel);
 }
 
 async function addLineWithQuantity(quantityText) {
@@ -106,4 +129,112 @@ test('a scope of 600 lines renders only its first rows', async () => {
   await renderBuilder({ sections: [{ name: 'Framing', lines }] });
 
   expect(screen.getAllByText(/^Task/).length).toBeLessThan(60);
+});
+
+test('the dropdowns advance by themselves and add several lines', async () => {
+  const proposal = await renderBuilder({ sections: [] });
+
+  await pressButton('Add line');
+  await pressControl('tab', 'By trade');
+  await pressControl('radio', /^Flooring/);
+  await pressControl('radio', /^Luxury vinyl plank/);
+  await pressControl('radio', /^glue-down/);
+  fireEvent.changeText(screen.getByLabelText(/^Quantity/), '1,200');
+  await pressButton('Add another');
+  await pressControl('radio', /^Solid hardwood flooring/);
+  await pressControl('radio', /^wide plank/);
+
+  await expectStoredLines(proposal, 'text', [
+    'Luxury vinyl plank – glue-down, 1,200 SF',
+    'Solid hardwood flooring – wide plank',
+  ]);
+});
+
+test('a search becomes a custom line, exactly as typed', async () => {
+  const text = '36" vanity & top <owner supplies>';
+  const proposal = await renderBuilder({ sections: [] });
+
+  await pressButton('Add line');
+  fireEvent.changeText(await screen.findByLabelText('Search all trades'), text);
+  await pressButton(/as a custom line/);
+  await pressButton('Add custom line');
+
+  await expectStoredLines(proposal, 'text', [text]);
+});
+
+test('the blank search box offers the most recent line first', async () => {
+  await renderBuilder();
+  await addLineWithQuantity('30');
+  await pressButton('Done');
+
+  await pressButton('Add line');
+
+  expect(await screen.findByRole('heading', { name: /^Recent/ })).toBeOnTheScreen();
+  expect(screen.getAllByRole('checkbox')[0]).toHaveTextContent(/Tile and Stone – backsplash/);
+});
+
+test('room measurements fill in measured lines and leave a typed quantity', async () => {
+  const lines = [
+    { itemLabel: 'Floor tile', unit: 'SF', measure: 'floor', hasWaste: true },
+    { itemLabel: 'Paint walls', unit: 'SF', measure: 'walls' },
+    { itemLabel: 'Baseboard', unit: 'LF', measure: 'perimeter', quantity: '20' },
+  ];
+  const proposal = await renderBuilder({ sections: [{ name: 'Finishes', lines }] });
+
+  await pressButton('Measure Kitchen');
+  fireEvent.changeText(screen.getByLabelText('Length'), '12’6”');
+  fireEvent.changeText(screen.getByLabelText('Width'), '8');
+  fireEvent.changeText(screen.getByLabelText('Height'), '96 in');
+  await pressButton('Add window');
+
+  await expectStoredLines(proposal, 'text', [
+    'Baseboard, 20 LF',
+    'Floor tile, 110 SF',
+    'Paint walls, 316 SF',
+  ]);
+});
+
+test('a duplicated room can be renamed and moved to the top', async () => {
+  await renderBuilder();
+
+  await chooseAction('Kitchen room actions', 'Duplicate');
+  await chooseAction('Kitchen 2 room actions', 'Rename');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Pantry');
+  fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+  await screen.findByRole('button', { name: 'Pantry room actions' });
+  await chooseAction('Proposal actions', 'Reorder rooms');
+  await pressButton('Move Pantry up');
+  await pressButton('Done');
+
+  const roomHeaders = screen.getAllByRole('button', { name: /2 lines/ });
+  expect(roomHeaders).toHaveLength(2);
+  expect(roomHeaders[0]).toHaveTextContent(/Pantry/);
+  expect(roomHeaders[1]).toHaveTextContent(/Kitchen/);
+});
+
+test('Undo restores a room whose deletion has reached the server', async () => {
+  const proposal = await renderBuilder();
+  await chooseAction('Kitchen room actions', 'Delete room');
+  await expectStoredLines(proposal, 'itemLabel', []);
+
+  await pressButton('Undo');
+
+  await expectStoredLines(proposal, 'itemLabel', ITEM_LABELS);
+});
+
+test('a proposal is copied to another opportunity with its lines and price', async () => {
+  const { user } = buildUser();
+  const { opportunity, documents } = buildOpportunity(user, { clientName: 'Casey Sample' });
+  await renderBuilder({ user, otherDocuments: documents });
+
+  await chooseAction('Proposal actions', 'Copy to another opportunity');
+  await pressButton(/Casey Sample/);
+
+  expect(await screen.findByText('Scope · Casey Sample')).toBeOnTheScreen();
+  await waitFor(() => expect(listServerDocuments('proposals')).toHaveLength(2));
+  const copy = listServerDocuments('proposals').find(
+    ({ opportunityId }) => opportunityId === opportunity.id,
+  );
+  await expectStoredLines(copy, 'itemLabel', ITEM_LABELS);
+  await waitFor(() => expect(readStoredValues(copy, 'prices', 'lumpSum')).toEqual(['25000.00']));
 });

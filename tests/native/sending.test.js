@@ -10,6 +10,7 @@ import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 import { buildProposal } from '../../dev/seed/proposalBuilder';
 import { buildUser } from '../../dev/seed/userBuilder';
+import { getToday } from '../../lib/dates';
 import { PAGE_MARGINS } from '../../lib/pdf/pageLayout';
 import { createDocument, createVersion } from '../unit/support/sampleDocuments';
 import { renderApp, setConnection } from './renderApp';
@@ -38,9 +39,9 @@ function createRefusal(reason) {
   });
 }
 
-async function openPreview({ refusalReason, company } = {}) {
+async function openPreview({ refusalReason, company, ...proposalOptions } = {}) {
   const { user } = buildUser();
-  const { proposal, documents } = buildProposal(user);
+  const { proposal, documents } = buildProposal(user, proposalOptions);
   const sendProposal = jest.fn(async () => ({ versionNumber: 1 }));
   if (refusalReason) sendProposal.mockRejectedValueOnce(createRefusal(refusalReason));
   await renderApp({
@@ -52,9 +53,13 @@ async function openPreview({ refusalReason, company } = {}) {
   return { proposal, sendProposal };
 }
 
-async function openVersion(versionFields) {
+async function openVersion(versionFields, proposalFields) {
   const { user } = buildUser();
-  const { proposal, documents } = buildProposal(user, { version: 1, status: 'sent' });
+  const { proposal, documents } = buildProposal(user, {
+    version: 1,
+    status: 'sent',
+    ...proposalFields,
+  });
   const path = `proposals/${proposal.id}/versions/1`;
   documents[path] = {
     ...createVersion(createDocument()),
@@ -68,7 +73,7 @@ async function openVersion(versionFields) {
   };
   const updateVersion = jest.fn();
   await renderApp({ path: `/${path}`, user, documents, callables: { updateVersion } });
-  return { updateVersion };
+  return { proposal, updateVersion };
 }
 
 async function waitForRequest(callable, callCount = 1) {
@@ -155,6 +160,29 @@ test('a PDF that lacks a file is sent only on request', async () => {
   await pressButton('Send anyway');
 
   expect((await waitForRequest(sendProposal)).kind).toBe('email');
+});
+
+test('a blocked send highlights the blank price and not a price of zero', async () => {
+  const sections = [
+    { name: 'Demolition', price: '0.00', lines: [{ freeText: 'Remove the old cabinets' }] },
+    { name: 'Cabinets', lines: [{ freeText: 'Install new cabinets' }] },
+  ];
+  await openPreview({ pricingMethod: 'per_section', sections });
+
+  await pressButton('Send');
+
+  expect(await screen.findByLabelText('Price of Cabinets')).toHaveProp('aria-invalid', true);
+  expect(screen.getByLabelText('Price of Demolition')).toHaveProp('aria-invalid', false);
+});
+
+test('editing an expired version renews its valid-until date', async () => {
+  const expiredFields = { validUntil: '2020-01-01' };
+  const { proposal } = await openVersion(expiredFields, expiredFields);
+
+  await pressButton('Edit');
+
+  const readValidUntil = () => readServerDocument(`proposals/${proposal.id}`).validUntil;
+  await waitFor(() => expect(readValidUntil() > getToday()).toBe(true));
 });
 
 test('Share PDF opens the share sheet with a named file', async () => {

@@ -131,6 +131,26 @@ test('Assigned to me has a badge until a new assignment is accepted', async () =
   await waitFor(() => expect(within(tab).queryByText('1')).toBeNull());
 });
 
+test('a row of Assigned to me shows its purpose and due date, and opens the assignment', async () => {
+  const addAssignee = (path) => ({
+    [path]: { ...documents[path], assigneeIds: [assignee.userId] },
+  });
+  await renderApp({
+    user: assignee,
+    documents: {
+      ...documents,
+      ...addAssignee(`proposals/${proposal.id}`),
+      ...addAssignee(`opportunities/${proposal.opportunityId}`),
+      [assignmentPath]: ASSIGNMENT,
+    },
+  });
+  fireEvent.press(await screen.findByRole('tab', { name: /Assigned to me/ }));
+
+  await pressButton(/Bid · Due Mar 14, 2099/);
+
+  expect(await screen.findByText(SCOPE_PATTERN)).toBeOnTheScreen();
+});
+
 test('an assignee sees the due date and their own sections, without prices', async () => {
   await renderAssignment();
 
@@ -199,4 +219,26 @@ test.each([
   await screen.findByText('It’s just you so far');
 
   expect(claimInvites).toHaveBeenCalledTimes(expectedCallCount);
+});
+
+test('the Team tab counts an unanswered invitation', async () => {
+  const invitationPath = `users/${assignee.userId}/invitations/sample-company`;
+
+  await renderApp({
+    user: assignee,
+    documents: { [invitationPath]: { companyName: 'Sample Builders' } },
+  });
+
+  const tab = await screen.findByRole('tab', { name: /^Team/ });
+  expect(await within(tab).findByText('1')).toBeOnTheScreen();
+});
+
+test('Invite on the free plan opens its dialog after an upgrade', async () => {
+  const redeemReceipt = () => writeServerDocument(`companies/${owner.companyId}`, { plan: 'pro' });
+  await renderApp({ path: '/team', user: owner, callables: { redeemReceipt } });
+  await pressButton('Invite a teammate');
+
+  await pressButton('Upgrade to Pro');
+
+  expect(await screen.findByRole('button', { name: 'Send invitation' })).toBeOnTheScreen();
 });
