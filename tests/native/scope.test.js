@@ -54,7 +54,7 @@ test('without a connection, a searched line is added with its section and exclus
   await userEvent.press(screen.getByText('Tile and Stone – backsplash'));
   await pressControl('button', 'Done');
 
-  expect(screen.getByRole('button', { name: 'Add to Tile and Stone' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Add to Tile and Stone' })).toBeOnTheScreen();
   expect(screen.getByText('Tile sealing not included')).toBeOnTheScreen();
 });
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl, Text } from '@components/common';
 import { SPACING } from '@constants/theme';
+import { useOptimisticValue } from '@hooks/useOptimisticValue';
 
 import { usePricingActions } from '../PricingContext';
 
@@ -23,16 +24,19 @@ const METHOD_OPTIONS = [
 
 function MethodControl({ method }) {
   const { saveLayout } = usePricingActions();
+  const [shownMethod, changeMethod] = useOptimisticValue(method, (pricingMethod) =>
+    saveLayout({ pricingMethod }),
+  );
   return (
     <View style={styles.container}>
       <SegmentedControl
         label="Pricing method"
         options={METHOD_OPTIONS}
-        value={method}
-        onChange={(pricingMethod) => saveLayout({ pricingMethod })}
+        value={shownMethod}
+        onChange={changeMethod}
       />
       <Text variant="caption" align="center">
-        {METHOD_OPTIONS.find(({ value }) => value === method).hint}
+        {METHOD_OPTIONS.find(({ value }) => value === shownMethod).hint}
       </Text>
     </View>
   );

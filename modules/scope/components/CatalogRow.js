@@ -5,17 +5,21 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, ListRow } from '@components/common';
 import { SPACING } from '@constants/theme';
+import { useOptimisticValue } from '@hooks/useOptimisticValue';
 import { composeLineText } from '@lib/scope/lineText';
 
 import QuantityField from './QuantityField';
 
-function describePlacement({ module, addedLine, isInGroup }) {
-  if (addedLine) return `Added to ${module.name}`;
+function describePlacement({ module, isAdded, isInGroup }) {
+  if (isAdded) return `Added to ${module.name}`;
   return isInGroup ? `${module.name} · already in the scope` : module.name;
 }
 
 function CatalogRow({ module, item, option, addedLine, isInGroup, onToggle }) {
   const title = composeLineText({ itemLabel: item.label, optionLabel: option.label });
+  const [isAdded, setIsAdded] = useOptimisticValue(Boolean(addedLine), () =>
+    onToggle({ module, item, option }),
+  );
   // The check mark shows at once, and the field follows in an interruptible render.
   const hasQuantityField = useDeferredValue(Boolean(addedLine));
   const quantityField = addedLine && hasQuantityField && (
@@ -32,20 +36,20 @@ function CatalogRow({ module, item, option, addedLine, isInGroup, onToggle }) {
   return (
     <ListRow
       role="checkbox"
-      aria-checked={Boolean(addedLine)}
+      aria-checked={isAdded}
       title={title}
-      subtitle={describePlacement({ module, addedLine, isInGroup })}
+      subtitle={describePlacement({ module, isAdded, isInGroup })}
       numberOfLines={3}
       leading={
         <Icon
-          name={addedLine ? 'checkmark-circle' : 'add-circle-outline'}
+          name={isAdded ? 'checkmark-circle' : 'add-circle-outline'}
           size={24}
-          color={addedLine ? 'success' : 'accent'}
+          color={isAdded ? 'success' : 'accent'}
         />
       }
       actions={quantityField}
       hasChevron={false}
-      onPress={() => onToggle({ module, item, option })}
+      onPress={() => setIsAdded(!isAdded)}
     />
   );
 }
