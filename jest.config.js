@@ -1,4 +1,4 @@
-// Runs tests/native once under Jest's iOS preset and once under its Android preset.
+// Runs tests/native under Jest's iOS and Android presets.
 
 import { availableParallelism } from 'node:os';
 
@@ -13,12 +13,16 @@ const TRANSPILED_PACKAGES = [
   '@react-navigation',
 ];
 
+// These flows have no platform branch. routes.test.js renders their screens on both platforms.
+const IOS_ONLY_TEST_PATTERN = '/(offline|pipeline|plan|pricing|proposal|scope|team)\\.test\\.js$';
+
 function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/tests/native'],
     setupFilesAfterEnv: ['<rootDir>/tests/native/setup.js'],
+    testPathIgnorePatterns: platform === 'ios' ? [] : [IOS_ONLY_TEST_PATTERN],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,

@@ -22,7 +22,8 @@ export default defineConfig({
   globalSetup: './tests/support/globalSetup.js',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  workers: 2,
+  // Tests spend a third of their time waiting, so three workers fill two cores.
+  workers: 3,
   // The emulator can miss a commit made while a listener registers. A retry is reported as flaky.
   retries: process.env.CI ? 1 : 0,
   reporter: 'list',
