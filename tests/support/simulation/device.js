@@ -111,6 +111,7 @@ export function createDevice({ name, userId, remote, getNow, onDurable }) {
 
     restartListeners: () => current.link.restartListeners(),
     killApp: () => killProcess(current),
+    isRunning: () => !current.isKilled,
     isSynced: () => !current.isKilled && current.store.getState().summary.state === 'saved',
   };
 }

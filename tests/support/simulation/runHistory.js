@@ -97,7 +97,8 @@ export async function runHistory(history, { account, createRemote, fetchDocument
     if (action.type === 'setLinkState') device.setLinkState(action.linkState);
     else if (action.type === 'killAfterWrites') device.killAfterWrites(action.writeCount);
     else if (action.type === 'killApp') device.killApp();
-    else applyEdit(device, action);
+    // A background storage write may have killed the process since it was opened.
+    else if (device.isRunning()) applyEdit(device, action);
     now += pauseMs;
     await advanceTime(pauseMs);
   }
