@@ -58,6 +58,18 @@ test('without a connection, a searched line is added with its section and exclus
   expect(screen.getByText('Tile sealing not included')).toBeOnTheScreen();
 });
 
+test('adding a removed search result again withdraws the Undo of its removal', async () => {
+  await renderBuilder({ sections: [] });
+  await addLineWithQuantity('30');
+  await pressControl('checkbox', /Added to Tile and Stone/);
+  await screen.findByRole('button', { name: 'Undo' });
+
+  await userEvent.press(screen.getByText('Tile and Stone – backsplash'));
+  await screen.findByLabelText(/^Quantity of/);
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 test('an invalid quantity that a new search discards is reported, and can be fixed', async () => {
   await renderBuilder({ sections: [] });
   await addLineWithQuantity('12x');

@@ -2,7 +2,7 @@
 
 import { useMemo, useState } from 'react';
 
-import { ListRow } from '@components/common';
+import { hideToast, ListRow } from '@components/common';
 import { useStableCallback } from '@hooks/useStableCallback';
 import { searchCatalog } from '@lib/catalog/search';
 import { findById } from '@lib/collections';
@@ -73,8 +73,13 @@ export default function CatalogSearch({
   const toggleLine = useStableCallback((catalogRow) => {
     const key = getRowKey(catalogRow);
     const addedLine = findAddedLine(key);
-    if (addedLine) commands.deleteLine(addedLine.id);
-    else setLineIdsByKey({ ...lineIdsByKey, [key]: onAdd(catalogRow) });
+    if (addedLine) {
+      commands.deleteLine(addedLine.id);
+      return;
+    }
+    // Undoing the row's earlier removal would now duplicate its line.
+    if (lineIdsByKey[key]) hideToast();
+    setLineIdsByKey({ ...lineIdsByKey, [key]: onAdd(catalogRow) });
   });
 
   const customLineRow = (
